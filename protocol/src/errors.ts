@@ -1,0 +1,75 @@
+/** Every error code with its HTTP status. The app shows one translated sentence per code. */
+export const ERROR_STATUS = {
+	invalid_input: 400,
+	invalid_verification_code: 400,
+	verification_required: 400,
+	unauthenticated: 401,
+	invalid_credentials: 401,
+	session_revoked: 401,
+	forbidden: 403,
+	wrong_password: 403,
+	not_found: 404,
+	not_member: 404,
+	identifier_taken: 409,
+	username_taken: 409,
+	message_gone: 410,
+	payload_too_large: 413,
+	account_locked: 423,
+	rate_limited: 429,
+	internal_error: 500,
+	code_delivery_failed: 502,
+	feature_unavailable: 503,
+	/** Raised by the client when no response arrives. */
+	network_error: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+interface ErrorDetails {
+	/** Seconds until a retry can succeed. */
+	retryAfter?: number;
+	/** Technical message by field path. */
+	fields?: Record<string, string>;
+}
+
+export interface ErrorBody extends ErrorDetails {
+	code: ErrorCode;
+	message: string;
+}
+
+/** A refusal that crosses the wire: the server throws it and the client rebuilds it. */
+export class ApiError extends Error {
+	override readonly name = "ApiError";
+	readonly code: ErrorCode;
+	readonly retryAfter?: number;
+	readonly fields?: Record<string, string>;
+
+	constructor(code: ErrorCode, message: string, details: ErrorDetails = {}) {
+		super(message);
+		this.code = code;
+		this.retryAfter = details.retryAfter;
+		this.fields = details.fields;
+	}
+
+	static fromBody({ code, message, ...details }: ErrorBody): ApiError {
+		return new ApiError(code, message, details);
+	}
+
+	toBody(): ErrorBody {
+		const { code, message, retryAfter, fields } = this;
+		return { code, message, retryAfter, fields };
+	}
+}
+
+export function createFieldError(field: string, message: string): ApiError {
+	return new ApiError("invalid_input", `${field}: ${message}`, { fields: { [field]: message } });
+}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
+	return error instanceof ApiError && error.code === code;
+}
+
+/** Whether the same request can succeed later without any change. */
+export function isTransientErrorCode(code: ErrorCode): boolean {
+	return ["network_error", "internal_error", "rate_limited", "unauthenticated"].includes(code);
+}

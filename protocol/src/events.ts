@@ -1,0 +1,47 @@
+import { z } from "zod";
+import type { ConversationReference } from "./conversations";
+import type { ErrorBody } from "./errors";
+import type {
+	Message,
+	SendMessageInput,
+	StatusEvent,
+	SyncMessagesInput,
+	SyncPage,
+	UpdateStatusInput,
+} from "./messages";
+import type { Presence } from "./users";
+
+export const updatePresenceSchema = z.object({ online: z.boolean() });
+
+/** Each client event as a function from its payload to its ack data. */
+interface ClientRequests {
+	"message:send": (payload: SendMessageInput) => Message;
+	"message:sync": (payload: SyncMessagesInput) => SyncPage;
+	"message:status": (payload: UpdateStatusInput) => void;
+	typing: (payload: ConversationReference) => void;
+	presence: (payload: z.infer<typeof updatePresenceSchema>) => void;
+}
+
+export interface ServerEvents {
+	"message:new": (message: Message) => void;
+	"message:update": (message: Message) => void;
+	"message:status": (event: StatusEvent) => void;
+	/** The conversation changed outside its counter. Each member fetches their own view of it. */
+	"conversation:update": (event: ConversationReference) => void;
+	"conversation:remove": (event: ConversationReference) => void;
+	/** The recipient's own account changed. */
+	"user:update": () => void;
+	typing: (event: ConversationReference & { userId: string }) => void;
+	presence: (presence: Presence) => void;
+	/** The socket's access token expired. The server disconnects it unless the ack carries a valid one. */
+	"auth:renew": (sendAck: (accessToken: string) => void) => void;
+}
+
+export type Ack<Data> = { ok: true; data: Data } | { ok: false; error: ErrorBody };
+
+export type ClientEventName = keyof ClientRequests;
+export type EventPayload<Name extends ClientEventName> = Parameters<ClientRequests[Name]>[0];
+export type AckData<Name extends ClientEventName> = ReturnType<ClientRequests[Name]>;
+
+/** The loose shape that Socket.IO sees. `handleEvent` and `sendRequest` apply the exact types. */
+export type ClientEvents = Record<ClientEventName, (payload: unknown, sendAck: (ack: Ack<unknown>) => void) => void>;

@@ -1,0 +1,81 @@
+import { z } from "zod";
+import { MAX_MESSAGE_LENGTH } from "./limits";
+import { createRequiredTextSchema, idSchema } from "./text";
+
+export type MessageKind = "text" | "voice" | "image" | "video" | "file" | "poll" | "system";
+
+/** `pending` and `failed` exist only in a device's outbox. */
+export type MessageStatus = "pending" | "sent" | "delivered" | "read" | "failed";
+
+export interface Message {
+	id: string;
+	clientId: string;
+	conversationId: string;
+	senderId: string;
+	/** The value of the conversation's counter that created the message. Fixes its order. */
+	sequence: number;
+	/** The value of the conversation's counter at the message's latest change. */
+	changeId: number;
+	kind: MessageKind;
+	body: string | null;
+	mediaId: string | null;
+	replyToId: string | null;
+	forwardedFromId: string | null;
+	pinned: boolean;
+	/** Beyond `sent` only in the sender's own pages. Receipts advance it on the device. */
+	status: MessageStatus;
+	deleted: boolean;
+	expiresAt: string | null;
+	editedAt: string | null;
+	createdAt: string;
+}
+
+export interface MessagePage {
+	messages: Message[];
+	hasMore: boolean;
+}
+
+export interface SyncPage extends MessagePage {
+	nextChangeId: number;
+}
+
+export interface Receipt {
+	userId: string;
+	deliveredSequence: number;
+	/** 0 when either the member or the viewer has read receipts off. */
+	readSequence: number;
+}
+
+/** `userId` has reached `status` for every message up to `sequence`. */
+export interface StatusEvent extends UpdateStatusInput {
+	userId: string;
+	sequence: number;
+}
+
+const counterSchema = z.int32().nonnegative();
+
+export const sendMessageSchema = z.object({
+	conversationId: idSchema,
+	clientId: idSchema,
+	kind: z.literal("text"),
+	body: createRequiredTextSchema(MAX_MESSAGE_LENGTH),
+});
+
+export const syncMessagesSchema = z.object({
+	conversationId: idSchema,
+	lastSeenId: counterSchema,
+});
+
+export const listMessagesSchema = z.object({
+	beforeSequence: z.coerce.number().pipe(counterSchema).optional(),
+});
+
+export const updateStatusSchema = z.object({
+	conversationId: idSchema,
+	messageId: idSchema,
+	status: z.enum(["delivered", "read"]),
+});
+
+export type SendMessageInput = z.infer<typeof sendMessageSchema>;
+export type SyncMessagesInput = z.infer<typeof syncMessagesSchema>;
+export type UpdateStatusInput = z.infer<typeof updateStatusSchema>;

@@ -1,0 +1,94 @@
+import { z } from "zod";
+import { MAX_CONTACT_MATCH_NUMBERS, MAX_DISPLAY_NAME_LENGTH, MAX_USERNAME_LENGTH, MIN_USERNAME_LENGTH } from "./limits";
+import type { Plan } from "./plans";
+import { createNameSchema, createTextSchema, normalizeTypedText } from "./text";
+
+/** What any signed-in user may know about another. */
+export interface UserProfile {
+	id: string;
+	/** Empty until the user finishes profile setup. */
+	displayName: string;
+	username: string;
+	avatarUrl: string | null;
+}
+
+/** The signed-in user's own account. */
+export interface User extends UserProfile {
+	email: string | null;
+	emailConfirmed: boolean;
+	phoneE164: string | null;
+	regionCode: string | null;
+	timeZone: string;
+	plan: Plan;
+	readReceipts: boolean;
+	showLastSeen: boolean;
+	createdAt: string;
+}
+
+/** Hidden presence is `online: false` with `lastSeenAt: null`. */
+export interface Presence {
+	userId: string;
+	online: boolean;
+	lastSeenAt: string | null;
+}
+
+export interface ContactMatch {
+	/** Every spelling of the user's number that the request had. */
+	phoneNumbers: string[];
+	user: UserProfile;
+}
+
+export function normalizeUsername(text: string): string {
+	return normalizeTypedText(text).replace(/^@/, "").toLowerCase();
+}
+
+function isTimeZone(timeZone: string): boolean {
+	try {
+		new Intl.DateTimeFormat("en", { timeZone });
+		return true;
+	} catch {
+		return false;
+	}
+}
+
+export const timeZoneSchema = z
+	.string()
+	.max(64)
+	.regex(/^[A-Za-z]/)
+	.refine(isTimeZone, "is not an IANA time zone");
+
+export const regionCodeSchema = z
+	.string()
+	.trim()
+	.toUpperCase()
+	.regex(/^[A-Z]{2}$/, "is not an ISO 3166-1 alpha-2 code");
+
+export const usernameSchema = z
+	.string()
+	.overwrite(normalizeUsername)
+	.min(MIN_USERNAME_LENGTH)
+	.max(MAX_USERNAME_LENGTH)
+	.regex(/^[a-z0-9_]+$/, "contains a character other than a-z, 0-9 and _");
+
+export const profileSchema = z.object({
+	displayName: createNameSchema(MAX_DISPLAY_NAME_LENGTH),
+	username: usernameSchema,
+});
+
+export const updateUserSchema = profileSchema
+	.extend({
+		readReceipts: z.boolean(),
+		showLastSeen: z.boolean(),
+		timeZone: timeZoneSchema,
+	})
+	.partial();
+
+export const searchUsersSchema = z.object({
+	username: createTextSchema(200).overwrite(normalizeUsername).min(1),
+});
+
+export const matchContactsSchema = z.object({
+	phoneNumbers: z.array(z.string()).max(MAX_CONTACT_MATCH_NUMBERS),
+});
+
+export type UpdateUserInput = z.infer<typeof updateUserSchema>;
