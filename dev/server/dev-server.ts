@@ -1,0 +1,35 @@
+import { createProductionAdapters } from "@tern/server/adapters";
+import { parseConfig } from "@tern/server/config";
+import { type RunningServer, type ServerOptions, startServer } from "@tern/server/start-server";
+import cors from "cors";
+import { type AdjustableClock, createAdjustableClock } from "./adjustable-clock";
+import { type Fakes, startFakes } from "./fakes/start-fakes";
+
+export interface DevServer extends RunningServer {
+	fakes: Fakes;
+	clock: AdjustableClock;
+}
+
+/** The real server and production adapters, pointed at fakes. A variable in `environment` replaces the fake's. */
+export async function startDevServer(environment: NodeJS.ProcessEnv, options: ServerOptions = {}): Promise<DevServer> {
+	const fakes = await startFakes();
+	const clock = createAdjustableClock();
+	const config = parseConfig({
+		SERVER_SECRET: "development-only-secret-development-only",
+		...Object.assign({}, ...Object.values(fakes).map((fake) => fake.environment)),
+		...environment,
+	});
+	// Only the browser preview needs CORS.
+	const middleware = [cors({ exposedHeaders: "*", maxAge: 600 }), ...(options.middleware ?? [])];
+	const server = await startServer(config, createProductionAdapters(config), { ...options, clock, middleware });
+
+	return {
+		...server,
+		fakes,
+		clock,
+		async stop() {
+			await server.stop();
+			for (const fake of Object.values(fakes)) await fake.stop();
+		},
+	};
+}

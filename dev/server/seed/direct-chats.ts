@@ -1,0 +1,108 @@
+import { randomUUID } from "node:crypto";
+import type { ServerContext } from "@tern/server/context";
+import { upsertDirectConversation } from "@tern/server/conversations/queries";
+import { updateMembership } from "@tern/server/memberships/queries";
+import { insertMessages } from "@tern/server/messages/insert-messages";
+import { SEED_ACCOUNTS, type SeedAccount } from "./accounts";
+
+const HOUR = 60;
+const DAY = 24 * HOUR;
+const { alex, maya, daniel, kenji, ines, omar } = SEED_ACCOUNTS;
+
+interface SeedChat {
+	members: [SeedAccount, SeedAccount];
+	/** How many of the last messages are unread. */
+	unreadCount?: number;
+	/** For the first member. */
+	settings?: { pinned?: boolean; muted?: boolean };
+	messages: [minutesAgo: number, sender: SeedAccount, body: string][];
+}
+
+const DIRECT_CHATS: SeedChat[] = [
+	{
+		members: [alex, maya],
+		settings: { pinned: true },
+		messages: [
+			[DAY + 95, maya, "Are you around this weekend?"],
+			[DAY + 90, alex, "Saturday is wide open. What are you plotting?"],
+			[DAY + 88, maya, "Tell you tomorrow 🙂"],
+			[16, maya, "Lighthouse on Saturday?"],
+			[14, alex, "Yes! That light is unreal"],
+			[14, alex, "Who's getting tickets?"],
+			[11, maya, "Ferry leaves Pier 4 on Saturday at 8:15. Times are at example.com/ferry"],
+			[10, maya, "Can you book by tomorrow? I'll bring lunch 🥪"],
+			[6, alex, "Deal, leave it with me"],
+			[5, alex, "See you at the pier"],
+		],
+	},
+	{
+		members: [alex, daniel],
+		unreadCount: 2,
+		messages: [
+			[3 * HOUR, alex, "Coffee before the launch review?"],
+			[3 * HOUR - 4, daniel, "Always. The place on the corner?"],
+			[3 * HOUR - 6, alex, "That's the one"],
+			[22, daniel, "Train's running late, sorry"],
+			[21, daniel, "On my way, ten minutes"],
+		],
+	},
+	{
+		members: [alex, kenji],
+		messages: [
+			[5 * HOUR, kenji, "I've read the proposal. Two small questions about the budget."],
+			[4 * HOUR, alex, "Happy to go through them. Thursday?"],
+			[2 * HOUR, kenji, "Thursday works for me"],
+		],
+	},
+	{
+		members: [alex, ines],
+		unreadCount: 1,
+		settings: { muted: true },
+		messages: [
+			[3 * DAY, alex, "How do I say “see you soon” in Portuguese?"],
+			[2 * DAY, ines, "Até já! You're getting good at this"],
+		],
+	},
+	{
+		members: [alex, omar],
+		messages: [
+			[4 * DAY + 5, omar, "مرحبا Alex!"],
+			[4 * DAY, alex, "Hi Omar! See you at 5!"],
+		],
+	},
+	{
+		members: [maya, daniel],
+		unreadCount: 1,
+		messages: [
+			[DAY, maya, "Did you finish the book?"],
+			[50, daniel, "Last night. That ending!"],
+		],
+	},
+];
+
+function getPastTime(minutesAgo: number): Date {
+	return new Date(Date.now() - minutesAgo * 60_000);
+}
+
+export async function seedDirectChats({ database }: ServerContext): Promise<void> {
+	for (const { members, messages, unreadCount = 0, settings = {} } of DIRECT_CHATS) {
+		const conversationId = await upsertDirectConversation(
+			database,
+			members[0].id,
+			members[1].id,
+			getPastTime(30 * DAY),
+		);
+		for (const [minutesAgo, sender, body] of messages) {
+			await insertMessages(
+				database,
+				[{ conversationId, senderId: sender.id, clientId: randomUUID(), kind: "text", body }],
+				getPastTime(minutesAgo),
+			);
+		}
+		await updateMembership(database, members[0].id, conversationId, settings);
+		await database.query(
+			"UPDATE memberships SET delivered_sequence = $2, read_sequence = $3 WHERE conversation_id = $1",
+			[conversationId, messages.length, messages.length - unreadCount],
+		);
+	}
+}

@@ -1,0 +1,12 @@
+import type { DevServer } from "../dev-server";
+import { seedAccounts } from "./accounts";
+import { seedDirectChats } from "./direct-chats";
+
+/** Does nothing to a database that has any user. */
+export async function seedDatabase(server: DevServer): Promise<void> {
+	const { context } = server;
+	const { rowCount } = await context.database.query("SELECT FROM users LIMIT 1");
+	if (rowCount) return;
+	await seedAccounts(context);
+	await seedDirectChats(context);
+}

@@ -1,0 +1,45 @@
+import { z } from "zod";
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+
+const configSchema = z.object({
+	DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "expected postgres://user:password@host:5432/database"),
+	SERVER_SECRET: z.string().min(32),
+	HOST: z.string().default("127.0.0.1"),
+	PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+	PUBLIC_URL: httpUrlSchema.overwrite((url) => url.replace(/\/+$/, "")).optional(),
+	TRUST_PROXY: z.coerce.number().int().nonnegative().default(0),
+	RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
+	LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+
+	SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+	SMTP_FROM: z.string().optional(),
+
+	SMS_GATEWAY_URL: httpUrlSchema.optional(),
+	SMS_GATEWAY_TOKEN: z.string().optional(),
+});
+
+export type ServerConfig = z.infer<typeof configSchema>;
+
+/** Variables that are set together or not at all. */
+const VARIABLE_GROUPS: (keyof ServerConfig)[][] = [
+	["SMTP_URL", "SMTP_FROM"],
+	["SMS_GATEWAY_URL", "SMS_GATEWAY_TOKEN"],
+];
+
+/** Parses environment variables. An empty value counts as unset. */
+export function parseConfig(environment: NodeJS.ProcessEnv): ServerConfig {
+	const nonEmptyEntries = Object.entries(environment)
+		.map(([name, value]) => [name, value?.trim()])
+		.filter(([, value]) => value);
+	const { data: config, error } = configSchema.safeParse(Object.fromEntries(nonEmptyEntries));
+	if (error) throw new Error(`Invalid configuration:\n${z.prettifyError(error)}`);
+
+	for (const group of VARIABLE_GROUPS) {
+		const missingNames = group.filter((name) => config[name] === undefined);
+		if (missingNames.length > 0 && missingNames.length < group.length) {
+			throw new Error(`Invalid configuration: ${missingNames.join(", ")} missing from the group ${group.join(", ")}`);
+		}
+	}
+	return config;
+}

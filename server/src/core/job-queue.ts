@@ -1,0 +1,39 @@
+import type pg from "pg";
+import PgBoss from "pg-boss";
+import type { Logger } from "pino";
+import type { ServerContext } from "../context";
+
+export async function startJobQueue(database: pg.Pool, logger: Logger): Promise<PgBoss> {
+	const jobQueue = new PgBoss({ db: { executeSql: (sql, values) => database.query(sql, values) } });
+	jobQueue.on("error", (error) => logger.error({ error }, "job queue failed"));
+	return jobQueue.start();
+}
+
+/** Creates the queue `name` and runs `runJob` for each job sent to it. A job that throws is retried. */
+export async function registerJobHandler<Data extends object>(
+	{ jobQueue, logger }: ServerContext,
+	name: string,
+	runJob: (data: Data) => Promise<void>,
+): Promise<void> {
+	await jobQueue.createQueue(name, { name, retryLimit: 5, retryDelay: 5, retryBackoff: true });
+	await jobQueue.work<Data>(name, async (jobs) => {
+		try {
+			for (const job of jobs) await runJob(job.data);
+		} catch (error) {
+			logger.error({ error, jobName: name }, "job failed");
+			// pg-boss stores what a handler throws, and the original error may hold user content.
+			throw new Error(`Job "${name}" failed`);
+		}
+	});
+}
+
+/** Runs `runJob` on the `cron` schedule, in one process at a time. */
+export async function scheduleRecurringJob(
+	context: ServerContext,
+	name: string,
+	cron: string,
+	runJob: () => Promise<void>,
+): Promise<void> {
+	await registerJobHandler(context, name, runJob);
+	await context.jobQueue.schedule(name, cron);
+}

@@ -1,0 +1,62 @@
+import { ApiError } from "@tern/protocol/errors";
+import type pg from "pg";
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
+import type { ServerConfig } from "../config";
+import { hashWithSecret } from "./keys";
+
+const MINUTE = 60;
+const HOUR = 60 * MINUTE;
+const DAY = 24 * HOUR;
+
+/** `points` per `duration` seconds. A durable limit is kept in PostgreSQL and survives a restart. */
+const RATE_LIMITS = {
+	authRequestsPerAddress: { points: 300, duration: MINUTE, isDurable: false },
+	requestsPerUser: { points: 1_800, duration: MINUTE, isDurable: false },
+	socketEventsPerUser: { points: 1_000, duration: 10, isDurable: false },
+	codesPerAddress: { points: 30, duration: HOUR, isDurable: true },
+	hourlyCodesPerIdentifier: { points: 5, duration: HOUR, isDurable: true },
+	dailyCodesPerIdentifier: { points: 10, duration: DAY, isDurable: true },
+	contactNumbersPerUser: { points: 20_000, duration: DAY, isDurable: true },
+};
+
+type RateLimitName = keyof typeof RATE_LIMITS;
+
+export interface RateLimiter {
+	/** Spends `points` of the budget of `key`. Throws `rate_limited` when it is exceeded. */
+	consumePoints(name: RateLimitName, key: string, points?: number): Promise<void>;
+}
+
+export function createRateLimiter(database: pg.Pool, config: ServerConfig): RateLimiter {
+	const limiters: Partial<Record<RateLimitName, RateLimiterMemory | RateLimiterPostgres>> = {};
+
+	function createLimiter(name: RateLimitName): RateLimiterMemory | RateLimiterPostgres {
+		const { points, duration, isDurable } = RATE_LIMITS[name];
+		const options = { keyPrefix: name, duration, points: Math.ceil(points * config.RATE_LIMIT_MULTIPLIER) };
+		return isDurable
+			? new RateLimiterPostgres({
+					...options,
+					storeClient: database,
+					storeType: "pool",
+					tableName: "rate_limits",
+					tableCreated: true,
+				})
+			: new RateLimiterMemory(options);
+	}
+
+	return {
+		async consumePoints(name, key, points = 1) {
+			limiters[name] ??= createLimiter(name);
+			const limiter = limiters[name];
+			// Keys include phone numbers and IP addresses, which must not be stored.
+			const storedKey = RATE_LIMITS[name].isDurable ? hashWithSecret(config.SERVER_SECRET, "rate-limit", key) : key;
+			try {
+				await limiter.consume(storedKey, points);
+			} catch (error) {
+				if (!(error instanceof RateLimiterRes)) throw error;
+				throw new ApiError("rate_limited", `${name} exceeds limit=${limiter.points} per ${limiter.duration} s`, {
+					retryAfter: Math.ceil(error.msBeforeNext / 1000),
+				});
+			}
+		},
+	};
+}

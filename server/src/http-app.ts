@@ -1,0 +1,49 @@
+import { ApiError } from "@tern/protocol/errors";
+import { MAX_JSON_BODY_BYTES } from "@tern/protocol/limits";
+import express, { type Express, type RequestHandler } from "express";
+import helmet from "helmet";
+import { requireAccessToken } from "./auth/middleware";
+import { createAuthRoutes, createIdentifierRoutes } from "./auth/routes";
+import { createContactRoutes } from "./contacts/routes";
+import type { ServerContext } from "./context";
+import { createConversationRoutes } from "./conversations/routes";
+import { createErrorHandler } from "./core/http";
+import { createMessageRoutes } from "./messages/routes";
+import { createPageRoutes } from "./pages/routes";
+import { createPresenceRoutes } from "./presence/routes";
+import { createUserRoutes } from "./users/routes";
+
+export function createHttpApp(context: ServerContext, middleware: RequestHandler[]): Express {
+	const app = express();
+	app.set("trust proxy", context.config.TRUST_PROXY);
+	app.set("etag", false);
+	app.use(helmet(), ...middleware);
+	app.use((_request, response, next) => {
+		// Without this, the phone's HTTP cache keeps responses on disk in plain text.
+		response.set("Cache-Control", "no-store");
+		next();
+	});
+	app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
+
+	app.get("/health", async (_request, response) => {
+		await context.database.query("SELECT 1");
+		response.json({ status: "ok" });
+	});
+	app.use(createPageRoutes());
+	app.use(createAuthRoutes(context));
+
+	// Every route below this line needs an access token.
+	app.use(requireAccessToken(context));
+	app.use(createIdentifierRoutes(context));
+	app.use(createUserRoutes(context));
+	app.use(createContactRoutes(context));
+	app.use(createPresenceRoutes(context));
+	app.use(createConversationRoutes(context));
+	app.use(createMessageRoutes(context));
+
+	app.use((request) => {
+		throw new ApiError("not_found", `no route for ${request.method} ${request.path}`);
+	});
+	app.use(createErrorHandler(context.logger));
+	return app;
+}

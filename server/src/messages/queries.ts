@@ -1,0 +1,124 @@
+import { MESSAGE_PAGE_SIZE } from "@tern/protocol/limits";
+import type { Message, MessagePage, SyncMessagesInput, SyncPage } from "@tern/protocol/messages";
+import { type Database, queryOptionalRow, queryRows } from "../core/database";
+import { createNotMemberError } from "../memberships/queries";
+
+const SYNC_PAGE_SIZE = 200;
+const MAX_SEQUENCE = 2 ** 31 - 1;
+
+/** The fields of a `Message` that are the same for every member. */
+const SHARED_COLUMNS = `
+	message.id,
+	message.client_id AS "clientId",
+	message.conversation_id AS "conversationId",
+	message.sender_id AS "senderId",
+	message.sequence,
+	message.change_id AS "changeId",
+	message.kind,
+	message.body,
+	message.media_id AS "mediaId",
+	message.reply_to_id AS "replyToId",
+	message.forwarded_from_id AS "forwardedFromId",
+	message.pinned,
+	message.deleted,
+	format_timestamp(message.expires_at) AS "expiresAt",
+	format_timestamp(message.edited_at) AS "editedAt",
+	format_timestamp(message.created_at) AS "createdAt"`;
+
+/** The fields that depend on the viewer, `$1`. */
+const VIEWER_COLUMNS = `
+	(
+		SELECT CASE
+			WHEN max(read_sequence) >= message.sequence THEN 'read'
+			WHEN max(delivered_sequence) >= message.sequence THEN 'delivered'
+			ELSE 'sent'
+		END
+		FROM visible_receipts($1) receipt
+		WHERE message.sender_id = $1 AND receipt.conversation_id = message.conversation_id
+			AND receipt.joined_sequence <= message.sequence
+	) AS status`;
+
+/** `$1` is the viewer's id and `$2` the current time. */
+export const SELECT_VISIBLE_MESSAGES = `SELECT ${SHARED_COLUMNS}, ${VIEWER_COLUMNS} FROM visible_messages($1, $2) message`;
+
+export function findVisibleMessage(
+	database: Database,
+	viewerId: string,
+	now: Date,
+	messageId: string,
+): Promise<Message | undefined> {
+	return queryOptionalRow(database, `${SELECT_VISIBLE_MESSAGES} WHERE message.id = $3`, [viewerId, now, messageId]);
+}
+
+/** Returns an unexpired message without viewer-specific fields, as events carry it. */
+export function findBroadcastMessage(database: Database, now: Date, messageId: string): Promise<Message | undefined> {
+	return queryOptionalRow(
+		database,
+		`SELECT ${SHARED_COLUMNS}, 'sent' AS status FROM messages message WHERE id = $1 AND (expires_at IS NULL OR expires_at > $2)`,
+		[messageId, now],
+	);
+}
+
+/** Returns the members who may not see `message`: they joined after it or deleted it for themselves. */
+export async function listExcludedMemberIds(database: Database, now: Date, message: Message): Promise<string[]> {
+	const rows = await queryRows<{ id: string }>(
+		database,
+		`SELECT user_id AS id FROM memberships member
+		WHERE conversation_id = $1 AND NOT EXISTS (SELECT FROM visible_messages(member.user_id, $3) WHERE id = $2)`,
+		[message.conversationId, message.id, now],
+	);
+	return rows.map((row) => row.id);
+}
+
+export async function getMessagePage(
+	database: Database,
+	viewerId: string,
+	now: Date,
+	conversationId: string,
+	beforeSequence = MAX_SEQUENCE,
+): Promise<MessagePage> {
+	const rows = await queryRows<Message>(
+		database,
+		`${SELECT_VISIBLE_MESSAGES} WHERE message.conversation_id = $3 AND message.sequence < $4 ORDER BY message.sequence DESC LIMIT $5`,
+		[viewerId, now, conversationId, beforeSequence, MESSAGE_PAGE_SIZE + 1],
+	);
+	return { messages: rows.slice(0, MESSAGE_PAGE_SIZE).reverse(), hasMore: rows.length > MESSAGE_PAGE_SIZE };
+}
+
+/** One statement, so the rows and the counter come from one snapshot. */
+export async function getSyncPage(
+	database: Database,
+	viewerId: string,
+	now: Date,
+	{ conversationId, lastSeenId }: SyncMessagesInput,
+): Promise<SyncPage> {
+	const snapshot = await queryOptionalRow<{ lastChangeId: number; rows: Message[] }>(
+		database,
+		`SELECT last_change_id AS "lastChangeId", (
+			SELECT coalesce(json_agg(change), '[]') FROM (
+				-- Unchanged and changed rows are found through separate indexes.
+				(
+					${SELECT_VISIBLE_MESSAGES}
+					WHERE message.conversation_id = $3 AND message.sequence > $4 AND message.change_id <= message.sequence
+					ORDER BY message.sequence LIMIT $5
+				) UNION ALL (
+					${SELECT_VISIBLE_MESSAGES}
+					WHERE message.conversation_id = $3 AND message.change_id > $4 AND message.change_id > message.sequence
+					ORDER BY message.change_id LIMIT $5
+				)
+				ORDER BY "changeId" LIMIT $5
+			) change
+		) AS rows
+		FROM conversations JOIN memberships ON conversation_id = id AND user_id = $1
+		WHERE id = $3`,
+		[viewerId, now, conversationId, lastSeenId, SYNC_PAGE_SIZE + 1],
+	);
+	if (!snapshot) throw createNotMemberError(conversationId);
+
+	const firstOmittedRow = snapshot.rows[SYNC_PAGE_SIZE];
+	return {
+		messages: snapshot.rows.slice(0, SYNC_PAGE_SIZE),
+		nextChangeId: firstOmittedRow ? firstOmittedRow.changeId - 1 : snapshot.lastChangeId,
+		hasMore: firstOmittedRow !== undefined,
+	};
+}

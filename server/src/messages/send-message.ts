@@ -1,0 +1,71 @@
+import { ApiError, createFieldError } from "@tern/protocol/errors";
+import type { Message, SendMessageInput } from "@tern/protocol/messages";
+import type { ServerContext } from "../context";
+import { getConversationRoom } from "../core/rooms";
+import { requireMembership } from "../memberships/queries";
+import { recordActivity } from "../presence/presence";
+import { broadcastStoredMessage } from "./broadcast-message";
+import type { InsertResult, NewMessage } from "./insert-messages";
+import { findVisibleMessage } from "./queries";
+
+/** Stores and broadcasts a message. The socket `senderSocketId` gets it in its ack instead. */
+export async function sendMessage(
+	context: ServerContext,
+	senderId: string,
+	input: SendMessageInput,
+	senderSocketId?: string,
+): Promise<Message> {
+	const newMessage: NewMessage = { ...input, senderId };
+	const result = await context.messageWriter.writeMessage(newMessage);
+	if (!result) {
+		const { role } = await requireMembership(context.database, senderId, input.conversationId);
+		throw new ApiError("forbidden", `role "${role}" cannot post in conversationId=${input.conversationId}`);
+	}
+	if (result.isDuplicate) return repeatMessage(context, newMessage, result.id);
+
+	const message = createMessage(newMessage, result);
+	context.io
+		.to(getConversationRoom(message.conversationId))
+		.except(senderSocketId ?? [])
+		.emit("message:new", message);
+	if (result.isFirstPost) void recordActivity(context, senderId);
+	return message;
+}
+
+/** Builds the wire form from the input, which spares the send path a second query. */
+function createMessage(newMessage: NewMessage, { id, sequence, createdAt, expiresAt }: InsertResult): Message {
+	return {
+		id,
+		clientId: newMessage.clientId,
+		conversationId: newMessage.conversationId,
+		senderId: newMessage.senderId,
+		sequence,
+		changeId: sequence,
+		kind: newMessage.kind,
+		body: newMessage.body ?? null,
+		mediaId: newMessage.mediaId ?? null,
+		replyToId: newMessage.replyToId ?? null,
+		forwardedFromId: newMessage.forwardedFromId ?? null,
+		pinned: false,
+		status: "sent",
+		deleted: false,
+		expiresAt,
+		editedAt: null,
+		createdAt,
+	};
+}
+
+/** Broadcasts again, because the first attempt may have stopped between its commit and its broadcast. */
+async function repeatMessage(
+	context: ServerContext,
+	{ senderId, conversationId, clientId }: NewMessage,
+	messageId: string,
+): Promise<Message> {
+	const message = await findVisibleMessage(context.database, senderId, context.clock.now(), messageId);
+	if (!message)
+		throw new ApiError("message_gone", `the message with clientId=${clientId} was stored and is no longer visible`);
+	if (message.conversationId !== conversationId)
+		throw createFieldError("clientId", "was already used in another conversation");
+	await broadcastStoredMessage(context, "message:new", messageId);
+	return message;
+}

@@ -1,0 +1,34 @@
+import escapeHtml from "escape-html";
+
+interface LandingPage {
+	heading: string;
+	/** The app route that the button opens, without a leading slash. */
+	appPath: string;
+}
+
+const STYLE = `
+	body { margin: 0; min-height: 100vh; display: grid; place-items: start center; color: #fff; text-align: center;
+		font: 17px/1.4 system-ui, sans-serif;
+		background: radial-gradient(170% 92% at 50% 100%, #fcf2cf 4%, #bfe8d6 14%, #52bdbe 24%, #0e7490 38%, #0b3d68 66%, #06172f) }
+	main { max-width: 22rem; padding: 12vh 1.5rem 0 }
+	h1 { font-size: 2rem; line-height: 1.2; overflow-wrap: anywhere }
+	a { display: block; margin: 2rem 0 1rem; padding: .85rem; border-radius: 2rem; background: #fff; color: #0b0d10;
+		font-weight: 600; text-decoration: none }`;
+
+/** The page behind a shared link, for someone who opens it in a browser. */
+export function renderLandingPage({ heading, appPath }: LandingPage): string {
+	return `<!doctype html>
+<html lang="en">
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="robots" content="noindex">
+<title>${escapeHtml(heading)}</title>
+<style>${STYLE}</style>
+<main>
+	<h1 dir="auto">${escapeHtml(heading)}</h1>
+	<p>Talk, meet and plan. All in one private place.</p>
+	<a href="tern://${escapeHtml(appPath)}">Open in Tern</a>
+	<p>Don't have it yet? Install Tern from the App Store or Google Play, then open this link again.</p>
+</main>
+</html>`;
+}

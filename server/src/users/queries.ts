@@ -1,0 +1,55 @@
+import type { UpdateUserInput, User, UserProfile } from "@tern/protocol/users";
+import { type Database, queryOptionalRow, queryRow, queryRows } from "../core/database";
+
+const MAX_SEARCH_RESULTS = 20;
+
+/** The columns of a `UserProfile`, from the table `users`. */
+export const PROFILE_COLUMNS = `users.id, users.display_name AS "displayName", users.username, users.avatar_url AS "avatarUrl"`;
+
+const USER_COLUMNS = `${PROFILE_COLUMNS},
+	email,
+	email_confirmed AS "emailConfirmed",
+	phone_e164 AS "phoneE164",
+	region_code AS "regionCode",
+	time_zone AS "timeZone",
+	plan,
+	read_receipts AS "readReceipts",
+	show_last_seen AS "showLastSeen",
+	created_at AS "createdAt"`;
+
+export function getUser(database: Database, userId: string): Promise<User> {
+	return queryRow(database, `SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [userId]);
+}
+
+export function findProfile(database: Database, userId: string): Promise<UserProfile | undefined> {
+	return queryOptionalRow(database, `SELECT ${PROFILE_COLUMNS} FROM users WHERE id = $1 AND deleted_at IS NULL`, [
+		userId,
+	]);
+}
+
+/** A field that is absent from `changes` keeps its value. */
+export function updateUserRow(database: Database, userId: string, changes: UpdateUserInput): Promise<User> {
+	return queryRow(
+		database,
+		`UPDATE users SET
+			display_name = coalesce(changes->>'displayName', display_name),
+			username = coalesce(changes->>'username', username),
+			read_receipts = coalesce((changes->'readReceipts')::boolean, read_receipts),
+			show_last_seen = coalesce((changes->'showLastSeen')::boolean, show_last_seen),
+			time_zone = coalesce(changes->>'timeZone', time_zone)
+		FROM CAST($2 AS jsonb) changes
+		WHERE id = $1
+		RETURNING ${USER_COLUMNS}`,
+		[userId, changes],
+	);
+}
+
+export function searchProfiles(database: Database, viewerId: string, usernamePrefix: string): Promise<UserProfile[]> {
+	return queryRows(
+		database,
+		`SELECT ${PROFILE_COLUMNS} FROM users
+		WHERE starts_with(username, $2) AND id <> $1 AND deleted_at IS NULL
+		ORDER BY username LIMIT $3`,
+		[viewerId, usernamePrefix, MAX_SEARCH_RESULTS],
+	);
+}
