@@ -1,0 +1,29 @@
+import type { AppClient } from "@/src/client";
+import { getModuleLogger } from "@/src/logger/logger";
+import { startCatchUp } from "@/src/sync/catch-up";
+import { startConnection } from "@/src/sync/connection";
+import { registerLiveEvents } from "@/src/sync/live-events";
+import { startOutbox } from "@/src/sync/outbox";
+import { startPresence } from "@/src/sync/presence";
+import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";
+
+const logger = getModuleLogger("background-work");
+
+/** The system may end a backgrounded app before its autosave timers fire. */
+function saveOnAppStateChange({ services, stores }: AppClient): Unsubscribe {
+	return services.appState.onChange(() => {
+		stores.persister.saveAllStores().catch((error) => logger.error("save on app state change failed", { error }));
+	});
+}
+
+/** Starts everything that runs for as long as the user is signed in. Stopping also removes every socket listener. */
+export function startBackgroundWork(client: AppClient): Unsubscribe {
+	registerLiveEvents(client);
+	return combineSubscriptions(
+		startConnection(client),
+		startOutbox(client),
+		startCatchUp(client),
+		startPresence(client),
+		saveOnAppStateChange(client),
+	);
+}

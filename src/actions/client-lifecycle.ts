@@ -1,0 +1,74 @@
+import type { User } from "@tern/protocol/users";
+import { createAuthenticatedApi } from "@/src/api/authenticated-api";
+import { createQueryClient } from "@/src/api/query-client";
+import { createSocket } from "@/src/api/socket";
+import { createTokenManager } from "@/src/api/token-manager";
+import type { AppClient } from "@/src/client";
+import type { Services } from "@/src/services/types";
+import { type ClientStores, openClientStores } from "@/src/stores/client-stores";
+import { type Credentials, eraseCredentials, writeCredentials } from "@/src/stores/credentials";
+import { createEncryptedStorage, eraseEncryptedStorage } from "@/src/stores/encrypted-storage";
+import { createPersister } from "@/src/stores/persister";
+import type { SessionEndReason } from "@/src/stores/schema";
+import { createSyncQueue } from "@/src/sync/sync-queue";
+import { importKey } from "@/src/utils/cipher";
+import { startBackgroundWork } from "./background-work";
+
+export async function openStores(
+	services: Services,
+	storageKey: string,
+	signedInUser?: User,
+): Promise<ClientStores | undefined> {
+	const storage = createEncryptedStorage(services.storage, await importKey(storageKey));
+	return openClientStores(createPersister(storage), signedInUser);
+}
+
+/** Builds the client and starts its connection and background work. */
+export function startClient(services: Services, credentials: Credentials, stores: ClientStores): AppClient {
+	let isStopped = false;
+	const tokens = createTokenManager({
+		apiUrl: services.apiUrl,
+		initialTokens: credentials,
+		// A refresh that outlives this client must not touch the next account's credentials.
+		async saveTokens(newTokens) {
+			if (isStopped) throw new Error("The client stopped during a token refresh");
+			await writeCredentials(services.secureStorage, { ...credentials, ...newTokens });
+		},
+		onRevoked() {
+			if (!isStopped) void destroyClient(client, "revoked");
+		},
+	});
+	const client: AppClient = {
+		userId: stores.currentUser.get().id,
+		services,
+		stores,
+		tokens,
+		api: createAuthenticatedApi(services.apiUrl, tokens),
+		socket: createSocket(services.apiUrl),
+		queryClient: createQueryClient(),
+		syncQueue: createSyncQueue(),
+		async stop() {
+			if (isStopped) return;
+			isStopped = true;
+			client.syncQueue.close();
+			stopBackgroundWork();
+			client.queryClient.clear();
+			await stores.persister.close();
+		},
+	};
+	const stopBackgroundWork = startBackgroundWork(client);
+	return client;
+}
+
+/** The key goes first: without it, whatever an interruption leaves is unreadable. */
+export async function eraseAccountData(services: Services): Promise<void> {
+	await eraseCredentials(services.secureStorage);
+	await eraseEncryptedStorage(services.storage);
+}
+
+/** Stops the client and erases its data from the device. */
+export async function destroyClient(client: AppClient, reason: SessionEndReason): Promise<void> {
+	await client.stop();
+	await eraseAccountData(client.services);
+	client.stores.sessionEndReason.set(reason);
+}

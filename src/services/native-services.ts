@@ -1,0 +1,18 @@
+import { nativeAppStateService } from "./app-state/native";
+import { nativeContactsService } from "./contacts/native";
+import { nativeNetworkService } from "./network/native";
+import { nativeSecureStorage, nativeStorage } from "./storage/native";
+import { nativeSystemService } from "./system/native";
+import type { Services } from "./types";
+
+export function createNativeServices(apiUrl: string): Services {
+	return {
+		apiUrl,
+		appState: nativeAppStateService,
+		contacts: nativeContactsService,
+		network: nativeNetworkService,
+		secureStorage: nativeSecureStorage,
+		storage: nativeStorage,
+		system: nativeSystemService,
+	};
+}

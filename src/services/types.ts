@@ -1,0 +1,16 @@
+import type { AppStateService } from "./app-state/types";
+import type { ContactsService } from "./contacts/types";
+import type { NetworkService } from "./network/types";
+import type { KeyValueStorage, SecureStorage } from "./storage/types";
+import type { SystemService } from "./system/types";
+
+/** Everything that the app needs from its environment. An entry point supplies it. */
+export interface Services {
+	apiUrl: string;
+	appState: AppStateService;
+	contacts: ContactsService;
+	network: NetworkService;
+	secureStorage: SecureStorage;
+	storage: KeyValueStorage;
+	system: SystemService;
+}

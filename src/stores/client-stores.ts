@@ -1,0 +1,67 @@
+import type { Conversation } from "@tern/protocol/conversations";
+import type { Presence, User } from "@tern/protocol/users";
+import { createStore } from "tinybase";
+import { type MessageCache, openMessageCache } from "./message-cache";
+import type { Persister } from "./persister";
+import { createRecordTable, createRecordValue, type RecordTable, type RecordValue } from "./records";
+import type { Appearance, ConnectionStatus, OutboxItem, PendingRead, SessionEndReason } from "./schema";
+
+export interface ClientStores {
+	persister: Persister;
+
+	currentUser: RecordValue<User>;
+	appearance: RecordValue<Appearance>;
+	isContactsPromptPending: RecordValue<boolean>;
+
+	conversations: RecordTable<Conversation>;
+	hasLoadedChatList: RecordValue<boolean>;
+	pendingReads: RecordTable<PendingRead>;
+	messageCache: MessageCache;
+
+	outbox: RecordTable<OutboxItem>;
+	/** Unsent text by conversation id. */
+	drafts: RecordTable<string>;
+	saveOutbox(): Promise<void>;
+
+	connectionStatus: RecordValue<ConnectionStatus>;
+	sessionEndReason: RecordValue<SessionEndReason | null>;
+	presences: RecordTable<Presence>;
+	/** User ids by conversation id. */
+	typingUserIds: RecordTable<string[]>;
+}
+
+/** `signedInUser` is given at sign-in. Without it, returns undefined unless an account is stored. */
+export async function openClientStores(persister: Persister, signedInUser?: User): Promise<ClientStores | undefined> {
+	const [account, chatList, outbox] = await Promise.all([
+		persister.openStore("account"),
+		persister.openStore("chat-list"),
+		persister.openStore("outbox"),
+	]);
+	const user = signedInUser ?? createRecordValue<User | null>(account.store, "user", null).get();
+	if (!user) return undefined;
+	const currentUser = createRecordValue(account.store, "user", user);
+	currentUser.set(user);
+	const memoryStore = createStore();
+
+	return {
+		persister,
+
+		currentUser,
+		appearance: createRecordValue<Appearance>(account.store, "appearance", "system"),
+		isContactsPromptPending: createRecordValue(account.store, "isContactsPromptPending", false),
+
+		conversations: createRecordTable(chatList.store, "conversations"),
+		hasLoadedChatList: createRecordValue(chatList.store, "hasLoaded", false),
+		pendingReads: createRecordTable(chatList.store, "pendingReads"),
+		messageCache: await openMessageCache(persister, createRecordTable(chatList.store, "shardIndex")),
+
+		outbox: createRecordTable(outbox.store, "items"),
+		drafts: createRecordTable(outbox.store, "drafts"),
+		saveOutbox: outbox.save,
+
+		connectionStatus: createRecordValue<ConnectionStatus>(memoryStore, "connectionStatus", "connecting"),
+		sessionEndReason: createRecordValue<SessionEndReason | null>(memoryStore, "sessionEndReason", null),
+		presences: createRecordTable(memoryStore, "presences"),
+		typingUserIds: createRecordTable(memoryStore, "typingUserIds"),
+	};
+}

@@ -1,0 +1,98 @@
+import { Mutex } from "async-mutex";
+import { sortBy } from "es-toolkit";
+import { getModuleLogger } from "@/src/logger/logger";
+import type { Unsubscribe } from "@/src/utils/subscriptions";
+import {
+	createMessageShard,
+	type MessageShard,
+	type SyncCursor,
+	selectTrimmedContent,
+	trimShard,
+} from "./message-shard";
+import type { PersistedStore, Persister } from "./persister";
+import type { RecordTable } from "./records";
+
+const logger = getModuleLogger("message-cache");
+const SHARD_PREFIX = "messages/";
+const MAX_SHARD_COUNT = 100;
+
+/** What is known about a shard without loading it. */
+export interface ShardIndexEntry {
+	conversationId: string;
+	cursor: SyncCursor | null;
+	lastUsedAtMs: number;
+}
+
+/** One bounded shard per conversation, loaded on demand. The least recently used shards are evicted. */
+export interface MessageCache {
+	index: RecordTable<ShardIndexEntry>;
+	openShard(conversationId: string): Promise<MessageShard>;
+	deleteShard(conversationId: string): Promise<void>;
+	/** Protects a shard that is on screen from trimming and eviction. */
+	retainShard(conversationId: string): Unsubscribe;
+}
+
+async function openShardStore(persister: Persister, conversationId: string): Promise<PersistedStore> {
+	const name = SHARD_PREFIX + conversationId;
+	const options = { selectContent: selectTrimmedContent };
+	try {
+		return await persister.openStore(name, options);
+	} catch (error) {
+		// A shard holds only copies of server rows, so downloading it again loses nothing.
+		logger.error("rebuilding unreadable shard", { conversationId, error });
+		await persister.deleteStore(name);
+		return persister.openStore(name, options);
+	}
+}
+
+export async function openMessageCache(
+	persister: Persister,
+	index: RecordTable<ShardIndexEntry>,
+): Promise<MessageCache> {
+	const loadedShards = new Map<string, MessageShard>();
+	const retainedIds: string[] = [];
+	const mutex = new Mutex();
+
+	async function deleteShard(conversationId: string): Promise<void> {
+		loadedShards.delete(conversationId);
+		index.delete(conversationId);
+		await persister.deleteStore(SHARD_PREFIX + conversationId);
+	}
+
+	async function evictShards(): Promise<void> {
+		const evictableEntries = index.getAll().filter((entry) => !retainedIds.includes(entry.conversationId));
+		for (const entry of sortBy(evictableEntries, ["lastUsedAtMs"]).slice(0, 1 - MAX_SHARD_COUNT)) {
+			await deleteShard(entry.conversationId);
+		}
+	}
+
+	async function loadShard(conversationId: string): Promise<MessageShard> {
+		if (!index.get(conversationId)) await evictShards();
+		const shard = createMessageShard((await openShardStore(persister, conversationId)).store);
+		shard.cursor.subscribe(() => index.update(conversationId, { cursor: shard.cursor.get() }));
+		loadedShards.set(conversationId, shard);
+		return shard;
+	}
+
+	async function openShard(conversationId: string): Promise<MessageShard> {
+		const shard = loadedShards.get(conversationId) ?? (await loadShard(conversationId));
+		if (!retainedIds.includes(conversationId)) trimShard(shard);
+		index.set(conversationId, { conversationId, cursor: shard.cursor.get(), lastUsedAtMs: Date.now() });
+		return shard;
+	}
+
+	// The app can stop between saving a shard and saving the index. Nothing would ever erase that shard.
+	for (const name of await persister.listStoreNames()) {
+		if (name.startsWith(SHARD_PREFIX) && !index.get(name.slice(SHARD_PREFIX.length))) await persister.deleteStore(name);
+	}
+
+	return {
+		index,
+		openShard: (conversationId) => mutex.runExclusive(() => openShard(conversationId)),
+		deleteShard: (conversationId) => mutex.runExclusive(() => deleteShard(conversationId)),
+		retainShard(conversationId) {
+			retainedIds.push(conversationId);
+			return () => void retainedIds.splice(retainedIds.indexOf(conversationId), 1);
+		},
+	};
+}

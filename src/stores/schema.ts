@@ -1,0 +1,26 @@
+import type { ErrorCode } from "@tern/protocol/errors";
+import type { SendMessageInput } from "@tern/protocol/messages";
+
+export type Appearance = "system" | "light" | "dark";
+export type ConnectionStatus = "connecting" | "online" | "offline";
+export type SessionEndReason = "signed_out" | "revoked";
+
+export interface OutboxItem {
+	clientId: string;
+	payload: SendMessageInput;
+	/** Send order, independent of the device clock. */
+	queueIndex: number;
+	status: "pending" | "failed";
+	attempts: number;
+	nextTryAtMs: number;
+	/** The cause of the latest failure. */
+	errorCode?: ErrorCode;
+	createdAt: string;
+}
+
+/** A read receipt that the server has not acknowledged. */
+export interface PendingRead {
+	conversationId: string;
+	messageId: string;
+	sequence: number;
+}

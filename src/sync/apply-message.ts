@@ -1,0 +1,45 @@
+import type { Conversation } from "@tern/protocol/conversations";
+import type { Message } from "@tern/protocol/messages";
+import type { AppClient } from "@/src/client";
+import { isUnreadMessage } from "@/src/utils/messages";
+import { refreshConversation, storeConversation } from "./conversations";
+import { storeMessages, syncMessages } from "./messages";
+
+/** Applies a message from a live event or an ack, and fetches any changes that it skipped. */
+export async function applyMessage(client: AppClient, message: Message): Promise<void> {
+	const shard = await client.stores.messageCache.openShard(message.conversationId);
+	const cursor = shard.cursor.get();
+	if (cursor && message.changeId === cursor.lastSeenId + 1) {
+		storeMessages(client, shard, [message], { ...cursor, lastSeenId: message.changeId });
+	} else if (!cursor || message.changeId > cursor.lastSeenId || shard.messages.get(message.id)) {
+		storeMessages(client, shard, [message]);
+	} else if (message.senderId === client.userId) {
+		// A sync passed this change without the row: it is erased or too old, and must not come back.
+		client.stores.outbox.delete(message.clientId);
+	}
+
+	await updateChatList(client, message);
+	await syncMessages(client, message.conversationId);
+}
+
+async function updateChatList(client: AppClient, message: Message): Promise<void> {
+	const conversation = client.stores.conversations.get(message.conversationId);
+	if (conversation && message.changeId <= conversation.lastChangeId) return;
+	if (conversation && message.changeId === conversation.lastChangeId + 1 && !message.deleted) {
+		storeConversation(client, applyNextChange(conversation, message, client.userId));
+	} else {
+		// After a gap or a deletion, only the server knows the unread count.
+		await refreshConversation(client, message.conversationId);
+	}
+}
+
+function applyNextChange(conversation: Conversation, message: Message, userId: string): Conversation {
+	const { lastMessage, unreadCount, lastReadSequence } = conversation;
+	const isNew = message.sequence === message.changeId;
+	return {
+		...conversation,
+		lastChangeId: message.changeId,
+		lastMessage: isNew || message.id === lastMessage?.id ? message : lastMessage,
+		unreadCount: isNew && isUnreadMessage(message, userId, lastReadSequence) ? unreadCount + 1 : unreadCount,
+	};
+}

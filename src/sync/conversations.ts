@@ -1,0 +1,60 @@
+import type { Conversation } from "@tern/protocol/conversations";
+import { hasErrorCode } from "@tern/protocol/errors";
+import { sendEvent } from "@/src/api/socket";
+import type { AppClient } from "@/src/client";
+
+// Every function in this file runs inside a sync queue task.
+
+/** Stores a conversation, keeping a read that the server has not seen yet, and reports its delivery. */
+export function storeConversation(client: AppClient, conversation: Conversation): void {
+	const { id, lastMessage } = conversation;
+	const changes: Partial<Conversation> = {};
+
+	const pendingRead = client.stores.pendingReads.get(id);
+	if (pendingRead && pendingRead.sequence >= (lastMessage?.sequence ?? 0)) {
+		changes.lastReadSequence = pendingRead.sequence;
+		changes.unreadCount = 0;
+	}
+
+	const isUndelivered = lastMessage && lastMessage.sequence > conversation.lastDeliveredSequence;
+	const hasIncomingMessage = lastMessage?.senderId !== client.userId || conversation.unreadCount > 0;
+	if (isUndelivered && hasIncomingMessage && conversation.type !== "channel") {
+		sendEvent(client.socket, "message:status", { conversationId: id, messageId: lastMessage.id, status: "delivered" });
+		changes.lastDeliveredSequence = lastMessage.sequence;
+	}
+	client.stores.conversations.set(id, { ...conversation, ...changes });
+}
+
+/** Outbox items stay: the user decides what happens to text that was never sent. */
+export async function eraseConversation({ stores, queryClient }: AppClient, conversationId: string): Promise<void> {
+	stores.conversations.delete(conversationId);
+	stores.pendingReads.delete(conversationId);
+	stores.drafts.delete(conversationId);
+	queryClient.removeQueries({ queryKey: ["conversations", conversationId] });
+	await stores.messageCache.deleteShard(conversationId);
+}
+
+export async function refreshConversation(client: AppClient, conversationId: string): Promise<void> {
+	try {
+		const response = await client.api.get<Conversation>(`/conversations/${conversationId}`);
+		storeConversation(client, response.data);
+	} catch (error) {
+		if (!hasErrorCode(error, "not_member")) throw error;
+		await eraseConversation(client, conversationId);
+	}
+}
+
+export async function refreshConversationList(client: AppClient): Promise<void> {
+	const { conversations, messageCache } = client.stores;
+	const { data } = await client.api.get<{ conversations: Conversation[] }>("/conversations");
+	conversations.runTransaction(() => {
+		for (const conversation of data.conversations) storeConversation(client, conversation);
+	});
+
+	const currentIds = new Set(data.conversations.map(({ id }) => id));
+	const storedIds = [
+		...conversations.getAll().map(({ id }) => id),
+		...messageCache.index.getAll().map((entry) => entry.conversationId),
+	];
+	for (const id of new Set(storedIds)) if (!currentIds.has(id)) await eraseConversation(client, id);
+}

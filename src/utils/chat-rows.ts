@@ -1,0 +1,65 @@
+import type { Message, MessageStatus, Receipt } from "@tern/protocol/messages";
+import { getMessageStatus, isUnreadMessage } from "./messages";
+
+/** Messages from one sender this close together are drawn as one run. */
+const MAX_RUN_GAP_MS = 5 * 60_000;
+
+export interface MessageRow {
+	type: "message";
+	key: string;
+	message: Message;
+	/** Set only for the user's own messages. */
+	status?: MessageStatus;
+	isRunStart: boolean;
+}
+
+export type ChatRow =
+	MessageRow | { type: "day"; key: string; time: string } | { type: "unread"; key: string; unreadCount: number };
+
+/** The sequences after `lastReadSequence`, up to `lastSequence`, were unread when the chat opened. */
+export interface UnreadRange {
+	lastReadSequence: number;
+	lastSequence: number;
+}
+
+interface ChatRowOptions {
+	/** In display order. */
+	messages: Message[];
+	userId: string;
+	receipts: Receipt[];
+	unreadRange: UnreadRange;
+}
+
+function continuesRun(previousRow: ChatRow | undefined, message: Message): boolean {
+	if (previousRow?.type !== "message" || previousRow.message.senderId !== message.senderId) return false;
+	return Date.parse(message.createdAt) - Date.parse(previousRow.message.createdAt) <= MAX_RUN_GAP_MS;
+}
+
+/** Interleaves messages with day separators and the unread divider. */
+export function buildChatRows({ messages, userId, receipts, unreadRange }: ChatRowOptions): ChatRow[] {
+	const unreadMessages = messages.filter(
+		(message) =>
+			message.sequence <= unreadRange.lastSequence && isUnreadMessage(message, userId, unreadRange.lastReadSequence),
+	);
+	const rows: ChatRow[] = [];
+	let latestDayStartMs = 0;
+
+	for (const message of messages) {
+		const dayStartMs = new Date(message.createdAt).setHours(0, 0, 0, 0);
+		if (dayStartMs > latestDayStartMs) {
+			latestDayStartMs = dayStartMs;
+			// Keyed by message: a key that moved when older rows load would drag the scroll position with it.
+			rows.push({ type: "day", key: `day:${message.senderId}:${message.clientId}`, time: message.createdAt });
+		}
+		if (message === unreadMessages[0]) rows.push({ type: "unread", key: "unread", unreadCount: unreadMessages.length });
+		rows.push({
+			type: "message",
+			// The same before and after the ack, so the bubble is not remounted.
+			key: `${message.senderId}:${message.clientId}`,
+			message,
+			status: message.senderId === userId ? getMessageStatus(message, receipts) : undefined,
+			isRunStart: !continuesRun(rows.at(-1), message),
+		});
+	}
+	return rows;
+}

@@ -1,0 +1,12 @@
+import type { Message } from "@tern/protocol/messages";
+
+const MAX_PREVIEW_LENGTH = 200;
+
+export function getTextPreview(text: string): string {
+	return text.trim().slice(0, MAX_PREVIEW_LENGTH).replace(/\s+/g, " ");
+}
+
+/** One line that stands for a message in lists and quotes. */
+export function getMessagePreview(message: Message): string {
+	return getTextPreview(message.body ?? "");
+}

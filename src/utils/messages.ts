@@ -1,0 +1,44 @@
+import type { Message, MessageStatus, Receipt } from "@tern/protocol/messages";
+import type { OutboxItem } from "@/src/stores/schema";
+
+export function isUnreadMessage(message: Message, userId: string, lastReadSequence: number): boolean {
+	return (
+		message.sequence > lastReadSequence && message.senderId !== userId && message.kind !== "system" && !message.deleted
+	);
+}
+
+export function isUnsentMessage({ status }: Message): boolean {
+	return status === "pending" || status === "failed";
+}
+
+/** The tick for one of the user's own messages. */
+export function getMessageStatus(message: Message, receipts: Receipt[]): MessageStatus {
+	if (isUnsentMessage(message)) return message.status;
+	if (receipts.some((receipt) => receipt.readSequence >= message.sequence)) return "read";
+	if (receipts.some((receipt) => receipt.deliveredSequence >= message.sequence)) return "delivered";
+	return "sent";
+}
+
+const unsentMessages = new WeakMap<OutboxItem, Message>();
+
+/** An outbox item in the shape that bubbles and previews draw. An unchanged item gives the same object. */
+export function getUnsentMessage(item: OutboxItem, senderId: string): Message {
+	const message = unsentMessages.get(item) ?? {
+		id: item.clientId,
+		senderId,
+		sequence: 0,
+		changeId: 0,
+		mediaId: null,
+		replyToId: null,
+		forwardedFromId: null,
+		pinned: false,
+		status: item.status,
+		deleted: false,
+		expiresAt: null,
+		editedAt: null,
+		createdAt: item.createdAt,
+		...item.payload,
+	};
+	unsentMessages.set(item, message);
+	return message;
+}
