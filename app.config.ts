@@ -1,0 +1,41 @@
+import type { ExpoConfig } from "expo/config";
+
+const APPLICATION_ID = "app.tern.messenger";
+
+const config: ExpoConfig = {
+	name: "Tern",
+	slug: "tern",
+	scheme: "tern",
+	version: "0.1.0",
+	platforms: ["ios", "android"],
+	orientation: "portrait",
+	userInterfaceStyle: "automatic",
+	icon: "./assets/icon.png",
+	ios: { bundleIdentifier: APPLICATION_ID },
+	android: {
+		package: APPLICATION_ID,
+		adaptiveIcon: {
+			foregroundImage: "./assets/adaptive-icon-foreground.png",
+			monochromeImage: "./assets/adaptive-icon-foreground.png",
+			backgroundImage: "./assets/adaptive-icon-background.png",
+		},
+		// A backup cannot carry the keystore key that decrypts the stores.
+		allowBackup: false,
+		blockedPermissions: ["android.permission.WRITE_CONTACTS"],
+	},
+	plugins: [
+		"expo-router",
+		"expo-font",
+		"expo-localization",
+		["expo-secure-store", { configureAndroidBackup: false, faceIDPermission: false }],
+		["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 140, backgroundColor: "#06172F" }],
+		[
+			"expo-contacts",
+			{ contactsPermission: "Tern checks your contacts' phone numbers to find people you know. It doesn't keep them." },
+		],
+		"./plugins/with-storage-size",
+	],
+	experiments: { typedRoutes: true, reactCompiler: true },
+};
+
+export default config;

@@ -1,0 +1,20 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { Stack } from "expo-router";
+import type { ReactNode } from "react";
+import { OnboardingGate } from "@/components/onboarding/onboarding-gate";
+import { useSession } from "@/contexts/session-context";
+
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function MainLayout(): ReactNode {
+	const { client } = useSession();
+	// The navigator keeps this layout mounted for a moment after sign-out.
+	if (!client) return null;
+	return (
+		<QueryClientProvider client={client.queryClient}>
+			<OnboardingGate>
+				<Stack screenOptions={{ headerShown: false }} />
+			</OnboardingGate>
+		</QueryClientProvider>
+	);
+}

@@ -1,0 +1,71 @@
+import { MAX_DISPLAY_NAME_LENGTH, MAX_USERNAME_LENGTH, MIN_USERNAME_LENGTH } from "@tern/protocol/limits";
+import { profileSchema } from "@tern/protocol/users";
+import AtSign from "lucide-react-native/icons/at-sign";
+import UserRound from "lucide-react-native/icons/user-round";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Avatar } from "@/components/ui/avatar";
+import { FormField } from "@/components/ui/form-field";
+import { FormScreen } from "@/components/ui/form-screen";
+import { useClient } from "@/contexts/session-context";
+import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useValidatedForm } from "@/hooks/useValidatedForm";
+import { updateAccount } from "@/src/actions/account";
+
+interface ProfileFormProps {
+	header: ReactNode;
+	title: string;
+	submitLabel: string;
+	onSaved?(): void;
+}
+
+export function ProfileForm({ onSaved, ...screenProps }: ProfileFormProps): ReactNode {
+	const { t } = useTranslation();
+	const client = useClient();
+	const user = useCurrentUser();
+	const form = useValidatedForm({
+		schema: profileSchema,
+		// Until profile setup, the username is a generated one that the user never chose.
+		defaultValues: { displayName: user.displayName, username: user.displayName ? user.username : "" },
+		async onSubmit(profile) {
+			await updateAccount(client, profile);
+			onSaved?.();
+		},
+	});
+	const displayName = useWatch({ control: form.control, name: "displayName" }).trim();
+
+	return (
+		<FormScreen
+			{...screenProps}
+			illustration={<Avatar id={user.id} name={displayName} icon={displayName ? undefined : UserRound} size={72} />}
+			subtitle={t("auth.profile.subtitle")}
+			form={form}
+		>
+			<FormField
+				control={form.control}
+				name="displayName"
+				label={t("auth.profile.name")}
+				icon={UserRound}
+				invalidText={t("auth.profile.nameInvalid", { maxLength: MAX_DISPLAY_NAME_LENGTH })}
+				autoComplete="name"
+				autoCapitalize="words"
+				onSubmitEditing={() => form.setFocus("username")}
+			/>
+			<FormField
+				control={form.control}
+				name="username"
+				label={t("auth.profile.username")}
+				icon={AtSign}
+				hint={t("auth.profile.usernameHint")}
+				invalidText={t("auth.profile.usernameInvalid", {
+					minLength: MIN_USERNAME_LENGTH,
+					maxLength: MAX_USERNAME_LENGTH,
+				})}
+				autoCapitalize="none"
+				autoCorrect={false}
+				onSubmitEditing={form.submitForm}
+			/>
+		</FormScreen>
+	);
+}

@@ -1,0 +1,86 @@
+import { router } from "expo-router";
+import BellOff from "lucide-react-native/icons/bell-off";
+import Pin from "lucide-react-native/icons/pin";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StatusIcon } from "@/components/chat/status-icon";
+import { ConversationAvatar } from "@/components/conversation-avatar";
+import { CountBadge } from "@/components/ui/count-badge";
+import { Icon } from "@/components/ui/icon";
+import { PressableRow } from "@/components/ui/pressable-row";
+import { SwipeActions } from "@/components/ui/swipe-actions";
+import { Text } from "@/components/ui/text";
+import { useClient } from "@/contexts/session-context";
+import { useRecord } from "@/hooks/useStore";
+import type { ChatListEntry } from "@/src/utils/chat-list";
+import { formatListTime } from "@/src/utils/dates";
+import { getMessagePreview } from "@/src/utils/message-preview";
+import { getMessageStatus, getUnsentMessage } from "@/src/utils/messages";
+import { getConversationTitle } from "@/src/utils/names";
+import { CHAT_AVATAR_SIZE, ChatRowLayout } from "./chat-row-layout";
+import { listConversationActions } from "./conversation-actions";
+import { ConversationPreview } from "./conversation-preview";
+
+interface ConversationRowProps extends ChatListEntry {
+	onOpenMenu(conversationId: string): void;
+}
+
+export const ConversationRow = memo(function ConversationRow({
+	conversation,
+	unsentItem,
+	onOpenMenu,
+}: ConversationRowProps): ReactNode {
+	const { t } = useTranslation();
+	const client = useClient();
+	const { id, muted, pinned, unreadCount } = conversation;
+	const presence = useRecord(client.stores.presences, conversation.peer?.id);
+	const title = getConversationTitle(conversation);
+	const message = unsentItem ? getUnsentMessage(unsentItem, client.userId) : conversation.lastMessage;
+	const labelParts = [
+		title,
+		unreadCount > 0 && t("chat.unreadMessages", { count: unreadCount }),
+		pinned && t("chatList.pinned"),
+		muted && t("chatList.muted"),
+		message && getMessagePreview(message),
+	];
+
+	return (
+		<SwipeActions itemId={id} actions={listConversationActions(client, conversation)}>
+			<PressableRow
+				aria-label={labelParts.filter(Boolean).join(", ")}
+				accessibilityActions={[{ name: "longpress", label: t("common.options") }]}
+				onAccessibilityAction={() => onOpenMenu(id)}
+				onPress={() => router.push(`/chat/${id}`)}
+				onLongPress={() => onOpenMenu(id)}
+			>
+				<ChatRowLayout
+					avatar={
+						<ConversationAvatar conversation={conversation} size={CHAT_AVATAR_SIZE} isOnline={presence?.online} />
+					}
+					title={title}
+					titleMark={muted && <Icon icon={BellOff} color="textSecondary" size={15} />}
+					time={
+						message && (
+							<>
+								{message.senderId === client.userId && (
+									<StatusIcon status={getMessageStatus(message, conversation.receipts)} />
+								)}
+								<Text variant="caption" color="textSecondary">
+									{formatListTime(message.createdAt)}
+								</Text>
+							</>
+						)
+					}
+					preview={<ConversationPreview conversation={conversation} message={message} />}
+					badge={
+						unreadCount > 0 ? (
+							<CountBadge count={unreadCount} isMuted={muted} />
+						) : (
+							pinned && <Icon icon={Pin} color="borderStrong" size={16} isFilled />
+						)
+					}
+				/>
+			</PressableRow>
+		</SwipeActions>
+	);
+});

@@ -1,0 +1,44 @@
+import type { Conversation } from "@tern/protocol/conversations";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { EmptyState } from "@/components/ui/empty-state";
+import { SkeletonRows } from "@/components/ui/skeleton-rows";
+import { useClient } from "@/contexts/session-context";
+import { useChatRows } from "@/hooks/useChatRows";
+import { useStoreValue } from "@/hooks/useStore";
+import { requestMessageSync } from "@/src/actions/messages";
+import type { MessageShard } from "@/src/stores/message-shard";
+import { MessageList } from "./message-list";
+
+interface ChatHistoryProps {
+	conversation: Conversation;
+	shard: MessageShard;
+}
+
+/** The message list, or why there is none. */
+export function ChatHistory({ conversation, shard }: ChatHistoryProps): ReactNode {
+	const { t } = useTranslation();
+	const client = useClient();
+	const rows = useChatRows(conversation, shard);
+	const isOffline = useStoreValue(client.stores.connectionStatus) === "offline";
+
+	useEffect(() => requestMessageSync(client, conversation.id), [client, conversation.id]);
+
+	function renderPlaceholder(): ReactNode {
+		if (!conversation.lastMessage)
+			return <EmptyState icon={MessageCircle} title={t("chat.emptyTitle")} message={t("chat.emptyMessage")} />;
+		if (isOffline)
+			return <EmptyState icon={WifiOff} title={t("chat.offlineTitle")} message={t("chat.offlineMessage")} />;
+		return <SkeletonRows />;
+	}
+
+	if (rows.length > 0) return <MessageList conversation={conversation} shard={shard} rows={rows} />;
+	return <ScrollView contentContainerStyle={styles.placeholder}>{renderPlaceholder()}</ScrollView>;
+}
+
+const styles = StyleSheet.create({
+	placeholder: { flexGrow: 1 },
+});

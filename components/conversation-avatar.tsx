@@ -1,0 +1,19 @@
+import type { Conversation } from "@tern/protocol/conversations";
+import Megaphone from "lucide-react-native/icons/megaphone";
+import Users from "lucide-react-native/icons/users";
+import type { ReactNode } from "react";
+import { Avatar } from "@/components/ui/avatar";
+import { getConversationTitle } from "@/src/utils/names";
+import { UserAvatar } from "./user-avatar";
+
+interface ConversationAvatarProps {
+	conversation: Conversation;
+	size: number;
+	isOnline?: boolean;
+}
+
+export function ConversationAvatar({ conversation, size, isOnline }: ConversationAvatarProps): ReactNode {
+	if (conversation.peer) return <UserAvatar user={conversation.peer} size={size} isOnline={isOnline} />;
+	const icon = conversation.type === "channel" ? Megaphone : Users;
+	return <Avatar id={conversation.id} name={getConversationTitle(conversation)} icon={icon} size={size} />;
+}

@@ -1,0 +1,34 @@
+import LogOut from "lucide-react-native/icons/log-out";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { ListRow } from "@/components/ui/list-row";
+import { useClient } from "@/contexts/session-context";
+import { useRecords } from "@/hooks/useStore";
+import { signOut } from "@/src/actions/session";
+
+export function SignOutRow(): ReactNode {
+	const { t } = useTranslation();
+	const client = useClient();
+	const unsentCount = useRecords(client.stores.outbox).length;
+	const [isConfirming, setIsConfirming] = useState(false);
+	return (
+		<>
+			<ListRow icon={LogOut} title={t("settings.signOut.label")} onPress={() => setIsConfirming(true)} />
+			{isConfirming && (
+				<ConfirmDialog
+					title={t("settings.signOut.title")}
+					message={
+						unsentCount > 0
+							? t("settings.signOut.unsentMessage", { count: unsentCount })
+							: t("settings.signOut.message")
+					}
+					confirmLabel={t("settings.signOut.label")}
+					isDestructive={unsentCount > 0}
+					onConfirm={() => signOut(client)}
+					onClose={() => setIsConfirming(false)}
+				/>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,68 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { FormSubmission } from "@/hooks/useValidatedForm";
+import { SPACING } from "@/theme/metrics";
+import { Banner } from "./banner";
+import { Button } from "./button";
+import { Screen } from "./screen";
+import { ScrollContent } from "./scroll-content";
+import { Text } from "./text";
+
+interface FormScreenProps {
+	header: ReactNode;
+	illustration?: ReactNode;
+	title: string;
+	subtitle: string;
+	form: FormSubmission;
+	submitLabel: string;
+	aboveButton?: ReactNode;
+	belowButton?: ReactNode;
+	children: ReactNode;
+}
+
+/** A full-screen form: a large title, the fields, and one main button at the bottom. */
+export function FormScreen({
+	header,
+	illustration,
+	title,
+	subtitle,
+	form,
+	submitLabel,
+	aboveButton,
+	belowButton,
+	children,
+}: FormScreenProps): ReactNode {
+	return (
+		<Screen>
+			{header}
+			<ScrollContent>
+				<View style={styles.body}>
+					{illustration}
+					<View style={styles.titles}>
+						<Text role="heading" variant="largeTitle">
+							{title}
+						</Text>
+						<Text color="textSecondary">{subtitle}</Text>
+					</View>
+					{children}
+					{form.errorText !== undefined && (
+						<Banner variant="danger" icon={CircleAlert}>
+							{form.errorText}
+						</Banner>
+					)}
+				</View>
+				{aboveButton}
+				<View>
+					<Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submitForm} />
+					{belowButton}
+				</View>
+			</ScrollContent>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	body: { flexGrow: 1, gap: SPACING.xl, paddingTop: SPACING.lg },
+	titles: { gap: SPACING.sm, marginBottom: SPACING.md },
+});

@@ -1,0 +1,81 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { ColorToken } from "@/theme/colors";
+import { SIZE, SPACING } from "@/theme/metrics";
+import { createStylesHook } from "@/theme/theme-context";
+import { Icon, type IconComponent } from "./icon";
+import { PressableRow } from "./pressable-row";
+import type { PressableScaleProps } from "./pressable-scale";
+import { Text } from "./text";
+
+export interface ListRowProps
+	extends Pick<PressableScaleProps, "onPress" | "onLongPress" | "role" | "aria-checked" | "aria-label"> {
+	title: string;
+	subtitle?: string;
+	/** The current value, at the trailing edge. */
+	value?: string;
+	icon?: IconComponent;
+	/** An avatar in place of the icon. It makes the title bold. */
+	leading?: ReactNode;
+	trailing?: ReactNode;
+	color?: ColorToken;
+	/** For a row that opens another screen. */
+	hasChevron?: boolean;
+}
+
+export function ListRow({
+	title,
+	subtitle,
+	value,
+	icon,
+	leading,
+	trailing,
+	color,
+	hasChevron,
+	...props
+}: ListRowProps): ReactNode {
+	const styles = useStyles();
+	const Container = props.onPress ? PressableRow : View;
+	return (
+		<Container {...props} style={styles.row}>
+			{leading ?? (icon && <Icon icon={icon} color={color} />)}
+			<View style={styles.content}>
+				<View style={styles.labels}>
+					<Text color={color} weight={leading ? "semibold" : "regular"} numberOfLines={leading ? 1 : undefined}>
+						{title}
+					</Text>
+					{subtitle !== undefined && (
+						<Text variant="caption" color="textSecondary">
+							{subtitle}
+						</Text>
+					)}
+				</View>
+				{value !== undefined && (
+					<Text variant="bodySmall" color="textSecondary" numberOfLines={1} style={styles.value}>
+						{value}
+					</Text>
+				)}
+				{trailing}
+				{hasChevron && <Icon icon={ChevronRight} color="borderStrong" size={18} />}
+			</View>
+		</Container>
+	);
+}
+
+const useStyles = createStylesHook((colors) => ({
+	row: { flexDirection: "row", alignItems: "center", gap: SPACING.lg, paddingLeft: SPACING.xl },
+	content: {
+		flex: 1,
+		minHeight: SIZE.control,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACING.md,
+		paddingVertical: SPACING.md,
+		paddingRight: 14,
+		borderBottomWidth: StyleSheet.hairlineWidth,
+		borderBottomColor: colors.border,
+	},
+	labels: { flexGrow: 1, flexShrink: 1, alignItems: "flex-start" },
+	value: { maxWidth: "55%" },
+}));

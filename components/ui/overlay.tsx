@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { MOTION } from "@/theme/metrics";
+import { createStylesHook } from "@/theme/theme-context";
+import { ToastHost } from "./toast-host";
+
+interface OverlayProps {
+	/** Called by a tap outside, Android Back and the screen reader's escape gesture. */
+	onClose(): void;
+	style?: StyleProp<ViewStyle>;
+	children: ReactNode;
+}
+
+/** The base of every sheet, dialog and menu. It is open for as long as it is mounted. */
+export function Overlay({ onClose, style, children }: OverlayProps): ReactNode {
+	const { t } = useTranslation();
+	const styles = useStyles();
+	return (
+		<Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+			<GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
+				<Animated.View entering={FadeIn.duration(MOTION.fadeMs)} style={[StyleSheet.absoluteFill, styles.backdrop]}>
+					<Pressable role="button" aria-label={t("common.dismiss")} onPress={onClose} style={styles.fill} />
+				</Animated.View>
+				<KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={[styles.fill, style]}>
+					{children}
+				</KeyboardAvoidingView>
+				{/* A native modal covers the root's toasts. */}
+				<ToastHost />
+			</GestureHandlerRootView>
+		</Modal>
+	);
+}
+
+const useStyles = createStylesHook((colors) => ({
+	fill: { flex: 1 },
+	backdrop: { backgroundColor: colors.backdrop },
+}));

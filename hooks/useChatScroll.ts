@@ -1,0 +1,43 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { type RefObject, useEffect, useRef, useState } from "react";
+import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from "react-native";
+import type { ChatRow } from "@/src/utils/chat-rows";
+
+/** Within this distance of the end, the user is reading the latest messages. */
+const LATEST_DISTANCE = 120;
+
+interface ChatScroll {
+	isAtLatest: boolean;
+	/** Opens the chat at its first unread message. */
+	initialScrollIndex?: number;
+	handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
+	/** Keeps the latest message in view when the keyboard or the composer shrinks the list. */
+	handleLayout(event: LayoutChangeEvent): void;
+	scrollToLatest(): void;
+}
+
+export function useChatScroll(listRef: RefObject<FlashListRef<ChatRow> | null>, rows: ChatRow[]): ChatScroll {
+	const [isAtLatest, setIsAtLatest] = useState(true);
+	const [dividerIndex] = useState(() => rows.findIndex((row) => row.type === "unread"));
+	const listHeightRef = useRef(0);
+	const lastRow = rows.at(-1);
+	const pendingRowKey = lastRow?.type === "message" && lastRow.status === "pending" ? lastRow.key : undefined;
+
+	// Sending always reveals the sent message.
+	useEffect(() => {
+		if (pendingRowKey) listRef.current?.scrollToEnd({ animated: true });
+	}, [listRef, pendingRowKey]);
+
+	return {
+		isAtLatest,
+		initialScrollIndex: dividerIndex >= 0 ? dividerIndex : undefined,
+		handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+			setIsAtLatest(contentSize.height - layoutMeasurement.height - contentOffset.y < LATEST_DISTANCE);
+		},
+		handleLayout({ nativeEvent: { layout } }) {
+			if (isAtLatest && layout.height < listHeightRef.current) listRef.current?.scrollToEnd({ animated: false });
+			listHeightRef.current = layout.height;
+		},
+		scrollToLatest: () => listRef.current?.scrollToEnd({ animated: true }),
+	};
+}
