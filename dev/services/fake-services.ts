@@ -1,0 +1,19 @@
+import { nativeAppStateService } from "@/src/services/app-state/native";
+import { nativeNetworkService } from "@/src/services/network/native";
+import type { Services } from "@/src/services/types";
+import { createFakeContactsService } from "./fake-contacts";
+import type { FakeDevice } from "./fake-device";
+import { createFakeSystemService } from "./fake-system";
+
+/** Shared by the preview and the app's tests. A native adapter that runs everywhere needs no fake. */
+export function createFakeServices(apiUrl: string, device: FakeDevice): Services {
+	return {
+		apiUrl,
+		appState: nativeAppStateService,
+		contacts: createFakeContactsService(device),
+		network: nativeNetworkService,
+		secureStorage: device.storage,
+		storage: device.storage,
+		system: createFakeSystemService(device),
+	};
+}

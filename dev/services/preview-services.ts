@@ -1,0 +1,28 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Alert, Platform } from "react-native";
+import type { Services } from "@/src/services/types";
+import type { FakeDevice } from "./fake-device";
+import { createFakeServices } from "./fake-services";
+import { createFakeStorage } from "./fake-storage";
+
+/** Session storage makes each tab a separate device. */
+function createBrowserDevice(): FakeDevice {
+	return { storage: createFakeStorage(sessionStorage), askUser: async (question) => confirm(question) };
+}
+
+function createPhoneDevice(): FakeDevice {
+	return {
+		storage: AsyncStorage,
+		askUser: (question) =>
+			new Promise((resolve) => {
+				Alert.alert(question, undefined, [
+					{ text: "No", onPress: () => resolve(false) },
+					{ text: "Yes", onPress: () => resolve(true) },
+				]);
+			}),
+	};
+}
+
+export function createPreviewServices(apiUrl: string): Services {
+	return createFakeServices(apiUrl, Platform.OS === "web" ? createBrowserDevice() : createPhoneDevice());
+}
