@@ -1,0 +1,45 @@
+import { EventEmitter } from "node:events";
+import { createFakeServices } from "@/dev/services/fake-services";
+import { createFakeStorage } from "@/dev/services/fake-storage";
+import { registerCleanup } from "./cleanup";
+import { startNetworkProxy } from "./network-proxy";
+
+/** A phone with its own storage and network. */
+export async function createTestDevice(server, { grantsPermissions = true } = {}) {
+	const proxy = await startNetworkProxy(server.url);
+	registerCleanup(proxy.stop);
+	const events = new EventEmitter().setMaxListeners(0);
+	const storedEntries = {};
+	const keychainEntries = {};
+	let isForeground = true;
+
+	function subscribeToEvent(eventName, listener) {
+		events.on(eventName, listener);
+		return () => void events.off(eventName, listener);
+	}
+
+	return {
+		proxy,
+		storedEntries,
+		keychainEntries,
+		services: {
+			...createFakeServices(proxy.url, {
+				storage: createFakeStorage(storedEntries),
+				askUser: async () => grantsPermissions,
+			}),
+			secureStorage: createFakeStorage(keychainEntries),
+			network: { onChange: (listener) => subscribeToEvent("network", listener) },
+			appState: { isForeground: () => isForeground, onChange: (listener) => subscribeToEvent("appState", listener) },
+		},
+		setOnline(isOnline) {
+			proxy.isOnline = isOnline;
+			proxy.dropsResponses = false;
+			proxy.closeConnections();
+			events.emit("network");
+		},
+		setForeground(value) {
+			isForeground = value;
+			events.emit("appState");
+		},
+	};
+}
