@@ -20,7 +20,8 @@ function createProject(platform, testMatch) {
 			// The Node build, because the tests reach real servers.
 			"^axios$": require.resolve("axios"),
 			// The source, as in Metro. The precompiled build has lost its worklets.
-			"/ReanimatedSwipeable$": "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+			"^react-native-gesture-handler/ReanimatedSwipeable$":
+				"react-native-gesture-handler/src/components/ReanimatedSwipeable",
 		},
 		setupFilesAfterEnv: ["<rootDir>/src/__tests__/support/jest-setup.js"],
 	};
