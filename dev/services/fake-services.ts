@@ -2,6 +2,7 @@ import { nativeAppStateService } from "@/src/services/app-state/native";
 import { nativeNetworkService } from "@/src/services/network/native";
 import type { Services } from "@/src/services/types";
 import { createFakeContactsService } from "./fake-contacts";
+import { fakeDateTimePickerService } from "./fake-date-time-picker";
 import type { FakeDevice } from "./fake-device";
 import { createFakeSystemService } from "./fake-system";
 
@@ -11,6 +12,7 @@ export function createFakeServices(apiUrl: string, device: FakeDevice): Services
 		apiUrl,
 		appState: nativeAppStateService,
 		contacts: createFakeContactsService(device),
+		dateTimePicker: fakeDateTimePickerService,
 		network: nativeNetworkService,
 		secureStorage: device.storage,
 		storage: device.storage,

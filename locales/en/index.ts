@@ -4,6 +4,7 @@ import chat from "./chat.json";
 import chatList from "./chat-list.json";
 import common from "./common.json";
 import contacts from "./contacts.json";
+import dateTime from "./date-time.json";
 import errors from "./errors.json";
 import legal from "./legal.json";
 import settings from "./settings.json";
@@ -14,6 +15,7 @@ export const en = {
 	chatList,
 	common,
 	contacts,
+	dateTime,
 	errors: errors satisfies Record<ErrorCode, string>,
 	legal,
 	settings,

@@ -1,5 +1,6 @@
 import { nativeAppStateService } from "./app-state/native";
 import { nativeContactsService } from "./contacts/native";
+import { nativeDateTimePickerService } from "./date-time-picker/native";
 import { nativeNetworkService } from "./network/native";
 import { nativeSecureStorage, nativeStorage } from "./storage/native";
 import { nativeSystemService } from "./system/native";
@@ -10,6 +11,7 @@ export function createNativeServices(apiUrl: string): Services {
 		apiUrl,
 		appState: nativeAppStateService,
 		contacts: nativeContactsService,
+		dateTimePicker: nativeDateTimePickerService,
 		network: nativeNetworkService,
 		secureStorage: nativeSecureStorage,
 		storage: nativeStorage,

@@ -1,5 +1,6 @@
 import type { AppStateService } from "./app-state/types";
 import type { ContactsService } from "./contacts/types";
+import type { DateTimePickerService } from "./date-time-picker/types";
 import type { NetworkService } from "./network/types";
 import type { KeyValueStorage, SecureStorage } from "./storage/types";
 import type { SystemService } from "./system/types";
@@ -9,6 +10,7 @@ export interface Services {
 	apiUrl: string;
 	appState: AppStateService;
 	contacts: ContactsService;
+	dateTimePicker: DateTimePickerService;
 	network: NetworkService;
 	secureStorage: SecureStorage;
 	storage: KeyValueStorage;
