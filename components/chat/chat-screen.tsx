@@ -1,5 +1,5 @@
 import type { Conversation } from "@tern/protocol/conversations";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ConnectionBanner } from "@/components/connection-banner";
 import { KeyboardInsetView } from "@/components/ui/keyboard-inset-view";
@@ -15,13 +15,14 @@ interface ChatScreenProps {
 
 export function ChatScreen({ conversation }: ChatScreenProps): ReactNode {
 	const shard = useMessageShard(conversation.id);
+	const [replyToId, setReplyToId] = useState<string>();
 	return (
 		<Screen>
 			<ChatHeader conversation={conversation} />
 			<ConnectionBanner />
 			<KeyboardInsetView>
 				<View style={styles.history}>{shard && <ChatHistory conversation={conversation} shard={shard} />}</View>
-				<Composer conversationId={conversation.id} />
+				<Composer conversation={conversation} replyToId={replyToId} onEndReply={() => setReplyToId(undefined)} />
 			</KeyboardInsetView>
 		</Screen>
 	);

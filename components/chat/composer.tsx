@@ -1,3 +1,4 @@
+import type { Conversation } from "@tern/protocol/conversations";
 import { MAX_MESSAGE_LENGTH } from "@tern/protocol/limits";
 import { hasVisibleCharacter } from "@tern/protocol/text";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
@@ -14,21 +15,32 @@ import { sendTextMessage } from "@/src/actions/messages";
 import { playHaptic } from "@/src/utils/haptics";
 import { showToast } from "@/src/utils/toast";
 import { SPACING } from "@/theme/metrics";
+import { AttachMenuButton } from "./attach-menu-button";
 
 interface ComposerProps {
-	conversationId: string;
+	conversation: Conversation;
+	/** The message that the next one, of any kind, replies to. */
+	replyToId?: string;
+	onEndReply(): void;
 }
 
-export function Composer({ conversationId }: ComposerProps): ReactNode {
+export function Composer({ conversation, replyToId, onEndReply }: ComposerProps): ReactNode {
+	const conversationId = conversation.id;
 	const { t } = useTranslation();
 	const client = useClient();
 	const { text, changeText, replaceText } = useDraft(conversationId);
 	const excessLength = text.trim().length - MAX_MESSAGE_LENGTH;
 
+	/** Returns the `replyToId` for a message that is being sent, and ends the reply. */
+	function consumeReplyToId(): string | undefined {
+		onEndReply();
+		return replyToId;
+	}
+
 	function handleSend(): void {
 		playHaptic("light");
 		replaceText("");
-		sendTextMessage(client, conversationId, text).catch(() => {
+		sendTextMessage(client, conversationId, text, consumeReplyToId()).catch(() => {
 			replaceText(text);
 			showToast(t("chat.saveFailed"), "error");
 		});
@@ -42,6 +54,7 @@ export function Composer({ conversationId }: ComposerProps): ReactNode {
 				</Banner>
 			)}
 			<View style={styles.controls}>
+				<AttachMenuButton conversationId={conversationId} consumeReplyToId={consumeReplyToId} />
 				<ComposerInput label={t("chat.messagePlaceholder")} value={text} onChangeText={changeText} />
 				<IconButton
 					icon={ArrowUp}

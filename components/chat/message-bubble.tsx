@@ -1,22 +1,20 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { MessageRow } from "@/src/utils/chat-rows";
 import { formatTime } from "@/src/utils/dates";
-import { getTextDirection } from "@/src/utils/text-direction";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
-import { MessageFooter, MessageFooterSpacer } from "./message-footer";
-import { MessageText } from "./message-text";
+import { MessageContent } from "./message-content";
 
-export type MessageBubbleProps = Pick<MessageRow, "message" | "status" | "isRunStart">;
+export type MessageBubbleProps = Omit<MessageRow, "type" | "key">;
 
 export function MessageBubble({ message, status, isRunStart }: MessageBubbleProps): ReactNode {
+	const { t } = useTranslation();
 	const styles = useStyles();
 	const isOwn = status !== undefined;
-	const text = message.body ?? "";
-	const footer = { label: formatTime(message.createdAt), status };
-	// Right-to-left text ends on the left, so its last line has no free room under the footer.
-	const isFooterOverlaid = getTextDirection(text) === "ltr";
+	const time = formatTime(message.createdAt);
+	const label = message.editedAt ? t("chat.editedAt", { time }) : time;
 
 	return (
 		<View
@@ -26,14 +24,13 @@ export function MessageBubble({ message, status, isRunStart }: MessageBubbleProp
 				!isRunStart && (isOwn ? styles.continuedOwnBubble : styles.continuedIncomingBubble),
 			]}
 		>
-			<MessageText text={text} isOwn={isOwn} trailing={isFooterOverlaid && <MessageFooterSpacer {...footer} />} />
-			<MessageFooter {...footer} isOverlaid={isFooterOverlaid} />
+			<MessageContent message={message} isOwn={isOwn} footer={{ label, status }} />
 		</View>
 	);
 }
 
 const useStyles = createStylesHook((colors) => ({
-	bubble: { paddingHorizontal: 13, paddingVertical: SPACING.md, borderRadius: RADIUS.lg },
+	bubble: { paddingHorizontal: 13, paddingVertical: SPACING.md, borderRadius: RADIUS.lg, overflow: "hidden" },
 	ownBubble: { borderBottomRightRadius: RADIUS.xs, backgroundColor: colors.primary },
 	incomingBubble: { borderBottomLeftRadius: RADIUS.xs, backgroundColor: colors.surface },
 	continuedOwnBubble: { borderTopRightRadius: RADIUS.xs },

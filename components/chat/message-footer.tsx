@@ -8,7 +8,7 @@ import { StatusIcon } from "./status-icon";
 const CHARACTER_WIDTH = 6.2;
 const STATUS_ICON_WIDTH = 19;
 
-interface FooterContent {
+export interface FooterContent {
 	label: string;
 	/** Set only for the user's own messages. */
 	status?: MessageStatus;

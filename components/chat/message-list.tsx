@@ -73,7 +73,9 @@ export function MessageList({ conversation, shard, rows }: MessageListProps): Re
 			{!scroll.isAtLatest && (
 				<ScrollToLatestButton unreadCount={conversation.unreadCount} onPress={scroll.scrollToLatest} />
 			)}
-			{menuMessage && <MessageMenu message={menuMessage} onClose={() => setMenuMessage(undefined)} />}
+			{menuMessage && (
+				<MessageMenu conversation={conversation} message={menuMessage} onClose={() => setMenuMessage(undefined)} />
+			)}
 		</View>
 	);
 }

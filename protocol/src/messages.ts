@@ -1,5 +1,7 @@
 import { z } from "zod";
 import { MAX_MESSAGE_LENGTH } from "./limits";
+import { createPollSchema, type Poll } from "./polls";
+import type { ReactionCount } from "./reactions";
 import { createRequiredTextSchema, idSchema } from "./text";
 
 export type MessageKind = "text" | "voice" | "image" | "video" | "file" | "poll" | "system";
@@ -28,6 +30,13 @@ export interface Message {
 	expiresAt: string | null;
 	editedAt: string | null;
 	createdAt: string;
+	poll: Poll | null;
+	/** The most used first. */
+	reactions: ReactionCount[];
+	/** The viewer's `emojiCode`. Absent from a broadcast. */
+	ownReaction?: string | null;
+	/** The viewer's vote in the poll. Absent from a broadcast. */
+	ownOptionIndexes?: number[];
 }
 
 export interface MessagePage {
@@ -54,12 +63,20 @@ export interface StatusEvent extends UpdateStatusInput {
 
 const counterSchema = z.int32().nonnegative();
 
-export const sendMessageSchema = z.object({
+export const messageBodySchema = createRequiredTextSchema(MAX_MESSAGE_LENGTH);
+
+const baseSendSchema = z.object({
 	conversationId: idSchema,
 	clientId: idSchema,
-	kind: z.literal("text"),
-	body: createRequiredTextSchema(MAX_MESSAGE_LENGTH),
+	replyToId: idSchema.optional(),
+	/** The server copies this message's content. The content in the payload only draws the pending bubble. */
+	forwardedFromId: idSchema.optional(),
 });
+
+export const sendMessageSchema = z.discriminatedUnion("kind", [
+	baseSendSchema.extend({ kind: z.literal("text"), body: messageBodySchema }),
+	baseSendSchema.extend({ kind: z.literal("poll"), poll: createPollSchema }),
+]);
 
 export const syncMessagesSchema = z.object({
 	conversationId: idSchema,

@@ -7,7 +7,7 @@ import { addToOutbox } from "@/src/sync/outbox";
 import { createId } from "@/src/utils/ids";
 
 /** Resolves once the message is on disk. Rejects, with nothing queued, when it is invalid or cannot be saved. */
-async function queueMessage(client: AppClient, input: SendMessageInput): Promise<void> {
+export async function queueMessage(client: AppClient, input: SendMessageInput): Promise<void> {
 	addToOutbox(client, sendMessageSchema.parse(input));
 	try {
 		await client.stores.saveOutbox();
@@ -17,8 +17,13 @@ async function queueMessage(client: AppClient, input: SendMessageInput): Promise
 	}
 }
 
-export function sendTextMessage(client: AppClient, conversationId: string, body: string): Promise<void> {
-	return queueMessage(client, { conversationId, clientId: createId(), kind: "text", body });
+export function sendTextMessage(
+	client: AppClient,
+	conversationId: string,
+	body: string,
+	replyToId?: string,
+): Promise<void> {
+	return queueMessage(client, { conversationId, clientId: createId(), kind: "text", body, replyToId });
 }
 
 export function retryUnsentMessage(client: AppClient, clientId: string): void {

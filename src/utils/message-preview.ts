@@ -1,4 +1,5 @@
 import type { Message } from "@tern/protocol/messages";
+import { t } from "i18next";
 
 const MAX_PREVIEW_LENGTH = 200;
 
@@ -8,5 +9,7 @@ export function getTextPreview(text: string): string {
 
 /** One line that stands for a message in lists and quotes. */
 export function getMessagePreview(message: Message): string {
+	if (message.deleted) return t("chat.deletedMessage");
+	if (message.poll) return t("chat.poll.preview", { question: message.poll.question });
 	return getTextPreview(message.body ?? "");
 }

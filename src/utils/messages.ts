@@ -1,4 +1,5 @@
 import type { Message, MessageStatus, Receipt } from "@tern/protocol/messages";
+import { createEmptyPoll } from "@tern/protocol/polls";
 import type { OutboxItem } from "@/src/stores/schema";
 
 export function isUnreadMessage(message: Message, userId: string, lastReadSequence: number): boolean {
@@ -28,6 +29,7 @@ export function getUnsentMessage(item: OutboxItem, senderId: string): Message {
 		senderId,
 		sequence: 0,
 		changeId: 0,
+		body: null,
 		mediaId: null,
 		replyToId: null,
 		forwardedFromId: null,
@@ -37,7 +39,9 @@ export function getUnsentMessage(item: OutboxItem, senderId: string): Message {
 		expiresAt: null,
 		editedAt: null,
 		createdAt: item.createdAt,
+		reactions: [],
 		...item.payload,
+		poll: item.payload.kind === "poll" ? createEmptyPoll(item.payload.poll) : null,
 	};
 	unsentMessages.set(item, message);
 	return message;

@@ -1,4 +1,5 @@
 import type { MessageKind } from "@tern/protocol/messages";
+import type { CreatePollInput } from "@tern/protocol/polls";
 import type { Database } from "../core/database";
 
 export interface NewMessage {
@@ -10,6 +11,7 @@ export interface NewMessage {
 	mediaId?: string;
 	replyToId?: string;
 	forwardedFromId?: string;
+	poll?: CreatePollInput;
 }
 
 export interface InsertResult {
@@ -32,7 +34,7 @@ const INSERT_MESSAGES = `
 		FROM ROWS FROM (
 			json_to_recordset($1) AS (
 				"conversationId" uuid, "senderId" uuid, "clientId" uuid, kind text, body text,
-				"mediaId" uuid, "replyToId" uuid, "forwardedFromId" uuid
+				"mediaId" uuid, "replyToId" uuid, "forwardedFromId" uuid, poll jsonb
 			)
 		) WITH ORDINALITY input
 		CROSS JOIN LATERAL (
@@ -59,10 +61,10 @@ const INSERT_MESSAGES = `
 	), inserted_messages AS (
 		INSERT INTO messages (
 			id, conversation_id, sender_id, client_id, sequence, change_id, kind, body,
-			media_id, reply_to_id, forwarded_from_id, expires_at, created_at
+			media_id, reply_to_id, forwarded_from_id, poll, expires_at, created_at
 		)
 		SELECT new_id, "conversationId", "senderId", "clientId", new_sequence, new_sequence, kind, body,
-			"mediaId", "replyToId", "forwardedFromId", expires_at, $2
+			"mediaId", "replyToId", "forwardedFromId", poll, expires_at, $2
 		FROM numbered_messages
 	), first_posts AS (
 		UPDATE memberships SET has_posted = true FROM numbered_messages

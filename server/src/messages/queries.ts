@@ -6,6 +6,23 @@ import { createNotMemberError } from "../memberships/queries";
 const SYNC_PAGE_SIZE = 200;
 const MAX_SEQUENCE = 2 ** 31 - 1;
 
+const POLL_COLUMN = `
+	CASE WHEN message.poll IS NOT NULL THEN message.poll || jsonb_build_object(
+		'closed', message.poll_closed,
+		'voterCount', (SELECT count(DISTINCT user_id) FROM poll_votes WHERE message_id = message.id),
+		'voteCounts', ARRAY(
+			SELECT count(vote.user_id) FROM generate_series(0, jsonb_array_length(message.poll->'options') - 1) option(index)
+			LEFT JOIN poll_votes vote ON vote.message_id = message.id AND vote.option_index = option.index
+			GROUP BY option.index ORDER BY option.index
+		)
+	) END AS poll`;
+
+const REACTIONS_COLUMN = `
+	to_json(ARRAY(
+		SELECT json_build_object('emojiCode', emoji_code, 'reactionCount', count(*)) FROM reactions
+		WHERE message_id = message.id GROUP BY emoji_code ORDER BY count(*) DESC, min(reactions.created_at), emoji_code
+	)) AS reactions`;
+
 /** The fields of a `Message` that are the same for every member. */
 const SHARED_COLUMNS = `
 	message.id,
@@ -23,7 +40,9 @@ const SHARED_COLUMNS = `
 	message.deleted,
 	format_timestamp(message.expires_at) AS "expiresAt",
 	format_timestamp(message.edited_at) AS "editedAt",
-	format_timestamp(message.created_at) AS "createdAt"`;
+	format_timestamp(message.created_at) AS "createdAt",
+	${POLL_COLUMN},
+	${REACTIONS_COLUMN}`;
 
 /** The fields that depend on the viewer, `$1`. */
 const VIEWER_COLUMNS = `
@@ -36,7 +55,9 @@ const VIEWER_COLUMNS = `
 		FROM visible_receipts($1) receipt
 		WHERE message.sender_id = $1 AND receipt.conversation_id = message.conversation_id
 			AND receipt.joined_sequence <= message.sequence
-	) AS status`;
+	) AS status,
+	(SELECT emoji_code FROM reactions WHERE message_id = message.id AND user_id = $1) AS "ownReaction",
+	ARRAY(SELECT option_index FROM poll_votes WHERE message_id = message.id AND user_id = $1 ORDER BY 1) AS "ownOptionIndexes"`;
 
 /** `$1` is the viewer's id and `$2` the current time. */
 export const SELECT_VISIBLE_MESSAGES = `SELECT ${SHARED_COLUMNS}, ${VIEWER_COLUMNS} FROM visible_messages($1, $2) message`;

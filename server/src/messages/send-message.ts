@@ -1,11 +1,13 @@
 import { ApiError, createFieldError } from "@tern/protocol/errors";
 import type { Message, SendMessageInput } from "@tern/protocol/messages";
+import { createEmptyPoll } from "@tern/protocol/polls";
 import type { ServerContext } from "../context";
 import { getConversationRoom } from "../core/rooms";
 import { requireMembership } from "../memberships/queries";
 import { recordActivity } from "../presence/presence";
 import { broadcastStoredMessage } from "./broadcast-message";
 import type { InsertResult, NewMessage } from "./insert-messages";
+import { prepareMessage } from "./prepare-message";
 import { findVisibleMessage } from "./queries";
 
 /** Stores and broadcasts a message. The socket `senderSocketId` gets it in its ack instead. */
@@ -15,7 +17,7 @@ export async function sendMessage(
 	input: SendMessageInput,
 	senderSocketId?: string,
 ): Promise<Message> {
-	const newMessage: NewMessage = { ...input, senderId };
+	const newMessage = await prepareMessage(context, senderId, input);
 	const result = await context.messageWriter.writeMessage(newMessage);
 	if (!result) {
 		const { role } = await requireMembership(context.database, senderId, input.conversationId);
@@ -29,7 +31,7 @@ export async function sendMessage(
 		.except(senderSocketId ?? [])
 		.emit("message:new", message);
 	if (result.isFirstPost) void recordActivity(context, senderId);
-	return message;
+	return { ...message, ownReaction: null, ownOptionIndexes: [] };
 }
 
 /** Builds the wire form from the input, which spares the send path a second query. */
@@ -52,6 +54,8 @@ function createMessage(newMessage: NewMessage, { id, sequence, createdAt, expire
 		expiresAt,
 		editedAt: null,
 		createdAt,
+		poll: newMessage.poll ? createEmptyPoll(newMessage.poll) : null,
+		reactions: [],
 	};
 }
 

@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Text } from "@/components/ui/text";
+import { MessageFooter, MessageFooterSpacer } from "./message-footer";
+import { type MessageContentProps, MessageTextContent } from "./message-text-content";
+
+/** Picks a bubble's content by the message's kind. */
+export function MessageContent(props: MessageContentProps): ReactNode {
+	if (props.message.deleted) return <DeletedContent {...props} />;
+	switch (props.message.kind) {
+		default:
+			return <MessageTextContent {...props} />;
+	}
+}
+
+function DeletedContent({ isOwn, footer }: MessageContentProps): ReactNode {
+	const { t } = useTranslation();
+	return (
+		<>
+			<Text variant="bodySmall" color={isOwn ? "onPrimarySecondary" : "textSecondary"}>
+				{t("chat.deletedMessage")}
+				<MessageFooterSpacer {...footer} />
+			</Text>
+			<MessageFooter {...footer} isOverlaid />
+		</>
+	);
+}
