@@ -1,0 +1,10 @@
+import type { Server } from "socket.io";
+import { PUSH_DELIVERY_NAMESPACE } from "../push-delivery";
+import type { FakePush } from "./fakes/fake-push";
+
+/** Forwards each push that a fake provider accepts to the fake device that holds its token, if it is connected. */
+export function deliverPushes(io: Server, fakePush: FakePush): void {
+	const namespace = io.of(PUSH_DELIVERY_NAMESPACE);
+	namespace.on("connection", (socket) => socket.join(String(socket.handshake.auth.token)));
+	fakePush.onPush = (push) => namespace.to(push.token).emit("push", push);
+}
