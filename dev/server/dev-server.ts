@@ -3,6 +3,7 @@ import { parseConfig } from "@tern/server/config";
 import { type RunningServer, type ServerOptions, startServer } from "@tern/server/start-server";
 import cors from "cors";
 import { type AdjustableClock, createAdjustableClock } from "./adjustable-clock";
+import { deliverPushes } from "./deliver-pushes";
 import { type Fakes, startFakes } from "./fakes/start-fakes";
 
 export interface DevServer extends RunningServer {
@@ -22,6 +23,7 @@ export async function startDevServer(environment: NodeJS.ProcessEnv, options: Se
 	// Only the browser preview needs CORS.
 	const middleware = [cors({ exposedHeaders: "*", maxAge: 600 }), ...(options.middleware ?? [])];
 	const server = await startServer(config, createProductionAdapters(config), { ...options, clock, middleware });
+	deliverPushes(server.context.io, fakes.push);
 
 	return {
 		...server,

@@ -4,6 +4,7 @@ import type { Services } from "@/src/services/types";
 import { createFakeContactsService } from "./fake-contacts";
 import { fakeDateTimePickerService } from "./fake-date-time-picker";
 import type { FakeDevice } from "./fake-device";
+import { createFakePushService } from "./fake-push";
 import { createFakeSystemService } from "./fake-system";
 
 /** Shared by the preview and the app's tests. A native adapter that runs everywhere needs no fake. */
@@ -14,6 +15,7 @@ export function createFakeServices(apiUrl: string, device: FakeDevice): Services
 		contacts: createFakeContactsService(device),
 		dateTimePicker: fakeDateTimePickerService,
 		network: nativeNetworkService,
+		push: createFakePushService(apiUrl, device),
 		secureStorage: device.storage,
 		storage: device.storage,
 		system: createFakeSystemService(device),

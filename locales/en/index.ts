@@ -7,6 +7,7 @@ import contacts from "./contacts.json";
 import dateTime from "./date-time.json";
 import errors from "./errors.json";
 import legal from "./legal.json";
+import notifications from "./notifications.json";
 import settings from "./settings.json";
 
 export const en = {
@@ -18,5 +19,6 @@ export const en = {
 	dateTime,
 	errors: errors satisfies Record<ErrorCode, string>,
 	legal,
+	notifications,
 	settings,
 };

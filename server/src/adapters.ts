@@ -1,14 +1,21 @@
 import { createEmailCodeSender, createSmsCodeSender, type VerificationCodeSender } from "./auth/code-senders";
 import type { ServerConfig } from "./config";
+import { createApnsSender } from "./push/apns-sender";
+import { createFcmSender } from "./push/fcm-sender";
+import type { PushSender } from "./push/types";
 
 /** External systems. An adapter is undefined when its configuration group is not set. */
 export interface ServerAdapters {
+	apnsSender?: PushSender;
+	fcmSender?: PushSender;
 	emailCodeSender?: VerificationCodeSender;
 	smsCodeSender?: VerificationCodeSender;
 }
 
 export function createProductionAdapters(config: ServerConfig): ServerAdapters {
 	return {
+		apnsSender: createApnsSender(config),
+		fcmSender: createFcmSender(config),
 		emailCodeSender: createEmailCodeSender(config),
 		smsCodeSender: createSmsCodeSender(config),
 	};

@@ -1,6 +1,8 @@
 import { z } from "zod";
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
+/** An environment file holds a key on one line, with `\n` for each line break. */
+const pemSchema = z.string().overwrite((pem) => pem.replaceAll("\\n", "\n"));
 
 const configSchema = z.object({
 	DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "expected postgres://user:password@host:5432/database"),
@@ -11,6 +13,18 @@ const configSchema = z.object({
 	TRUST_PROXY: z.coerce.number().int().nonnegative().default(0),
 	RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
 	LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+
+	APNS_URL: httpUrlSchema.default("https://api.push.apple.com"),
+	APNS_TEAM_ID: z.string().optional(),
+	APNS_KEY_ID: z.string().optional(),
+	APNS_PRIVATE_KEY: pemSchema.optional(),
+	APNS_BUNDLE_ID: z.string().optional(),
+
+	FCM_URL: httpUrlSchema.default("https://fcm.googleapis.com"),
+	FCM_TOKEN_URL: httpUrlSchema.default("https://oauth2.googleapis.com/token"),
+	FCM_PROJECT_ID: z.string().optional(),
+	FCM_CLIENT_EMAIL: z.string().optional(),
+	FCM_PRIVATE_KEY: pemSchema.optional(),
 
 	SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
 	SMTP_FROM: z.string().optional(),
@@ -23,6 +37,8 @@ export type ServerConfig = z.infer<typeof configSchema>;
 
 /** Variables that are set together or not at all. */
 const VARIABLE_GROUPS: (keyof ServerConfig)[][] = [
+	["APNS_TEAM_ID", "APNS_KEY_ID", "APNS_PRIVATE_KEY", "APNS_BUNDLE_ID"],
+	["FCM_PROJECT_ID", "FCM_CLIENT_EMAIL", "FCM_PRIVATE_KEY"],
 	["SMTP_URL", "SMTP_FROM"],
 	["SMS_GATEWAY_URL", "SMS_GATEWAY_TOKEN"],
 ];

@@ -11,6 +11,7 @@ import { createErrorHandler } from "./core/http";
 import { createMessageRoutes } from "./messages/routes";
 import { createPageRoutes } from "./pages/routes";
 import { createPresenceRoutes } from "./presence/routes";
+import { createPushRoutes } from "./push/routes";
 import { createUserRoutes } from "./users/routes";
 
 export function createHttpApp(context: ServerContext, middleware: RequestHandler[]): Express {
@@ -38,6 +39,7 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 	app.use(createUserRoutes(context));
 	app.use(createContactRoutes(context));
 	app.use(createPresenceRoutes(context));
+	app.use(createPushRoutes(context));
 	app.use(createConversationRoutes(context));
 	app.use(createMessageRoutes(context));
 

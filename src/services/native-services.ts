@@ -2,6 +2,7 @@ import { nativeAppStateService } from "./app-state/native";
 import { nativeContactsService } from "./contacts/native";
 import { nativeDateTimePickerService } from "./date-time-picker/native";
 import { nativeNetworkService } from "./network/native";
+import { createNativePushService } from "./push/native";
 import { nativeSecureStorage, nativeStorage } from "./storage/native";
 import { nativeSystemService } from "./system/native";
 import type { Services } from "./types";
@@ -13,6 +14,7 @@ export function createNativeServices(apiUrl: string): Services {
 		contacts: nativeContactsService,
 		dateTimePicker: nativeDateTimePickerService,
 		network: nativeNetworkService,
+		push: createNativePushService(),
 		secureStorage: nativeSecureStorage,
 		storage: nativeStorage,
 		system: nativeSystemService,

@@ -2,6 +2,7 @@ import type { AppStateService } from "./app-state/types";
 import type { ContactsService } from "./contacts/types";
 import type { DateTimePickerService } from "./date-time-picker/types";
 import type { NetworkService } from "./network/types";
+import type { PushService } from "./push/types";
 import type { KeyValueStorage, SecureStorage } from "./storage/types";
 import type { SystemService } from "./system/types";
 
@@ -12,6 +13,7 @@ export interface Services {
 	contacts: ContactsService;
 	dateTimePicker: DateTimePickerService;
 	network: NetworkService;
+	push: PushService;
 	secureStorage: SecureStorage;
 	storage: KeyValueStorage;
 	system: SystemService;
