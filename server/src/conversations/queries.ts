@@ -1,8 +1,15 @@
-import type { Conversation } from "@tern/protocol/conversations";
+import type { Conversation, CreateGroupInput } from "@tern/protocol/conversations";
+import { MENTION_END_PATTERN, MENTION_START_PATTERN } from "@tern/protocol/mentions";
 import { type Database, queryOptionalRow, queryRow, queryRows } from "../core/database";
 import { createNotMemberError } from "../memberships/queries";
 import { SELECT_VISIBLE_MESSAGES } from "../messages/queries";
 import { PROFILE_COLUMNS } from "../users/queries";
+
+export type ConversationSettings = Pick<Conversation, "title" | "description" | "disappearSeconds">;
+
+const UNREAD_MESSAGES = `visible_messages($1, $2)
+	WHERE conversation_id = conversations.id AND sequence > viewer.read_sequence
+		AND sender_id <> $1 AND kind <> 'system' AND NOT deleted`;
 
 /** `$1` is the viewer's id and `$2` the current time. */
 const SELECT_CONVERSATIONS = `
@@ -10,6 +17,7 @@ const SELECT_CONVERSATIONS = `
 		conversations.id,
 		conversations.type,
 		conversations.title,
+		conversations.description,
 		conversations.owner_id AS "ownerId",
 		conversations.disappear_seconds AS "disappearSeconds",
 		conversations.created_at AS "createdAt",
@@ -26,11 +34,13 @@ const SELECT_CONVERSATIONS = `
 				WHERE conversations.type = 'direct' AND conversation_id = conversations.id AND user_id <> $1
 			) profile
 		) AS peer,
-		(
-			SELECT count(*) FROM visible_messages($1, $2)
-			WHERE conversation_id = conversations.id AND sequence > viewer.read_sequence
-				AND sender_id <> $1 AND kind <> 'system' AND NOT deleted
-		) AS "unreadCount",
+		EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND direct_key = conversations.direct_key) AS "isPeerBlocked",
+		(SELECT count(*) FROM memberships WHERE conversation_id = conversations.id) AS "memberCount",
+		(SELECT count(*) FROM ${UNREAD_MESSAGES}) AS "unreadCount",
+		conversations.type = 'group' AND EXISTS (
+			SELECT FROM ${UNREAD_MESSAGES}
+				AND body ~* (SELECT '${MENTION_START_PATTERN}' || username || '${MENTION_END_PATTERN}' FROM users WHERE id = $1)
+		) AS "hasUnreadMention",
 		(
 			SELECT to_json(newest_message) FROM (
 				${SELECT_VISIBLE_MESSAGES} WHERE message.conversation_id = conversations.id ORDER BY message.sequence DESC LIMIT 1
@@ -38,14 +48,20 @@ const SELECT_CONVERSATIONS = `
 		) AS "lastMessage",
 		(
 			SELECT coalesce(json_agg(receipt), '[]') FROM (
-				SELECT user_id AS "userId", delivered_sequence AS "deliveredSequence", read_sequence AS "readSequence"
+				SELECT user_id AS "userId", joined_sequence AS "joinedSequence",
+					delivered_sequence AS "deliveredSequence", read_sequence AS "readSequence"
 				FROM visible_receipts($1) WHERE conversation_id = conversations.id ORDER BY user_id
 			) receipt
 		) AS receipts
 	FROM memberships viewer
 	JOIN conversations ON conversations.id = viewer.conversation_id
 	WHERE viewer.user_id = $1
-		AND (conversations.type <> 'direct' OR conversations.last_change_id > 0 OR viewer.has_opened)`;
+		AND CASE
+			WHEN conversations.type <> 'direct' OR viewer.has_opened THEN true
+			WHEN viewer.joined_sequence = 0 THEN conversations.last_change_id > 0
+			-- The viewer deleted the conversation. It returns with the next message.
+			ELSE EXISTS (SELECT FROM messages WHERE conversation_id = conversations.id AND sequence >= viewer.joined_sequence)
+		END`;
 
 export function listConversations(database: Database, viewerId: string, now: Date): Promise<Conversation[]> {
 	return queryRows(database, SELECT_CONVERSATIONS, [viewerId, now]);
@@ -89,4 +105,63 @@ export async function upsertDirectConversation(
 		[userId, peerId, [userId, peerId].sort().join(":"), now],
 	);
 	return id;
+}
+
+/** Returns the id of a new group or channel without members. */
+export async function insertConversation(
+	database: Database,
+	ownerId: string,
+	{ type, title, description = "" }: CreateGroupInput,
+	now: Date,
+): Promise<string> {
+	const { id } = await queryRow<{ id: string }>(
+		database,
+		"INSERT INTO conversations (type, title, description, owner_id, created_at) VALUES ($1, $2, $3, $4, $5) RETURNING id",
+		[type, title, description, ownerId, now],
+	);
+	return id;
+}
+
+/** Makes other changes to the conversation wait, so that the roles read afterwards hold until the commit. */
+export async function lockConversation(transaction: Database, conversationId: string): Promise<void> {
+	await transaction.query("SELECT FROM conversations WHERE id = $1 FOR NO KEY UPDATE", [conversationId]);
+}
+
+export function getSettings(database: Database, conversationId: string): Promise<ConversationSettings> {
+	return queryRow(
+		database,
+		`SELECT title, description, disappear_seconds AS "disappearSeconds" FROM conversations WHERE id = $1`,
+		[conversationId],
+	);
+}
+
+export async function updateSettings(
+	database: Database,
+	conversationId: string,
+	{ title, description, disappearSeconds }: ConversationSettings,
+): Promise<void> {
+	await database.query("UPDATE conversations SET title = $2, description = $3, disappear_seconds = $4 WHERE id = $1", [
+		conversationId,
+		title,
+		description,
+		disappearSeconds,
+	]);
+}
+
+/** Hides a direct conversation, and its history so far, from one member. */
+export async function clearDirectConversation(
+	database: Database,
+	userId: string,
+	conversationId: string,
+): Promise<void> {
+	await database.query(
+		`UPDATE memberships
+		SET joined_sequence = last_change_id + 1, cache_version = cache_version + 1, has_opened = false, pinned = false
+		FROM conversations WHERE conversations.id = $2 AND conversation_id = $2 AND user_id = $1`,
+		[userId, conversationId],
+	);
+}
+
+export async function deleteConversationRow(database: Database, conversationId: string): Promise<void> {
+	await database.query("DELETE FROM conversations WHERE id = $1", [conversationId]);
 }

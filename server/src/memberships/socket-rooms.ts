@@ -35,3 +35,16 @@ export async function reconcileRooms(context: ServerContext, socket: ClientSocke
 export function addUsersToRoom(context: ServerContext, conversationId: string, userIds: string[]): void {
 	for (const userId of userIds) context.io.in(getUserRoom(userId)).socketsJoin(getConversationRoom(conversationId));
 }
+
+/** Call after committing the end of a membership. The user's devices erase the conversation. */
+export function removeUserFromRoom({ io }: ServerContext, conversationId: string, userId: string): void {
+	io.in(getUserRoom(userId)).socketsLeave(getConversationRoom(conversationId));
+	io.to(getUserRoom(userId)).emit("conversation:remove", { conversationId });
+}
+
+/** Call after committing a conversation's deletion. Every member's devices erase it. */
+export function closeRoom({ io }: ServerContext, conversationId: string): void {
+	const room = getConversationRoom(conversationId);
+	io.to(room).emit("conversation:remove", { conversationId });
+	io.in(room).socketsLeave(room);
+}

@@ -1,0 +1,40 @@
+import { ApiError } from "@tern/protocol/errors";
+import type { CreateReportInput, ReportTarget } from "@tern/protocol/reports";
+import type { ServerContext } from "../context";
+import { findVisibleMessage } from "../messages/queries";
+import { findProfile } from "../users/queries";
+import { insertReport, type ReportEvidence } from "./queries";
+
+async function collectEvidence(
+	{ database, clock }: ServerContext,
+	reporterId: string,
+	target: ReportTarget,
+): Promise<ReportEvidence> {
+	switch (target.targetType) {
+		case "user": {
+			const profile = await findProfile(database, target.userId);
+			if (!profile) throw new ApiError("not_found", `userId=${target.userId} does not exist`);
+			return { reportedUserId: profile.id };
+		}
+		case "message": {
+			const message = await findVisibleMessage(database, reporterId, clock.now(), target.messageId);
+			if (!message || message.deleted)
+				throw new ApiError("not_found", `messageId=${target.messageId} is not visible to the caller`);
+			return { reportedUserId: message.senderId, messageId: message.id, content: message.body };
+		}
+		case "assistant_reply":
+			return { content: target.text };
+	}
+}
+
+export async function createReport(
+	context: ServerContext,
+	reporterId: string,
+	input: CreateReportInput,
+): Promise<void> {
+	await context.rateLimiter.consumePoints("reportsPerUser", reporterId);
+	const evidence = await collectEvidence(context, reporterId, input);
+	if (evidence.reportedUserId === reporterId) throw new ApiError("forbidden", "the reported user is the caller");
+	await insertReport(context.database, reporterId, input, evidence, context.clock.now());
+	context.logger.info({ reporterId, targetType: input.targetType }, "report received");
+}
