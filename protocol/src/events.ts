@@ -31,6 +31,8 @@ export interface ServerEvents {
 	"conversation:remove": (event: ConversationReference) => void;
 	/** The recipient's own account changed. */
 	"user:update": () => void;
+	/** The profile of someone who shares a conversation with the recipient changed. */
+	"profile:update": (event: { userId: string }) => void;
 	typing: (event: ConversationReference & { userId: string }) => void;
 	presence: (presence: Presence) => void;
 	/** The socket's access token expired. The server disconnects it unless the ack carries a valid one. */

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { MAX_MESSAGE_LENGTH } from "./limits";
 import { createPollSchema, type Poll } from "./polls";
 import type { ReactionCount } from "./reactions";
+import type { SystemEvent } from "./system-events";
 import { createRequiredTextSchema, idSchema } from "./text";
 
 export type MessageKind = "text" | "voice" | "image" | "video" | "file" | "poll" | "system";
@@ -19,6 +20,7 @@ export interface Message {
 	/** The value of the conversation's counter at the message's latest change. */
 	changeId: number;
 	kind: MessageKind;
+	systemEvent: SystemEvent | null;
 	body: string | null;
 	mediaId: string | null;
 	replyToId: string | null;
@@ -50,6 +52,8 @@ export interface SyncPage extends MessagePage {
 
 export interface Receipt {
 	userId: string;
+	/** The receipt covers no message before this sequence, because the member joined later. */
+	joinedSequence: number;
 	deliveredSequence: number;
 	/** 0 when either the member or the viewer has read receipts off. */
 	readSequence: number;

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { MAX_CONTACT_MATCH_NUMBERS, MAX_DISPLAY_NAME_LENGTH, MAX_USERNAME_LENGTH, MIN_USERNAME_LENGTH } from "./limits";
 import type { Plan } from "./plans";
-import { createNameSchema, createTextSchema, normalizeTypedText } from "./text";
+import { createNameSchema, createTextSchema, idSchema, normalizeTypedText } from "./text";
 
 /** What any signed-in user may know about another. */
 export interface UserProfile {
@@ -12,6 +12,10 @@ export interface UserProfile {
 	avatarUrl: string | null;
 }
 
+/** Who may add a user to groups and channels. "messaged" is everyone whom the user has written to directly. */
+export const GROUP_ADD_POLICIES = ["everyone", "messaged", "nobody"] as const;
+export const MAX_PROFILE_LOOKUP_IDS = 500;
+
 /** The signed-in user's own account. */
 export interface User extends UserProfile {
 	email: string | null;
@@ -21,6 +25,7 @@ export interface User extends UserProfile {
 	timeZone: string;
 	plan: Plan;
 	readReceipts: boolean;
+	groupAddPolicy: (typeof GROUP_ADD_POLICIES)[number];
 	showLastSeen: boolean;
 	createdAt: string;
 }
@@ -78,6 +83,7 @@ export const profileSchema = z.object({
 export const updateUserSchema = profileSchema
 	.extend({
 		readReceipts: z.boolean(),
+		groupAddPolicy: z.enum(GROUP_ADD_POLICIES),
 		showLastSeen: z.boolean(),
 		timeZone: timeZoneSchema,
 	})
@@ -86,6 +92,8 @@ export const updateUserSchema = profileSchema
 export const searchUsersSchema = z.object({
 	username: createTextSchema(200).overwrite(normalizeUsername).min(1),
 });
+
+export const lookupProfilesSchema = z.object({ userIds: z.array(idSchema).max(MAX_PROFILE_LOOKUP_IDS) });
 
 export const matchContactsSchema = z.object({
 	phoneNumbers: z.array(z.string()).max(MAX_CONTACT_MATCH_NUMBERS),

@@ -15,7 +15,7 @@ CREATE TABLE memberships (
 	conversation_id uuid NOT NULL REFERENCES conversations ON DELETE CASCADE,
 	user_id uuid NOT NULL REFERENCES users,
 	role text NOT NULL CHECK (role IN ('owner', 'admin', 'member', 'subscriber')),
-	-- The first sequence that the member may see: 0 in direct conversations and channels.
+	-- The first sequence that the member may see: 0 in channels, and in a direct conversation until they delete it.
 	joined_sequence integer NOT NULL DEFAULT 0,
 	delivered_sequence integer NOT NULL DEFAULT 0,
 	read_sequence integer NOT NULL DEFAULT 0,
@@ -79,7 +79,8 @@ $$;
 CREATE FUNCTION visible_receipts(viewer_id uuid)
 RETURNS TABLE (conversation_id uuid, user_id uuid, joined_sequence integer, delivered_sequence integer, read_sequence integer)
 LANGUAGE sql STABLE AS $$
-	SELECT memberships.conversation_id, memberships.user_id, memberships.joined_sequence, memberships.delivered_sequence,
+	SELECT memberships.conversation_id, memberships.user_id,
+		CASE conversations.type WHEN 'group' THEN memberships.joined_sequence ELSE 0 END, memberships.delivered_sequence,
 		CASE WHEN member.read_receipts AND viewer.read_receipts THEN memberships.read_sequence ELSE 0 END
 	FROM memberships
 	JOIN conversations ON conversations.id = memberships.conversation_id AND conversations.type <> 'channel'

@@ -4,14 +4,18 @@ import express, { type Express, type RequestHandler } from "express";
 import helmet from "helmet";
 import { requireAccessToken } from "./auth/middleware";
 import { createAuthRoutes, createIdentifierRoutes } from "./auth/routes";
+import { createBlockRoutes } from "./blocks/routes";
 import { createContactRoutes } from "./contacts/routes";
 import type { ServerContext } from "./context";
 import { createConversationRoutes } from "./conversations/routes";
 import { createErrorHandler } from "./core/http";
+import { createMemberRoutes } from "./groups/routes";
+import { createInviteLinkRoutes } from "./invite-links/routes";
 import { createMessageRoutes } from "./messages/routes";
 import { createPageRoutes } from "./pages/routes";
 import { createPresenceRoutes } from "./presence/routes";
 import { createPushRoutes } from "./push/routes";
+import { createReportRoutes } from "./reports/routes";
 import { createUserRoutes } from "./users/routes";
 
 export function createHttpApp(context: ServerContext, middleware: RequestHandler[]): Express {
@@ -40,7 +44,11 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 	app.use(createContactRoutes(context));
 	app.use(createPresenceRoutes(context));
 	app.use(createPushRoutes(context));
+	app.use(createBlockRoutes(context));
+	app.use(createReportRoutes(context));
 	app.use(createConversationRoutes(context));
+	app.use(createMemberRoutes(context));
+	app.use(createInviteLinkRoutes(context));
 	app.use(createMessageRoutes(context));
 
 	app.use((request) => {

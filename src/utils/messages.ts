@@ -30,6 +30,7 @@ export function getUnsentMessage(item: OutboxItem, senderId: string): Message {
 		sequence: 0,
 		changeId: 0,
 		body: null,
+		systemEvent: null,
 		mediaId: null,
 		replyToId: null,
 		forwardedFromId: null,

@@ -13,6 +13,8 @@ const RATE_LIMITS = {
 	authRequestsPerAddress: { points: 300, duration: MINUTE, isDurable: false },
 	requestsPerUser: { points: 1_800, duration: MINUTE, isDurable: false },
 	socketEventsPerUser: { points: 1_000, duration: 10, isDurable: false },
+	groupsPerUser: { points: 200, duration: HOUR, isDurable: false },
+	reportsPerUser: { points: 100, duration: HOUR, isDurable: false },
 	codesPerAddress: { points: 30, duration: HOUR, isDurable: true },
 	hourlyCodesPerIdentifier: { points: 5, duration: HOUR, isDurable: true },
 	dailyCodesPerIdentifier: { points: 10, duration: DAY, isDurable: true },

@@ -39,7 +39,9 @@ const INSERT_MESSAGES = `
 		) WITH ORDINALITY input
 		CROSS JOIN LATERAL (
 			SELECT has_posted FROM memberships
-			WHERE conversation_id = "conversationId" AND user_id = "senderId" AND role <> 'subscriber' LIMIT 1
+			WHERE conversation_id = "conversationId" AND user_id = "senderId" AND role <> 'subscriber'
+				AND NOT EXISTS (SELECT FROM blocked_conversations WHERE id = "conversationId")
+			LIMIT 1
 		) membership
 		LEFT JOIN LATERAL (
 			SELECT id, sequence FROM messages WHERE sender_id = "senderId" AND client_id = "clientId" LIMIT 1

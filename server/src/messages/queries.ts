@@ -32,6 +32,7 @@ const SHARED_COLUMNS = `
 	message.sequence,
 	message.change_id AS "changeId",
 	message.kind,
+	message.system_event AS "systemEvent",
 	message.body,
 	message.media_id AS "mediaId",
 	message.reply_to_id AS "replyToId",

@@ -3,7 +3,7 @@ import type { Message, SendMessageInput } from "@tern/protocol/messages";
 import { createEmptyPoll } from "@tern/protocol/polls";
 import type { ServerContext } from "../context";
 import { getConversationRoom } from "../core/rooms";
-import { requireMembership } from "../memberships/queries";
+import { requireUnblockedMembership } from "../memberships/queries";
 import { recordActivity } from "../presence/presence";
 import { broadcastStoredMessage } from "./broadcast-message";
 import type { InsertResult, NewMessage } from "./insert-messages";
@@ -20,7 +20,7 @@ export async function sendMessage(
 	const newMessage = await prepareMessage(context, senderId, input);
 	const result = await context.messageWriter.writeMessage(newMessage);
 	if (!result) {
-		const { role } = await requireMembership(context.database, senderId, input.conversationId);
+		const { role } = await requireUnblockedMembership(context.database, senderId, input.conversationId);
 		throw new ApiError("forbidden", `role "${role}" cannot post in conversationId=${input.conversationId}`);
 	}
 	if (result.isDuplicate) return repeatMessage(context, newMessage, result.id);
@@ -44,6 +44,7 @@ function createMessage(newMessage: NewMessage, { id, sequence, createdAt, expire
 		sequence,
 		changeId: sequence,
 		kind: newMessage.kind,
+		systemEvent: null,
 		body: newMessage.body ?? null,
 		mediaId: newMessage.mediaId ?? null,
 		replyToId: newMessage.replyToId ?? null,

@@ -11,7 +11,8 @@ const LAST_SEEN_COLUMNS = `users.id AS "userId", show_last_seen AS "showLastSeen
 /** The one presence rule: `viewer` may see the presence of an `author` who has written to them directly. */
 const PRESENCE_PAIRS = `memberships author
 	JOIN conversations ON conversations.id = author.conversation_id AND conversations.type = 'direct' AND author.has_posted
-	JOIN memberships viewer ON viewer.conversation_id = author.conversation_id AND viewer.user_id <> author.user_id`;
+	JOIN memberships viewer ON viewer.conversation_id = author.conversation_id AND viewer.user_id <> author.user_id
+		AND NOT EXISTS (SELECT FROM blocked_conversations WHERE id = author.conversation_id)`;
 
 export async function listPresenceViewerIds(database: Database, userId: string): Promise<string[]> {
 	const rows = await queryRows<{ id: string }>(

@@ -22,8 +22,8 @@ export function registerPresenceHandlers(context: ServerContext, socket: ClientS
 	});
 
 	handleEvent(context, socket, "typing", conversationReferenceSchema, async ({ conversationId }) => {
-		const { conversationType } = await requireMembership(context.database, userId, conversationId);
-		if (conversationType === "channel") return;
+		const { conversationType, isBlocked } = await requireMembership(context.database, userId, conversationId);
+		if (conversationType === "channel" || isBlocked) return;
 		socket
 			.to(getConversationRoom(conversationId))
 			.except(getUserRoom(userId))

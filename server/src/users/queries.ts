@@ -14,6 +14,7 @@ const USER_COLUMNS = `${PROFILE_COLUMNS},
 	time_zone AS "timeZone",
 	plan,
 	read_receipts AS "readReceipts",
+	group_add_policy AS "groupAddPolicy",
 	show_last_seen AS "showLastSeen",
 	created_at AS "createdAt"`;
 
@@ -27,6 +28,13 @@ export function findProfile(database: Database, userId: string): Promise<UserPro
 	]);
 }
 
+/** Omits unknown and deleted users. */
+export function listProfiles(database: Database, userIds: string[]): Promise<UserProfile[]> {
+	return queryRows(database, `SELECT ${PROFILE_COLUMNS} FROM users WHERE id = ANY($1) AND deleted_at IS NULL`, [
+		userIds,
+	]);
+}
+
 /** A field that is absent from `changes` keeps its value. */
 export function updateUserRow(database: Database, userId: string, changes: UpdateUserInput): Promise<User> {
 	return queryRow(
@@ -35,6 +43,7 @@ export function updateUserRow(database: Database, userId: string, changes: Updat
 			display_name = coalesce(changes->>'displayName', display_name),
 			username = coalesce(changes->>'username', username),
 			read_receipts = coalesce((changes->'readReceipts')::boolean, read_receipts),
+			group_add_policy = coalesce(changes->>'groupAddPolicy', group_add_policy),
 			show_last_seen = coalesce((changes->'showLastSeen')::boolean, show_last_seen),
 			time_zone = coalesce(changes->>'timeZone', time_zone)
 		FROM CAST($2 AS jsonb) changes

@@ -1,7 +1,7 @@
-import { searchUsersSchema, updateUserSchema } from "@tern/protocol/users";
+import { lookupProfilesSchema, searchUsersSchema, updateUserSchema } from "@tern/protocol/users";
 import { Router } from "express";
 import type { ServerContext } from "../context";
-import { getUser, searchProfiles } from "./queries";
+import { getUser, listProfiles, searchProfiles } from "./queries";
 import { updateUser } from "./update-user";
 
 export function createUserRoutes(context: ServerContext): Router {
@@ -18,6 +18,11 @@ export function createUserRoutes(context: ServerContext): Router {
 	router.get("/users", async (request, response) => {
 		const { username } = searchUsersSchema.parse(request.query);
 		response.json({ users: await searchProfiles(context.database, request.userId, username) });
+	});
+
+	router.post("/users/lookup", async (request, response) => {
+		const { userIds } = lookupProfilesSchema.parse(request.body);
+		response.json({ users: await listProfiles(context.database, userIds) });
 	});
 
 	return router;
