@@ -15,9 +15,12 @@ export interface DevServer extends RunningServer {
 export async function startDevServer(environment: NodeJS.ProcessEnv, options: ServerOptions = {}): Promise<DevServer> {
 	const fakes = await startFakes();
 	const clock = createAdjustableClock();
+	const activeFakes = Object.values(fakes).filter(
+		({ overrideVariable }) => !overrideVariable || environment[overrideVariable] === undefined,
+	);
 	const config = parseConfig({
 		SERVER_SECRET: "development-only-secret-development-only",
-		...Object.assign({}, ...Object.values(fakes).map((fake) => fake.environment)),
+		...Object.assign({}, ...activeFakes.map((fake) => fake.environment)),
 		...environment,
 	});
 	// Only the browser preview needs CORS.

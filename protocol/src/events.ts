@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { AssistantUsage } from "./assistant";
 import type { ConversationReference } from "./conversations";
 import type { ErrorBody } from "./errors";
 import type {
@@ -35,6 +36,9 @@ export interface ServerEvents {
 	"profile:update": (event: { userId: string }) => void;
 	typing: (event: ConversationReference & { userId: string }) => void;
 	presence: (presence: Presence) => void;
+	/** Another of the recipient's devices changed a Juno thread or replaced the key. */
+	"assistant:update": () => void;
+	"assistant:usage": (usage: AssistantUsage) => void;
 	/** The socket's access token expired. The server disconnects it unless the ack carries a valid one. */
 	"auth:renew": (sendAck: (accessToken: string) => void) => void;
 }

@@ -24,6 +24,8 @@ export interface User extends UserProfile {
 	regionCode: string | null;
 	timeZone: string;
 	plan: Plan;
+	/** Whether the user allows their questions to be sent to the model host. */
+	assistantConsent: boolean;
 	readReceipts: boolean;
 	groupAddPolicy: (typeof GROUP_ADD_POLICIES)[number];
 	showLastSeen: boolean;
@@ -82,6 +84,7 @@ export const profileSchema = z.object({
 
 export const updateUserSchema = profileSchema
 	.extend({
+		assistantConsent: z.boolean(),
 		readReceipts: z.boolean(),
 		groupAddPolicy: z.enum(GROUP_ADD_POLICIES),
 		showLastSeen: z.boolean(),

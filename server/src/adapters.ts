@@ -1,5 +1,6 @@
 import { createEmailCodeSender, createSmsCodeSender, type VerificationCodeSender } from "./auth/code-senders";
 import type { ServerConfig } from "./config";
+import { createLanguageModel, type LanguageModel } from "./language-model/language-model";
 import { createApnsSender } from "./push/apns-sender";
 import { createFcmSender } from "./push/fcm-sender";
 import type { PushSender } from "./push/types";
@@ -9,6 +10,7 @@ export interface ServerAdapters {
 	apnsSender?: PushSender;
 	fcmSender?: PushSender;
 	emailCodeSender?: VerificationCodeSender;
+	languageModel?: LanguageModel;
 	smsCodeSender?: VerificationCodeSender;
 }
 
@@ -17,6 +19,7 @@ export function createProductionAdapters(config: ServerConfig): ServerAdapters {
 		apnsSender: createApnsSender(config),
 		fcmSender: createFcmSender(config),
 		emailCodeSender: createEmailCodeSender(config),
+		languageModel: createLanguageModel(config),
 		smsCodeSender: createSmsCodeSender(config),
 	};
 }

@@ -25,6 +25,11 @@ const configSchema = z.object({
 	FCM_PROJECT_ID: z.string().optional(),
 	FCM_CLIENT_EMAIL: z.string().optional(),
 	FCM_PRIVATE_KEY: pemSchema.optional(),
+	MODEL_BASE_URL: httpUrlSchema.optional(),
+	MODEL_NAME: z.string().optional(),
+	MODEL_API_KEY: z.string().optional(),
+	MODEL_CONTEXT_TOKENS: z.coerce.number().int().min(2_048).default(4_096),
+	MODEL_STALL_TIMEOUT_MS: z.coerce.number().int().positive().default(30_000),
 
 	SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
 	SMTP_FROM: z.string().optional(),
@@ -39,6 +44,7 @@ export type ServerConfig = z.infer<typeof configSchema>;
 const VARIABLE_GROUPS: (keyof ServerConfig)[][] = [
 	["APNS_TEAM_ID", "APNS_KEY_ID", "APNS_PRIVATE_KEY", "APNS_BUNDLE_ID"],
 	["FCM_PROJECT_ID", "FCM_CLIENT_EMAIL", "FCM_PRIVATE_KEY"],
+	["MODEL_BASE_URL", "MODEL_NAME"],
 	["SMTP_URL", "SMTP_FROM"],
 	["SMS_GATEWAY_URL", "SMS_GATEWAY_TOKEN"],
 ];

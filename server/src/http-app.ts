@@ -2,6 +2,7 @@ import { ApiError } from "@tern/protocol/errors";
 import { MAX_JSON_BODY_BYTES } from "@tern/protocol/limits";
 import express, { type Express, type RequestHandler } from "express";
 import helmet from "helmet";
+import { createAssistantRoutes } from "./assistant/routes";
 import { requireAccessToken } from "./auth/middleware";
 import { createAuthRoutes, createIdentifierRoutes } from "./auth/routes";
 import { createBlockRoutes } from "./blocks/routes";
@@ -41,6 +42,7 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 	app.use(requireAccessToken(context));
 	app.use(createIdentifierRoutes(context));
 	app.use(createUserRoutes(context));
+	app.use(createAssistantRoutes(context));
 	app.use(createContactRoutes(context));
 	app.use(createPresenceRoutes(context));
 	app.use(createPushRoutes(context));
