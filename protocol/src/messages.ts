@@ -1,9 +1,10 @@
 import { z } from "zod";
 import { MAX_MESSAGE_LENGTH } from "./limits";
-import { createPollSchema, type Poll } from "./polls";
-import type { ReactionCount } from "./reactions";
+import { createPollSchema, type Poll, type PollVote } from "./polls";
+import type { Reaction, ReactionCount } from "./reactions";
 import type { SystemEvent } from "./system-events";
 import { createRequiredTextSchema, idSchema } from "./text";
+import type { UserProfile } from "./users";
 
 export type MessageKind = "text" | "voice" | "image" | "video" | "file" | "poll" | "system";
 
@@ -65,9 +66,21 @@ export interface StatusEvent extends UpdateStatusInput {
 	sequence: number;
 }
 
+export interface MessageReceipt {
+	user: UserProfile;
+	status: "sent" | "delivered" | "read";
+}
+
+/** Who did what with one message. A list that the viewer may not know is empty. */
+export interface MessageInfo {
+	receipts: MessageReceipt[];
+	reactions: Reaction[];
+	votes: PollVote[];
+}
+
 const counterSchema = z.int32().nonnegative();
 
-export const messageBodySchema = createRequiredTextSchema(MAX_MESSAGE_LENGTH);
+const messageBodySchema = createRequiredTextSchema(MAX_MESSAGE_LENGTH);
 
 const baseSendSchema = z.object({
 	conversationId: idSchema,
@@ -87,9 +100,20 @@ export const syncMessagesSchema = z.object({
 	lastSeenId: counterSchema,
 });
 
-export const listMessagesSchema = z.object({
-	beforeSequence: z.coerce.number().pipe(counterSchema).optional(),
-});
+const sequenceParameterSchema = z.coerce.number().pipe(counterSchema).optional();
+
+export const listMessagesSchema = z
+	.object({ beforeSequence: sequenceParameterSchema, afterSequence: sequenceParameterSchema })
+	.refine((query) => query.beforeSequence === undefined || query.afterSequence === undefined, {
+		path: ["afterSequence"],
+		error: "cannot be combined with beforeSequence",
+	});
+
+export const messageReferenceSchema = z.object({ messageId: idSchema });
+export const editMessageSchema = messageReferenceSchema.extend({ body: messageBodySchema });
+export const deleteMessageSchema = messageReferenceSchema.extend({ deleteScope: z.enum(["me", "everyone"]) });
+export const pinMessageSchema = messageReferenceSchema.extend({ pinned: z.boolean() });
+export const cancelSendSchema = z.object({ clientId: idSchema });
 
 export const updateStatusSchema = z.object({
 	conversationId: idSchema,
@@ -98,5 +122,11 @@ export const updateStatusSchema = z.object({
 });
 
 export type SendMessageInput = z.infer<typeof sendMessageSchema>;
+export type ListMessagesInput = z.infer<typeof listMessagesSchema>;
+export type MessageReference = z.infer<typeof messageReferenceSchema>;
+export type EditMessageInput = z.infer<typeof editMessageSchema>;
+export type DeleteMessageInput = z.infer<typeof deleteMessageSchema>;
+export type PinMessageInput = z.infer<typeof pinMessageSchema>;
+export type CancelSendInput = z.infer<typeof cancelSendSchema>;
 export type SyncMessagesInput = z.infer<typeof syncMessagesSchema>;
 export type UpdateStatusInput = z.infer<typeof updateStatusSchema>;

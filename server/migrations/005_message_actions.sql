@@ -1,6 +1,6 @@
 -- `poll` holds the question, options and settings, so that a poll is written by the one batched insert.
 ALTER TABLE messages ADD poll jsonb, ADD poll_closed boolean NOT NULL DEFAULT false;
-CREATE INDEX ON messages (conversation_id) WHERE pinned;
+CREATE INDEX ON messages (conversation_id, sequence) WHERE pinned;
 
 CREATE TABLE reactions (
 	message_id uuid NOT NULL REFERENCES messages ON DELETE CASCADE,

@@ -2,6 +2,7 @@ import { type SendMessageInput, sendMessageSchema } from "@tern/protocol/message
 import { hasVisibleCharacter } from "@tern/protocol/text";
 import { sendEvent } from "@/src/api/socket";
 import type { AppClient } from "@/src/client";
+import { cancelSend } from "@/src/sync/cancelled-sends";
 import { fetchOlderMessages, syncMessages } from "@/src/sync/messages";
 import { addToOutbox } from "@/src/sync/outbox";
 import { createId } from "@/src/utils/ids";
@@ -33,6 +34,9 @@ export function retryUnsentMessage(client: AppClient, clientId: string): void {
 
 export function deleteUnsentMessage(client: AppClient, clientId: string): void {
 	client.stores.outbox.delete(clientId);
+	cancelSend(client, clientId);
+	// A failure leaves the save to the next autosave.
+	client.stores.saveOutbox().catch(() => {});
 }
 
 /** Offline, or after a failure, the next catch-up does the sync. */

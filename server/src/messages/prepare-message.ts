@@ -1,4 +1,5 @@
 import { ApiError, createFieldError } from "@tern/protocol/errors";
+import { canForwardMessage } from "@tern/protocol/message-rules";
 import type { SendMessageInput } from "@tern/protocol/messages";
 import type { ServerContext } from "../context";
 import type { NewMessage } from "./insert-messages";
@@ -37,7 +38,7 @@ async function copyForwardedContent(
 	const original = await findVisibleMessage(database, senderId, clock.now(), forwardedFromId);
 	if (!original || original.deleted)
 		throw new ApiError("not_found", `forwardedFromId=${forwardedFromId} does not exist`);
-	if (original.expiresAt || original.kind === "system")
+	if (!canForwardMessage(original))
 		throw new ApiError("forbidden", `forwardedFromId=${forwardedFromId} is a disappearing or system message`);
 	const { poll } = original;
 	return {

@@ -1,5 +1,6 @@
+import { ApiError } from "@tern/protocol/errors";
 import { MESSAGE_PAGE_SIZE } from "@tern/protocol/limits";
-import type { Message, MessagePage, SyncMessagesInput, SyncPage } from "@tern/protocol/messages";
+import type { ListMessagesInput, Message, MessagePage, SyncMessagesInput, SyncPage } from "@tern/protocol/messages";
 import { type Database, queryOptionalRow, queryRows } from "../core/database";
 import { createNotMemberError } from "../memberships/queries";
 
@@ -72,6 +73,32 @@ export function findVisibleMessage(
 	return queryOptionalRow(database, `${SELECT_VISIBLE_MESSAGES} WHERE message.id = $3`, [viewerId, now, messageId]);
 }
 
+/** The error is the same for a message that does not exist, so that ids cannot be probed. */
+export async function requireVisibleMessage(
+	database: Database,
+	viewerId: string,
+	now: Date,
+	messageId: string,
+): Promise<Message> {
+	const message = await findVisibleMessage(database, viewerId, now, messageId);
+	if (!message) throw new ApiError("not_found", `messageId=${messageId} does not exist`);
+	return message;
+}
+
+/** Returns the newest first. */
+export function listPinnedMessages(
+	database: Database,
+	viewerId: string,
+	now: Date,
+	conversationId: string,
+): Promise<Message[]> {
+	return queryRows(
+		database,
+		`${SELECT_VISIBLE_MESSAGES} WHERE message.conversation_id = $3 AND message.pinned ORDER BY message.sequence DESC`,
+		[viewerId, now, conversationId],
+	);
+}
+
 /** Returns an unexpired message without viewer-specific fields, as events carry it. */
 export function findBroadcastMessage(database: Database, now: Date, messageId: string): Promise<Message | undefined> {
 	return queryOptionalRow(
@@ -92,19 +119,23 @@ export async function listExcludedMemberIds(database: Database, now: Date, messa
 	return rows.map((row) => row.id);
 }
 
+/** `hasMore` refers to newer messages when `afterSequence` is given, otherwise to older ones. */
 export async function getMessagePage(
 	database: Database,
 	viewerId: string,
 	now: Date,
 	conversationId: string,
-	beforeSequence = MAX_SEQUENCE,
+	{ beforeSequence = MAX_SEQUENCE, afterSequence }: ListMessagesInput,
 ): Promise<MessagePage> {
+	const isAscending = afterSequence !== undefined;
 	const rows = await queryRows<Message>(
 		database,
-		`${SELECT_VISIBLE_MESSAGES} WHERE message.conversation_id = $3 AND message.sequence < $4 ORDER BY message.sequence DESC LIMIT $5`,
-		[viewerId, now, conversationId, beforeSequence, MESSAGE_PAGE_SIZE + 1],
+		`${SELECT_VISIBLE_MESSAGES} WHERE message.conversation_id = $3 AND message.sequence > $4 AND message.sequence < $5
+		ORDER BY message.sequence ${isAscending ? "ASC" : "DESC"} LIMIT $6`,
+		[viewerId, now, conversationId, afterSequence ?? 0, beforeSequence, MESSAGE_PAGE_SIZE + 1],
 	);
-	return { messages: rows.slice(0, MESSAGE_PAGE_SIZE).reverse(), hasMore: rows.length > MESSAGE_PAGE_SIZE };
+	const messages = rows.slice(0, MESSAGE_PAGE_SIZE);
+	return { messages: isAscending ? messages : messages.reverse(), hasMore: rows.length > MESSAGE_PAGE_SIZE };
 }
 
 /** One statement, so the rows and the counter come from one snapshot. */

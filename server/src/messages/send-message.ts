@@ -5,10 +5,10 @@ import type { ServerContext } from "../context";
 import { getConversationRoom } from "../core/rooms";
 import { requireUnblockedMembership } from "../memberships/queries";
 import { recordActivity } from "../presence/presence";
-import { broadcastStoredMessage } from "./broadcast-message";
+import { broadcastMessage } from "./broadcast-message";
 import type { InsertResult, NewMessage } from "./insert-messages";
 import { prepareMessage } from "./prepare-message";
-import { findVisibleMessage } from "./queries";
+import { findBroadcastMessage, findVisibleMessage } from "./queries";
 
 /** Stores and broadcasts a message. The socket `senderSocketId` gets it in its ack instead. */
 export async function sendMessage(
@@ -71,6 +71,8 @@ async function repeatMessage(
 		throw new ApiError("message_gone", `the message with clientId=${clientId} was stored and is no longer visible`);
 	if (message.conversationId !== conversationId)
 		throw createFieldError("clientId", "was already used in another conversation");
-	await broadcastStoredMessage(context, "message:new", messageId);
+	const sharedMessage = await findBroadcastMessage(context.database, context.clock.now(), messageId);
+	// A later change had its own broadcast, and a repeat of it would lack its author's reaction or vote.
+	if (sharedMessage?.changeId === message.sequence) await broadcastMessage(context, "message:new", sharedMessage);
 	return message;
 }
