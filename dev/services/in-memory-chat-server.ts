@@ -78,7 +78,7 @@ export async function startInMemoryChatServer(senderId: string): Promise<InMemor
 				data: { messages: messages.slice(lastSeenId), nextChangeId: messages.length, hasMore: false },
 			});
 		});
-		for (const eventName of ["message:status", "reaction:set", "poll:vote", "typing", "presence"]) {
+		for (const eventName of ["message:status", "message:cancel", "reaction:set", "poll:vote", "typing", "presence"]) {
 			socket.on(eventName, (_payload, sendAck) => sendAck?.({ ok: true }));
 		}
 	});

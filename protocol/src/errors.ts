@@ -19,6 +19,8 @@ export const ERROR_STATUS = {
 	identifier_taken: 409,
 	assistant_key_mismatch: 409,
 	username_taken: 409,
+	pin_limit_reached: 409,
+	poll_closed: 409,
 	message_gone: 410,
 	context_exceeded: 413,
 	payload_too_large: 413,

@@ -3,13 +3,20 @@ import type { AssistantUsage } from "./assistant";
 import type { ConversationReference } from "./conversations";
 import type { ErrorBody } from "./errors";
 import type {
+	CancelSendInput,
+	DeleteMessageInput,
+	EditMessageInput,
 	Message,
+	MessageReference,
+	PinMessageInput,
 	SendMessageInput,
 	StatusEvent,
 	SyncMessagesInput,
 	SyncPage,
 	UpdateStatusInput,
 } from "./messages";
+import type { VotePollInput } from "./polls";
+import type { SetReactionInput } from "./reactions";
 import type { Presence } from "./users";
 
 export const updatePresenceSchema = z.object({ online: z.boolean() });
@@ -19,6 +26,13 @@ interface ClientRequests {
 	"message:send": (payload: SendMessageInput) => Message;
 	"message:sync": (payload: SyncMessagesInput) => SyncPage;
 	"message:status": (payload: UpdateStatusInput) => void;
+	"message:edit": (payload: EditMessageInput) => void;
+	"message:delete": (payload: DeleteMessageInput) => void;
+	"message:cancel": (payload: CancelSendInput) => void;
+	"message:pin": (payload: PinMessageInput) => void;
+	"reaction:set": (payload: SetReactionInput) => void;
+	"poll:vote": (payload: VotePollInput) => void;
+	"poll:close": (payload: MessageReference) => void;
 	typing: (payload: ConversationReference) => void;
 	presence: (payload: z.infer<typeof updatePresenceSchema>) => void;
 }

@@ -4,7 +4,7 @@ import { createStore } from "tinybase";
 import { type MessageCache, openMessageCache } from "./message-cache";
 import type { Persister } from "./persister";
 import { createRecordTable, createRecordValue, type RecordTable, type RecordValue } from "./records";
-import type { Appearance, ConnectionStatus, OutboxItem, PendingRead, SessionEndReason } from "./schema";
+import type { Appearance, CancelledSend, ConnectionStatus, OutboxItem, PendingRead, SessionEndReason } from "./schema";
 
 export interface ClientStores {
 	persister: Persister;
@@ -19,6 +19,7 @@ export interface ClientStores {
 	messageCache: MessageCache;
 
 	outbox: RecordTable<OutboxItem>;
+	cancelledSends: RecordTable<CancelledSend>;
 	/** Unsent text by conversation id. */
 	drafts: RecordTable<string>;
 	saveOutbox(): Promise<void>;
@@ -56,6 +57,7 @@ export async function openClientStores(persister: Persister, signedInUser?: User
 		messageCache: await openMessageCache(persister, createRecordTable(chatList.store, "shardIndex")),
 
 		outbox: createRecordTable(outbox.store, "items"),
+		cancelledSends: createRecordTable(outbox.store, "cancelledSends"),
 		drafts: createRecordTable(outbox.store, "drafts"),
 		saveOutbox: outbox.save,
 

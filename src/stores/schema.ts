@@ -18,6 +18,13 @@ export interface OutboxItem {
 	createdAt: string;
 }
 
+/** An outbox item that the user deleted. The server may have stored it all the same. */
+export interface CancelledSend {
+	clientId: string;
+	/** Null until the server acknowledges the cancellation. */
+	acknowledgedAtMs: number | null;
+}
+
 /** A read receipt that the server has not acknowledged. */
 export interface PendingRead {
 	conversationId: string;

@@ -2,6 +2,7 @@ import type { User } from "@tern/protocol/users";
 import { debounce, orderBy } from "es-toolkit";
 import type { AppClient } from "@/src/client";
 import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";
+import { sendCancellations } from "./cancelled-sends";
 import { refreshConversationList } from "./conversations";
 import { isCursorCurrent, syncMessages } from "./messages";
 import { refreshPresences } from "./presence";
@@ -28,6 +29,7 @@ function listOutdatedConversationIds({ stores }: AppClient): string[] {
 /** Each step is its own task, so live events are applied between them. */
 async function runCatchUp(client: AppClient): Promise<void> {
 	const { runTask } = client.syncQueue;
+	await runTask(() => sendCancellations(client));
 	await runTask(() => sendPendingReads(client));
 	await runTask(() =>
 		Promise.all([refreshConversationList(client), refreshCurrentUser(client), refreshPresences(client)]),

@@ -3,6 +3,8 @@ import type { Message, MessagePage } from "@tern/protocol/messages";
 import { sendRequest } from "@/src/api/socket";
 import type { AppClient } from "@/src/client";
 import { MAX_SHARD_MESSAGES, type MessageShard, type SyncCursor } from "@/src/stores/message-shard";
+import { repeatCancellations } from "./cancelled-sends";
+import { refreshMessageQueries, updateMessageCopies } from "./message-copies";
 
 // Every function in this file runs inside a sync queue task.
 
@@ -27,6 +29,8 @@ export function storeMessages(
 		}
 	});
 	for (const message of messages) if (message.senderId === client.userId) client.stores.outbox.delete(message.clientId);
+	updateMessageCopies(client, messages);
+	repeatCancellations(client, messages);
 }
 
 export function isCursorCurrent(cursor: SyncCursor | null | undefined, conversation: Conversation): boolean {
@@ -44,10 +48,10 @@ function getOldestCachedSequence(page: MessagePage): number {
 	return page.hasMore ? (page.messages[0]?.sequence ?? 0) : 0;
 }
 
-/** The newest page, extended back to the first unread message as far as a shard can hold. */
-async function fetchUnreadPages(client: AppClient, { id, unreadCount }: Conversation): Promise<MessagePage> {
+/** The newest page, extended back to at least `minCount` messages. */
+async function fetchNewestPages(client: AppClient, { id }: Conversation, minCount: number): Promise<MessagePage> {
 	let page = await fetchPage(client, id);
-	while (page.hasMore && page.messages.length < Math.min(unreadCount + 1, MAX_SHARD_MESSAGES)) {
+	while (page.hasMore && page.messages.length < minCount) {
 		const olderPage = await fetchPage(client, id, getOldestCachedSequence(page));
 		page = { messages: [...olderPage.messages, ...page.messages], hasMore: olderPage.hasMore };
 	}
@@ -55,7 +59,12 @@ async function fetchUnreadPages(client: AppClient, { id, unreadCount }: Conversa
 }
 
 async function reloadNewestPage(client: AppClient, shard: MessageShard, conversation: Conversation): Promise<void> {
-	const page = await fetchUnreadPages(client, conversation);
+	const unreadCount = Math.min(conversation.unreadCount + 1, MAX_SHARD_MESSAGES);
+	// "Delete for me" must not discard the pages that the user has scrolled through.
+	const isInvalidated = shard.cursor.get()?.cacheVersion !== conversation.cacheVersion;
+	const replacedCount = isInvalidated ? shard.messages.getAll().length : 0;
+	const page = await fetchNewestPages(client, conversation, Math.max(unreadCount, replacedCount));
+	if (shard.cursor.get()) refreshMessageQueries(client);
 	shard.messages.runTransaction(() => {
 		for (const message of shard.messages.getAll()) shard.messages.delete(message.id);
 		storeMessages(client, shard, page.messages, {
