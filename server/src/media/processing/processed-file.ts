@@ -1,0 +1,17 @@
+import { ApiError } from "@tern/protocol/errors";
+
+/** A file in the form in which it is stored. */
+export interface ProcessedFile {
+	path: string;
+	mime: string;
+	/** Set when the format may differ from the one that the uploaded name implies. */
+	extension?: string;
+	thumbnailPath?: string;
+	width?: number;
+	height?: number;
+	durationMs?: number;
+}
+
+export function createUnreadableMediaError(reason: string): ApiError {
+	return new ApiError("media_unreadable", `file ${reason}`, { fields: { file: reason } });
+}

@@ -1,0 +1,85 @@
+import { execFile } from "node:child_process";
+import { join } from "node:path";
+import { promisify } from "node:util";
+import { ApiError } from "@tern/protocol/errors";
+import { MAX_IMAGE_PIXELS } from "@tern/protocol/media";
+import { Semaphore } from "async-mutex";
+import sharp from "sharp";
+import { createThumbnail } from "./image";
+import { createUnreadableMediaError, type ProcessedFile } from "./processed-file";
+
+const PROGRAM_TIMEOUT_MS = 10 * 60_000;
+const programSemaphore = new Semaphore(4);
+
+/** Only self-contained formats: a playlist or concat script could name other files and URLs. */
+const INPUT_RESTRICTIONS = [
+	["-protocol_whitelist", "file"],
+	["-format_whitelist", "mov,matroska,avi"],
+	["-max_pixels", String(MAX_IMAGE_PIXELS)],
+].flat();
+
+/** Codecs that phones play are copied. Any other is converted to H.264. */
+const VIDEO_COPY_OPTIONS: Record<string, string[]> = {
+	h264: ["-c:v", "copy"],
+	hevc: ["-c:v", "copy", "-tag:v", "hvc1"],
+};
+const H264_OPTIONS = [
+	["-c:v", "libx264", "-preset", "veryfast", "-pix_fmt", "yuv420p"],
+	["-vf", "scale=trunc(iw/2)*2:trunc(ih/2)*2"],
+].flat();
+
+interface ProbeResult {
+	streams: { codec_type: string; codec_name?: string }[];
+	format: { duration: string };
+}
+
+/** Resolves to the program's standard output. */
+async function runProgram(program: "ffmpeg" | "ffprobe", inputPath: string, options: string[][]): Promise<string> {
+	const programArguments = ["-v", "fatal", ...INPUT_RESTRICTIONS, "-i", `file:${inputPath}`, ...options.flat()];
+	try {
+		const { stdout } = await programSemaphore.runExclusive(() =>
+			promisify(execFile)(program, programArguments, { timeout: PROGRAM_TIMEOUT_MS, killSignal: "SIGKILL" }),
+		);
+		return stdout;
+	} catch (error) {
+		if ((error as NodeJS.ErrnoException).code !== "ENOENT") throw error;
+		throw new ApiError("feature_unavailable", `kind "video" needs the program "${program}" on PATH`);
+	}
+}
+
+async function probeVideo(path: string): Promise<ProbeResult> {
+	const options = [["-of", "json", "-show_entries", "stream=codec_type,codec_name:format=duration"]];
+	return JSON.parse(await runProgram("ffprobe", path, options));
+}
+
+/** Keeps one video and one audio track. Tags and data tracks, which hold the location, are dropped. */
+async function convertToMp4(inputPath: string, outputPath: string): Promise<void> {
+	const { streams } = await probeVideo(inputPath);
+	const videoCodec = streams.find((stream) => stream.codec_type === "video")?.codec_name;
+	const audioCodec = streams.find((stream) => stream.codec_type === "audio")?.codec_name;
+	if (!videoCodec) throw createUnreadableMediaError("has no video track");
+	await runProgram("ffmpeg", inputPath, [
+		["-xerror", "-map", "0:v:0", "-map", "0:a:0?", "-map_metadata", "-1", "-map_chapters", "-1"],
+		VIDEO_COPY_OPTIONS[videoCodec] ?? H264_OPTIONS,
+		["-c:a", audioCodec === "aac" ? "copy" : "aac"],
+		["-movflags", "+faststart", outputPath],
+	]);
+}
+
+export async function processVideo(inputPath: string, outputDirectory: string): Promise<ProcessedFile> {
+	const path = join(outputDirectory, "video.mp4");
+	const framePath = join(outputDirectory, "frame.png");
+	try {
+		await convertToMp4(inputPath, path);
+		// ffmpeg rotates the frame, so its dimensions are the displayed ones.
+		await runProgram("ffmpeg", path, [["-frames:v", "1", "-vf", "scale=iw*sar:ih", framePath]]);
+		const { width, height } = await sharp(framePath).metadata();
+		const durationMs = Math.round(Number((await probeVideo(path)).format.duration) * 1000);
+		const thumbnailPath = await createThumbnail(framePath, outputDirectory);
+		return { path, mime: "video/mp4", extension: "mp4", thumbnailPath, width, height, durationMs };
+	} catch (error) {
+		throw error instanceof ApiError
+			? error
+			: createUnreadableMediaError("is not a complete MP4, MOV, WebM or AVI video");
+	}
+}

@@ -1,0 +1,16 @@
+import type { Readable } from "node:stream";
+
+/** Both offsets are inclusive. */
+export interface ByteRange {
+	start: number;
+	end: number;
+}
+
+export interface MediaStorage {
+	/** Copies a local file into storage. */
+	writeObject(key: string, filePath: string): Promise<void>;
+	/** Rejects when there is no such object. */
+	readObject(key: string, range?: ByteRange): Promise<Readable>;
+	/** Deletes every object whose key starts with `${prefix}/`. */
+	deleteObjects(prefix: string): Promise<void>;
+}
