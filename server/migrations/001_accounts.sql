@@ -8,7 +8,6 @@ CREATE TABLE users (
 	display_name text NOT NULL DEFAULT '',
 	-- The C collation lets the unique index serve prefix searches.
 	username text COLLATE "C" NOT NULL UNIQUE,
-	avatar_url text,
 	email text UNIQUE,
 	email_confirmed boolean NOT NULL DEFAULT false,
 	phone_e164 text UNIQUE,

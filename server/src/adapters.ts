@@ -1,6 +1,9 @@
 import { createEmailCodeSender, createSmsCodeSender, type VerificationCodeSender } from "./auth/code-senders";
 import type { ServerConfig } from "./config";
 import { createLanguageModel, type LanguageModel } from "./language-model/language-model";
+import { createDirectoryStorage } from "./media/storage/directory-storage";
+import { createS3Storage } from "./media/storage/s3-storage";
+import type { MediaStorage } from "./media/storage/types";
 import { createApnsSender } from "./push/apns-sender";
 import { createFcmSender } from "./push/fcm-sender";
 import type { PushSender } from "./push/types";
@@ -11,6 +14,7 @@ export interface ServerAdapters {
 	fcmSender?: PushSender;
 	emailCodeSender?: VerificationCodeSender;
 	languageModel?: LanguageModel;
+	mediaStorage: MediaStorage;
 	smsCodeSender?: VerificationCodeSender;
 }
 
@@ -20,6 +24,7 @@ export function createProductionAdapters(config: ServerConfig): ServerAdapters {
 		fcmSender: createFcmSender(config),
 		emailCodeSender: createEmailCodeSender(config),
 		languageModel: createLanguageModel(config),
+		mediaStorage: createS3Storage(config) ?? createDirectoryStorage(config.MEDIA_DIRECTORY),
 		smsCodeSender: createSmsCodeSender(config),
 	};
 }

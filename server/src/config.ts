@@ -31,6 +31,13 @@ const configSchema = z.object({
 	MODEL_CONTEXT_TOKENS: z.coerce.number().int().min(2_048).default(4_096),
 	MODEL_STALL_TIMEOUT_MS: z.coerce.number().int().positive().default(30_000),
 
+	MEDIA_DIRECTORY: z.string().default(".data/media"),
+	S3_ENDPOINT: httpUrlSchema.optional(),
+	S3_REGION: z.string().default("us-east-1"),
+	S3_BUCKET: z.string().optional(),
+	S3_ACCESS_KEY_ID: z.string().optional(),
+	S3_SECRET_ACCESS_KEY: z.string().optional(),
+
 	SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
 	SMTP_FROM: z.string().optional(),
 
@@ -45,6 +52,7 @@ const VARIABLE_GROUPS: (keyof ServerConfig)[][] = [
 	["APNS_TEAM_ID", "APNS_KEY_ID", "APNS_PRIVATE_KEY", "APNS_BUNDLE_ID"],
 	["FCM_PROJECT_ID", "FCM_CLIENT_EMAIL", "FCM_PRIVATE_KEY"],
 	["MODEL_BASE_URL", "MODEL_NAME"],
+	["S3_ENDPOINT", "S3_BUCKET", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"],
 	["SMTP_URL", "SMTP_FROM"],
 	["SMS_GATEWAY_URL", "SMS_GATEWAY_TOKEN"],
 ];

@@ -12,6 +12,7 @@ import { createConversationRoutes } from "./conversations/routes";
 import { createErrorHandler } from "./core/http";
 import { createMemberRoutes } from "./groups/routes";
 import { createInviteLinkRoutes } from "./invite-links/routes";
+import { createMediaRoutes, createPlaybackRoutes } from "./media/routes";
 import { createMessageRoutes } from "./messages/routes";
 import { createPageRoutes } from "./pages/routes";
 import { createPresenceRoutes } from "./presence/routes";
@@ -36,6 +37,7 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 		response.json({ status: "ok" });
 	});
 	app.use(createPageRoutes());
+	app.use(createPlaybackRoutes(context));
 	app.use(createAuthRoutes(context));
 
 	// Every route below this line needs an access token.
@@ -43,6 +45,7 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 	app.use(createIdentifierRoutes(context));
 	app.use(createUserRoutes(context));
 	app.use(createAssistantRoutes(context));
+	app.use(createMediaRoutes(context));
 	app.use(createContactRoutes(context));
 	app.use(createPresenceRoutes(context));
 	app.use(createPushRoutes(context));

@@ -1,8 +1,10 @@
 import { registerAuthJobs } from "./auth/jobs";
 import type { ServerContext } from "./context";
+import { registerMediaJobs } from "./media/cleanup";
 import { registerPushJobs } from "./push/send-pushes";
 
 export async function registerJobs(context: ServerContext): Promise<void> {
 	await registerPushJobs(context);
 	await registerAuthJobs(context);
+	await registerMediaJobs(context);
 }

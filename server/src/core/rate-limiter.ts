@@ -16,6 +16,7 @@ const RATE_LIMITS = {
 	groupsPerUser: { points: 200, duration: HOUR, isDurable: false },
 	reportsPerUser: { points: 100, duration: HOUR, isDurable: false },
 	assistantRepliesPerUser: { points: 60, duration: MINUTE, isDurable: false },
+	uploadsPerUser: { points: 1_000, duration: HOUR, isDurable: false },
 	codesPerAddress: { points: 30, duration: HOUR, isDurable: true },
 	hourlyCodesPerIdentifier: { points: 5, duration: HOUR, isDurable: true },
 	dailyCodesPerIdentifier: { points: 10, duration: DAY, isDurable: true },
