@@ -1,4 +1,7 @@
+import { router } from "expo-router";
 import Link from "lucide-react-native/icons/link";
+import Megaphone from "lucide-react-native/icons/megaphone";
+import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ConnectionBanner } from "@/components/connection-banner";
@@ -21,7 +24,23 @@ export default function NewChatRoute(): ReactNode {
 			<ScreenHeader title={t("contacts.newChat")} />
 			<ConnectionBanner />
 			<PeoplePicker
-				header={<ListRow icon={Link} color="accent" title={t("contacts.shareInviteLink")} onPress={invite.run} />}
+				header={
+					<>
+						<ListRow
+							icon={Users}
+							color="accent"
+							title={t("groups.group.new")}
+							onPress={() => router.replace("/new-group")}
+						/>
+						<ListRow
+							icon={Megaphone}
+							color="accent"
+							title={t("groups.channel.new")}
+							onPress={() => router.replace("/new-channel")}
+						/>
+						<ListRow icon={Link} color="accent" title={t("contacts.shareInviteLink")} onPress={invite.run} />
+					</>
+				}
 				getRowProps={(user) => ({ onPress: () => openChat.run(user.id) })}
 				onInvite={invite.run}
 			/>

@@ -3,6 +3,7 @@ import type { Conversation } from "@tern/protocol/conversations";
 import { type ReactElement, type ReactNode, useCallback, useState } from "react";
 import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ExitDialog, PERSONAL_EXIT_KINDS } from "@/components/groups/exit-dialog";
 import { ActionSheet } from "@/components/ui/action-sheet";
 import { useClient } from "@/contexts/session-context";
 import { useRecord, useRecords } from "@/hooks/useStore";
@@ -25,6 +26,8 @@ export function ConversationList({ conversations, header, emptyState }: Conversa
 	const outboxItems = useRecords(client.stores.outbox);
 	const [menuConversationId, setMenuConversationId] = useState<string>();
 	const menuConversation = useRecord(client.stores.conversations, menuConversationId);
+	const [exitConversationId, setExitConversationId] = useState<string>();
+	const exitConversation = useRecord(client.stores.conversations, exitConversationId);
 	const paddingBottom = useSafeAreaInsets().bottom + SIZE.tabBarClearance;
 
 	const handleOpenMenu = useCallback((conversationId: string) => {
@@ -45,7 +48,9 @@ export function ConversationList({ conversations, header, emptyState }: Conversa
 			<FlashList
 				data={buildChatList(conversations, outboxItems)}
 				keyExtractor={({ conversation }) => conversation.id}
-				renderItem={({ item }) => <ConversationRow {...item} onOpenMenu={handleOpenMenu} />}
+				renderItem={({ item }) => (
+					<ConversationRow {...item} onOpenMenu={handleOpenMenu} onRequestExit={setExitConversationId} />
+				)}
 				ListHeaderComponent={header}
 				maintainVisibleContentPosition={{ disabled: true }}
 				keyboardShouldPersistTaps="handled"
@@ -55,8 +60,15 @@ export function ConversationList({ conversations, header, emptyState }: Conversa
 			{menuConversation && (
 				<ActionSheet
 					title={getConversationTitle(menuConversation)}
-					actions={listConversationActions(client, menuConversation)}
+					actions={listConversationActions(client, menuConversation, setExitConversationId)}
 					onClose={() => setMenuConversationId(undefined)}
+				/>
+			)}
+			{exitConversation && (
+				<ExitDialog
+					conversation={exitConversation}
+					kind={PERSONAL_EXIT_KINDS[exitConversation.type]}
+					onClose={() => setExitConversationId(undefined)}
 				/>
 			)}
 		</>

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import AtSign from "lucide-react-native/icons/at-sign";
 import BellOff from "lucide-react-native/icons/bell-off";
 import Pin from "lucide-react-native/icons/pin";
 import { memo, type ReactNode } from "react";
@@ -11,10 +12,10 @@ import { PressableRow } from "@/components/ui/pressable-row";
 import { SwipeActions } from "@/components/ui/swipe-actions";
 import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
+import { useLastMessagePreview } from "@/hooks/useLastMessagePreview";
 import { useRecord } from "@/hooks/useStore";
 import type { ChatListEntry } from "@/src/utils/chat-list";
 import { formatListTime } from "@/src/utils/dates";
-import { getMessagePreview } from "@/src/utils/message-preview";
 import { getMessageStatus, getUnsentMessage } from "@/src/utils/messages";
 import { getConversationTitle } from "@/src/utils/names";
 import { CHAT_AVATAR_SIZE, ChatRowLayout } from "./chat-row-layout";
@@ -23,29 +24,33 @@ import { ConversationPreview } from "./conversation-preview";
 
 interface ConversationRowProps extends ChatListEntry {
 	onOpenMenu(conversationId: string): void;
+	onRequestExit(conversationId: string): void;
 }
 
 export const ConversationRow = memo(function ConversationRow({
 	conversation,
 	unsentItem,
 	onOpenMenu,
+	onRequestExit,
 }: ConversationRowProps): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
-	const { id, muted, pinned, unreadCount } = conversation;
+	const { id, muted, pinned, unreadCount, hasUnreadMention } = conversation;
 	const presence = useRecord(client.stores.presences, conversation.peer?.id);
 	const title = getConversationTitle(conversation);
 	const message = unsentItem ? getUnsentMessage(unsentItem, client.userId) : conversation.lastMessage;
+	const preview = useLastMessagePreview(conversation, message);
 	const labelParts = [
 		title,
 		unreadCount > 0 && t("chat.unreadMessages", { count: unreadCount }),
+		hasUnreadMention && t("groups.mentionsYou"),
 		pinned && t("chatList.pinned"),
 		muted && t("chatList.muted"),
-		message && getMessagePreview(message),
+		message && [preview.senderPrefix, preview.text].filter(Boolean).join(" "),
 	];
 
 	return (
-		<SwipeActions itemId={id} actions={listConversationActions(client, conversation)}>
+		<SwipeActions itemId={id} actions={listConversationActions(client, conversation, onRequestExit)}>
 			<PressableRow
 				aria-label={labelParts.filter(Boolean).join(", ")}
 				accessibilityActions={[{ name: "longpress", label: t("common.options") }]}
@@ -62,7 +67,7 @@ export const ConversationRow = memo(function ConversationRow({
 					time={
 						message && (
 							<>
-								{message.senderId === client.userId && (
+								{message.senderId === client.userId && message.kind !== "system" && (
 									<StatusIcon status={getMessageStatus(message, conversation.receipts)} />
 								)}
 								<Text variant="caption" color="textSecondary">
@@ -71,10 +76,13 @@ export const ConversationRow = memo(function ConversationRow({
 							</>
 						)
 					}
-					preview={<ConversationPreview conversation={conversation} message={message} />}
+					preview={<ConversationPreview conversation={conversation} preview={preview} />}
 					badge={
 						unreadCount > 0 ? (
-							<CountBadge count={unreadCount} isMuted={muted} />
+							<>
+								{hasUnreadMention && <Icon icon={AtSign} color="accent" size={19} />}
+								<CountBadge count={unreadCount} isMuted={muted} />
+							</>
 						) : (
 							pinned && <Icon icon={Pin} color="borderStrong" size={16} isFilled />
 						)

@@ -1,11 +1,14 @@
 import type { Conversation } from "@tern/protocol/conversations";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ConversationAvatar } from "@/components/conversation-avatar";
 import { BackButton } from "@/components/ui/back-button";
+import { PressableScale } from "@/components/ui/pressable-scale";
 import { Text } from "@/components/ui/text";
 import { getConversationTitle } from "@/src/utils/names";
-import { SPACING } from "@/theme/metrics";
+import { SIZE, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 import { ChatSubtitle } from "./chat-subtitle";
 
@@ -14,11 +17,16 @@ interface ChatHeaderProps {
 }
 
 export function ChatHeader({ conversation }: ChatHeaderProps): ReactNode {
+	const { t } = useTranslation();
 	const styles = useStyles();
 	return (
 		<View style={styles.header}>
 			<BackButton variant="plain" />
-			<View style={styles.identity}>
+			<PressableScale
+				accessibilityHint={t("groups.info")}
+				onPress={() => router.push(`/chat/${conversation.id}/info`)}
+				style={styles.identity}
+			>
 				<ConversationAvatar conversation={conversation} size={40} />
 				<View style={styles.titles}>
 					<Text role="heading" variant="bodyStrong" numberOfLines={1} style={styles.title}>
@@ -26,7 +34,7 @@ export function ChatHeader({ conversation }: ChatHeaderProps): ReactNode {
 					</Text>
 					<ChatSubtitle conversation={conversation} />
 				</View>
-			</View>
+			</PressableScale>
 		</View>
 	);
 }
@@ -40,7 +48,7 @@ const useStyles = createStylesHook((colors) => ({
 		borderBottomWidth: StyleSheet.hairlineWidth,
 		borderBottomColor: colors.border,
 	},
-	identity: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10 },
+	identity: { flex: 1, minHeight: SIZE.touchTarget, flexDirection: "row", alignItems: "center", gap: 10 },
 	titles: { flex: 1 },
 	title: { textAlign: "left" },
 }));

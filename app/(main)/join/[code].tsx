@@ -1,0 +1,73 @@
+import { useQuery } from "@tanstack/react-query";
+import { hasErrorCode } from "@tern/protocol/errors";
+import { Redirect, useLocalSearchParams } from "expo-router";
+import Link2Off from "lucide-react-native/icons/link-2-off";
+import Megaphone from "lucide-react-native/icons/megaphone";
+import Users from "lucide-react-native/icons/users";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { INFO_AVATAR_SIZE, InfoIdentity } from "@/components/chat-info/info-identity";
+import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ErrorState } from "@/components/ui/error-state";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { SkeletonRows } from "@/components/ui/skeleton-rows";
+import { useClient } from "@/contexts/session-context";
+import { useAction } from "@/hooks/useAction";
+import { useRecord } from "@/hooks/useStore";
+import { joinConversation } from "@/src/actions/conversations";
+import { getInvitePreviewQuery } from "@/src/api/group-queries";
+import { formatGroupSummary } from "@/src/utils/conversation-text";
+
+/** Opened by a group's or channel's invite link. Members go straight to the chat. */
+export default function JoinRoute(): ReactNode {
+	const { t } = useTranslation();
+	const client = useClient();
+	const { code } = useLocalSearchParams<{ code: string }>();
+	const { data: preview, error, refetch } = useQuery(getInvitePreviewQuery(client, code));
+	const conversation = useRecord(client.stores.conversations, preview?.conversationId);
+	const joining = useAction(() => joinConversation(client, code));
+
+	function renderContent(): ReactNode {
+		if (hasErrorCode(error, "invalid_invite_link") || hasErrorCode(error, "invalid_input"))
+			return <EmptyState icon={Link2Off} title={t("common.notFoundTitle")} message={t("common.notFoundMessage")} />;
+		if (!preview) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+		const { conversationId, type, title, description } = preview;
+		return (
+			<ScrollContent>
+				<View style={styles.identity}>
+					<InfoIdentity
+						avatar={
+							<Avatar
+								id={conversationId}
+								name={title}
+								icon={type === "channel" ? Megaphone : Users}
+								size={INFO_AVATAR_SIZE}
+							/>
+						}
+						title={title}
+						subtitle={formatGroupSummary(preview)}
+						description={description}
+					/>
+				</View>
+				<Button label={t(`groups.${type}.join`)} isBusy={joining.isPending} onPress={joining.run} />
+			</ScrollContent>
+		);
+	}
+
+	if (conversation) return <Redirect href={`/chat/${conversation.id}`} />;
+	return (
+		<Screen>
+			<ScreenHeader />
+			{renderContent()}
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	identity: { flexGrow: 1, justifyContent: "center" },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { Icon, type IconComponent } from "@/components/ui/icon";
+import { PressableScale } from "@/components/ui/pressable-scale";
+import { Text } from "@/components/ui/text";
+import { RADIUS, SPACING } from "@/theme/metrics";
+import { createStylesHook } from "@/theme/theme-context";
+
+interface InfoShortcutProps {
+	icon: IconComponent;
+	label: string;
+	onPress(): void;
+}
+
+/** One tile in the row under a conversation's name. */
+export function InfoShortcut({ icon, label, onPress }: InfoShortcutProps): ReactNode {
+	const styles = useStyles();
+	return (
+		<PressableScale aria-label={label} onPress={onPress} style={styles.tile}>
+			<Icon icon={icon} />
+			<Text variant="caption" weight="medium" numberOfLines={1}>
+				{label}
+			</Text>
+		</PressableScale>
+	);
+}
+
+const useStyles = createStylesHook((colors) => ({
+	tile: {
+		flex: 1,
+		minHeight: 62,
+		alignItems: "center",
+		justifyContent: "center",
+		gap: SPACING.xxs,
+		padding: SPACING.xs,
+		borderRadius: RADIUS.lg,
+		backgroundColor: colors.surface,
+	},
+}));

@@ -1,0 +1,31 @@
+import Bell from "lucide-react-native/icons/bell";
+import BellOff from "lucide-react-native/icons/bell-off";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { ConversationProps } from "@/components/groups/conversation-props";
+import { useClient } from "@/contexts/session-context";
+import { useAction } from "@/hooks/useAction";
+import { updateMembership } from "@/src/actions/conversations";
+import { SPACING } from "@/theme/metrics";
+import { InfoShortcut } from "./info-shortcut";
+
+export function InfoShortcuts({ conversation }: ConversationProps): ReactNode {
+	const { t } = useTranslation();
+	const client = useClient();
+	const { id, muted } = conversation;
+	const muting = useAction(() => updateMembership(client, id, { muted: !muted }));
+	return (
+		<View style={styles.row}>
+			<InfoShortcut
+				icon={muted ? Bell : BellOff}
+				label={t(muted ? "chatList.unmute" : "chatList.mute")}
+				onPress={muting.run}
+			/>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", gap: SPACING.md },
+});

@@ -1,0 +1,5 @@
+import type { Conversation } from "@tern/protocol/conversations";
+
+export interface ConversationProps {
+	conversation: Conversation;
+}

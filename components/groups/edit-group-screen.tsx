@@ -1,0 +1,39 @@
+import { groupDetailsSchema } from "@tern/protocol/conversations";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { navigateBack } from "@/components/ui/back-button";
+import { FormScreen } from "@/components/ui/form-screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { useClient } from "@/contexts/session-context";
+import { useValidatedForm } from "@/hooks/useValidatedForm";
+import { updateConversation } from "@/src/actions/conversations";
+import { getGroupType } from "@/src/utils/conversation-text";
+import { getConversationTitle } from "@/src/utils/names";
+import type { ConversationProps } from "./conversation-props";
+import { GroupDetailsFields } from "./group-details-fields";
+
+export function EditGroupScreen({ conversation }: ConversationProps): ReactNode {
+	const { t } = useTranslation();
+	const client = useClient();
+	const type = getGroupType(conversation);
+	const form = useValidatedForm({
+		schema: groupDetailsSchema,
+		defaultValues: { title: getConversationTitle(conversation), description: conversation.description },
+		async onSubmit(details) {
+			await updateConversation(client, conversation.id, details);
+			navigateBack();
+		},
+	});
+
+	return (
+		<FormScreen
+			header={<ScreenHeader />}
+			title={t(`groups.${type}.edit`)}
+			subtitle={t("groups.editHint")}
+			form={form}
+			submitLabel={t("common.save")}
+		>
+			<GroupDetailsFields type={type} control={form.control} />
+		</FormScreen>
+	);
+}

@@ -1,0 +1,68 @@
+import { groupDetailsSchema } from "@tern/protocol/conversations";
+import type { UserProfile } from "@tern/protocol/users";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/button";
+import { FormScreen } from "@/components/ui/form-screen";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { useClient } from "@/contexts/session-context";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
+import { useValidatedForm } from "@/hooks/useValidatedForm";
+import { createGroup } from "@/src/actions/groups";
+import { formatMemberCount, type GroupType } from "@/src/utils/conversation-text";
+import { playHaptic } from "@/src/utils/haptics";
+import { GroupDetailsFields } from "./group-details-fields";
+import { MemberPicker } from "./member-picker";
+import { showRefusedUsersToast } from "./refused-users-toast";
+
+interface NewGroupScreenProps {
+	type: GroupType;
+}
+
+/** Two steps: choose people, then name the group or channel. */
+export function NewGroupScreen({ type }: NewGroupScreenProps): ReactNode {
+	const { t } = useTranslation();
+	const client = useClient();
+	const [step, setStep] = useState<"members" | "details">("members");
+	const [selectedUsers, setSelectedUsers] = useState<UserProfile[]>([]);
+	const form = useValidatedForm({
+		schema: groupDetailsSchema,
+		defaultValues: { title: "", description: "" },
+		async onSubmit(details) {
+			const { result: conversationId, refusedUsers } = await createGroup(client, { type, ...details }, selectedUsers);
+			playHaptic("success");
+			showRefusedUsersToast(refusedUsers);
+			router.replace(`/chat/${conversationId}`);
+		},
+	});
+	useHardwareBack(step === "details" ? () => setStep("members") : undefined);
+
+	if (step === "members") {
+		return (
+			<Screen>
+				<ScreenHeader title={t(`groups.${type}.addMembers`)} />
+				<MemberPicker selectedUsers={selectedUsers} onChange={setSelectedUsers}>
+					<Button label={t("common.continue")} onPress={() => setStep("details")} />
+				</MemberPicker>
+			</Screen>
+		);
+	}
+	return (
+		<FormScreen
+			header={
+				<ScreenHeader
+					title={formatMemberCount({ type, memberCount: selectedUsers.length + 1 })}
+					onBack={() => setStep("members")}
+				/>
+			}
+			title={t(`groups.${type}.new`)}
+			subtitle={t(`groups.${type}.createHint`)}
+			form={form}
+			submitLabel={t(`groups.${type}.create`)}
+		>
+			<GroupDetailsFields type={type} control={form.control} />
+		</FormScreen>
+	);
+}
