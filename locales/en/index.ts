@@ -6,9 +6,13 @@ import common from "./common.json";
 import contacts from "./contacts.json";
 import dateTime from "./date-time.json";
 import errors from "./errors.json";
+import groups from "./groups.json";
 import legal from "./legal.json";
 import notifications from "./notifications.json";
+import people from "./people.json";
+import safety from "./safety.json";
 import settings from "./settings.json";
+import systemMessages from "./system-messages.json";
 
 export const en = {
 	auth,
@@ -18,7 +22,11 @@ export const en = {
 	contacts,
 	dateTime,
 	errors: errors satisfies Record<ErrorCode, string>,
+	groups,
 	legal,
 	notifications,
+	people,
+	safety,
 	settings,
+	systemMessages,
 };

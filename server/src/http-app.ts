@@ -11,6 +11,7 @@ import type { ServerContext } from "./context";
 import { createConversationRoutes } from "./conversations/routes";
 import { createErrorHandler } from "./core/http";
 import { createMemberRoutes } from "./groups/routes";
+import { createInvitePageRoutes } from "./invite-links/page-routes";
 import { createInviteLinkRoutes } from "./invite-links/routes";
 import { createMediaRoutes, createPlaybackRoutes } from "./media/routes";
 import { createMessageRoutes } from "./messages/routes";
@@ -38,6 +39,7 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 	});
 	app.use(createPageRoutes());
 	app.use(createPlaybackRoutes(context));
+	app.use(createInvitePageRoutes());
 	app.use(createAuthRoutes(context));
 
 	// Every route below this line needs an access token.

@@ -1,5 +1,5 @@
 import type { Conversation } from "@tern/protocol/conversations";
-import type { Presence, User } from "@tern/protocol/users";
+import type { Presence, User, UserProfile } from "@tern/protocol/users";
 import { createStore } from "tinybase";
 import { type MessageCache, openMessageCache } from "./message-cache";
 import type { Persister } from "./persister";
@@ -16,6 +16,7 @@ export interface ClientStores {
 	conversations: RecordTable<Conversation>;
 	hasLoadedChatList: RecordValue<boolean>;
 	pendingReads: RecordTable<PendingRead>;
+	profiles: RecordTable<UserProfile | "deleted">;
 	messageCache: MessageCache;
 
 	outbox: RecordTable<OutboxItem>;
@@ -27,6 +28,8 @@ export interface ClientStores {
 	connectionStatus: RecordValue<ConnectionStatus>;
 	sessionEndReason: RecordValue<SessionEndReason | null>;
 	presences: RecordTable<Presence>;
+	/** The profiles in use since launch. */
+	profileRequests: RecordTable<{ userId: string; isPending: boolean }>;
 	/** User ids by conversation id. */
 	typingUserIds: RecordTable<string[]>;
 }
@@ -54,6 +57,7 @@ export async function openClientStores(persister: Persister, signedInUser?: User
 		conversations: createRecordTable(chatList.store, "conversations"),
 		hasLoadedChatList: createRecordValue(chatList.store, "hasLoaded", false),
 		pendingReads: createRecordTable(chatList.store, "pendingReads"),
+		profiles: createRecordTable(chatList.store, "profiles"),
 		messageCache: await openMessageCache(persister, createRecordTable(chatList.store, "shardIndex")),
 
 		outbox: createRecordTable(outbox.store, "items"),
@@ -64,6 +68,7 @@ export async function openClientStores(persister: Persister, signedInUser?: User
 		connectionStatus: createRecordValue<ConnectionStatus>(memoryStore, "connectionStatus", "connecting"),
 		sessionEndReason: createRecordValue<SessionEndReason | null>(memoryStore, "sessionEndReason", null),
 		presences: createRecordTable(memoryStore, "presences"),
+		profileRequests: createRecordTable(memoryStore, "profileRequests"),
 		typingUserIds: createRecordTable(memoryStore, "typingUserIds"),
 	};
 }

@@ -1,6 +1,7 @@
 import type { Conversation } from "@tern/protocol/conversations";
 import type { Message } from "@tern/protocol/messages";
 import type { AppClient } from "@/src/client";
+import { canChangeMentionMark } from "@/src/utils/mentions";
 import { isUnreadMessage } from "@/src/utils/messages";
 import { refreshConversation, storeConversation } from "./conversations";
 import { storeMessages, syncMessages } from "./messages";
@@ -25,10 +26,11 @@ export async function applyMessage(client: AppClient, message: Message): Promise
 async function updateChatList(client: AppClient, message: Message): Promise<void> {
 	const conversation = client.stores.conversations.get(message.conversationId);
 	if (conversation && message.changeId <= conversation.lastChangeId) return;
-	if (conversation && message.changeId === conversation.lastChangeId + 1 && !message.deleted) {
+	const affectsMention = conversation && canChangeMentionMark(conversation, message, client.stores.currentUser.get());
+	if (conversation && message.changeId === conversation.lastChangeId + 1 && !message.deleted && !affectsMention) {
 		storeConversation(client, applyNextChange(conversation, message, client.userId));
 	} else {
-		// After a gap or a deletion, only the server knows the unread count.
+		// After a gap, a deletion or a mention, the server works out what is unread.
 		await refreshConversation(client, message.conversationId);
 	}
 }

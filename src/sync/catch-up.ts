@@ -6,6 +6,7 @@ import { sendCancellations } from "./cancelled-sends";
 import { refreshConversationList } from "./conversations";
 import { isCursorCurrent, syncMessages } from "./messages";
 import { refreshPresences } from "./presence";
+import { refreshProfiles } from "./profiles";
 import { sendPendingReads } from "./receipts";
 
 const CATCH_UP_RETRY_DELAY_MS = 3_000;
@@ -35,6 +36,7 @@ async function runCatchUp(client: AppClient): Promise<void> {
 		Promise.all([refreshConversationList(client), refreshCurrentUser(client), refreshPresences(client)]),
 	);
 	client.stores.hasLoadedChatList.set(true);
+	await runTask(() => refreshProfiles(client));
 	for (const id of listOutdatedConversationIds(client)) await runTask(() => syncMessages(client, id));
 }
 

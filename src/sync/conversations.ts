@@ -14,6 +14,7 @@ export function storeConversation(client: AppClient, conversation: Conversation)
 	if (pendingRead && pendingRead.sequence >= (lastMessage?.sequence ?? 0)) {
 		changes.lastReadSequence = pendingRead.sequence;
 		changes.unreadCount = 0;
+		changes.hasUnreadMention = false;
 	}
 
 	const isUndelivered = lastMessage && lastMessage.sequence > conversation.lastDeliveredSequence;

@@ -3,6 +3,7 @@ import { applyMessage } from "./apply-message";
 import { refreshCurrentUser } from "./catch-up";
 import { eraseConversation, refreshConversation, refreshConversationList } from "./conversations";
 import { syncMessages } from "./messages";
+import { refreshStoredProfile } from "./profiles";
 import { applyStatusEvent } from "./receipts";
 
 /** Applies the server's chat events in arrival order. */
@@ -25,6 +26,7 @@ export function registerLiveEvents(client: AppClient): void {
 	socket.on("message:new", (message) => enqueueTask(() => applyMessage(client, message)));
 	socket.on("message:update", (message) => enqueueTask(() => applyMessage(client, message)));
 	socket.on("message:status", (event) => enqueueTask(() => applyStatusEvent(client, event)));
+	socket.on("profile:update", ({ userId }) => enqueueTask(() => refreshStoredProfile(client, userId)));
 	socket.on("user:update", () => {
 		enqueueTask(() => refreshCurrentUser(client));
 		// The user's own privacy settings decide which receipts the list reveals.

@@ -5,6 +5,7 @@ import type { AppClient } from "@/src/client";
 import { MAX_SHARD_MESSAGES, type MessageShard, type SyncCursor } from "@/src/stores/message-shard";
 import { repeatCancellations } from "./cancelled-sends";
 import { refreshMessageQueries, updateMessageCopies } from "./message-copies";
+import { requestMessageProfiles } from "./profiles";
 
 // Every function in this file runs inside a sync queue task.
 
@@ -28,6 +29,7 @@ export function storeMessages(
 			shard.messages.set(message.id, { ...storedMessage, ...message });
 		}
 	});
+	requestMessageProfiles(client, messages);
 	for (const message of messages) if (message.senderId === client.userId) client.stores.outbox.delete(message.clientId);
 	updateMessageCopies(client, messages);
 	repeatCancellations(client, messages);

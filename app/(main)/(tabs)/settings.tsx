@@ -11,6 +11,7 @@ import { useTranslation } from "react-i18next";
 import { AccountSwitchRow } from "@/components/settings/account-switch-row";
 import { AppearanceRow } from "@/components/settings/appearance-row";
 import { ProfileCard } from "@/components/settings/profile-card";
+import { SafetyRows } from "@/components/settings/safety-rows";
 import { SignOutRow } from "@/components/settings/sign-out-row";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
@@ -58,6 +59,7 @@ export default function SettingsRoute(): ReactNode {
 						title={t("settings.lastSeen")}
 						subtitle={t("settings.lastSeenHint")}
 					/>
+					<SafetyRows />
 				</Card>
 				<Card>
 					<AppearanceRow />
