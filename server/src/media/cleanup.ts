@@ -7,9 +7,10 @@ import { deleteUploadRow, listUploadIdsIdleSince } from "./uploads/queries";
 
 /** How long an idle partial upload, or media that nothing has used yet, is kept. */
 export const UNUSED_UPLOAD_SECONDS = 24 * 60 * 60;
+const CLEANUP_JOB = "delete-unused-media";
 const DELETION_BATCH_SIZE = 500;
 
-/** Deletes media that lost its last reference or never got one. Runs every minute; call it to delete sooner. */
+/** Deletes media that lost its last reference or never got one. */
 export async function deleteUnusedMedia(context: ServerContext): Promise<void> {
 	const { database, clock, adapters } = context;
 	const checks = await listDueDeletionChecks(database, clock.now(), DELETION_BATCH_SIZE);
@@ -31,8 +32,15 @@ export async function deleteAbandonedUploads(context: ServerContext): Promise<vo
 	for (const id of await listUploadIdsIdleSince(context.database, idleSince)) await deleteUpload(context, id);
 }
 
+/** Runs the cleanup now instead of at the next minute. */
+export async function requestMediaCleanup({ jobQueue }: ServerContext): Promise<void> {
+	await jobQueue.send(CLEANUP_JOB, {});
+}
+
 export async function registerMediaJobs(context: ServerContext): Promise<void> {
-	await scheduleRecurringJob(context, "delete-unused-media", "* * * * *", async () => {
+	// The policy "short" keeps at most one job waiting, however many are requested.
+	await context.jobQueue.createQueue(CLEANUP_JOB, { name: CLEANUP_JOB, policy: "short" });
+	await scheduleRecurringJob(context, CLEANUP_JOB, "* * * * *", async () => {
 		await deleteUnusedMedia(context);
 		await deleteAbandonedUploads(context);
 	});
