@@ -8,6 +8,7 @@ import dateTime from "./date-time.json";
 import errors from "./errors.json";
 import groups from "./groups.json";
 import legal from "./legal.json";
+import media from "./media.json";
 import notifications from "./notifications.json";
 import people from "./people.json";
 import safety from "./safety.json";
@@ -24,6 +25,7 @@ export const en = {
 	errors: errors satisfies Record<ErrorCode, string>,
 	groups,
 	legal,
+	media,
 	notifications,
 	people,
 	safety,

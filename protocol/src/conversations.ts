@@ -18,6 +18,7 @@ export interface Conversation {
 	type: ConversationType;
 	title: string | null;
 	description: string;
+	avatarUrl: string | null;
 	ownerId: string;
 	memberCount: number;
 	disappearSeconds: number | null;

@@ -1,9 +1,10 @@
 import { z } from "zod";
 import { MAX_MESSAGE_LENGTH } from "./limits";
+import { MEDIA_KINDS, type Media } from "./media";
 import { createPollSchema, type Poll, type PollVote } from "./polls";
 import type { Reaction, ReactionCount } from "./reactions";
 import type { SystemEvent } from "./system-events";
-import { createRequiredTextSchema, idSchema } from "./text";
+import { createRequiredTextSchema, createTextSchema, hasVisibleCharacter, idSchema } from "./text";
 import type { UserProfile } from "./users";
 
 export type MessageKind = "text" | "voice" | "image" | "video" | "file" | "poll" | "system";
@@ -24,6 +25,7 @@ export interface Message {
 	systemEvent: SystemEvent | null;
 	body: string | null;
 	mediaId: string | null;
+	media: Media | null;
 	replyToId: string | null;
 	forwardedFromId: string | null;
 	pinned: boolean;
@@ -82,6 +84,11 @@ const counterSchema = z.int32().nonnegative();
 
 const messageBodySchema = createRequiredTextSchema(MAX_MESSAGE_LENGTH);
 
+/** A blank caption counts as none. */
+const captionSchema = createTextSchema(MAX_MESSAGE_LENGTH)
+	.transform((caption) => (hasVisibleCharacter(caption) ? caption : undefined))
+	.optional();
+
 const baseSendSchema = z.object({
 	conversationId: idSchema,
 	clientId: idSchema,
@@ -93,6 +100,7 @@ const baseSendSchema = z.object({
 export const sendMessageSchema = z.discriminatedUnion("kind", [
 	baseSendSchema.extend({ kind: z.literal("text"), body: messageBodySchema }),
 	baseSendSchema.extend({ kind: z.literal("poll"), poll: createPollSchema }),
+	baseSendSchema.extend({ kind: z.enum(MEDIA_KINDS), mediaId: idSchema, body: captionSchema }),
 ]);
 
 export const syncMessagesSchema = z.object({

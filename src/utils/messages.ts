@@ -32,6 +32,7 @@ export function getUnsentMessage(item: OutboxItem, senderId: string): Message {
 		body: null,
 		systemEvent: null,
 		mediaId: null,
+		media: null,
 		replyToId: null,
 		forwardedFromId: null,
 		pinned: false,

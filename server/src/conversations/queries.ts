@@ -18,6 +18,7 @@ const SELECT_CONVERSATIONS = `
 		conversations.type,
 		conversations.title,
 		conversations.description,
+		conversations.avatar_url AS "avatarUrl",
 		conversations.owner_id AS "ownerId",
 		conversations.disappear_seconds AS "disappearSeconds",
 		conversations.created_at AS "createdAt",

@@ -3,6 +3,7 @@ import { canDeleteForEveryone, SENDER_WINDOW_HOURS } from "@tern/protocol/messag
 import type { CancelSendInput, DeleteMessageInput } from "@tern/protocol/messages";
 import type { ServerContext } from "../context";
 import { getUserRoom } from "../core/rooms";
+import { requestMediaCleanup } from "../media/cleanup";
 import { changeMessage } from "./change-message";
 import { eraseContent, findUndeletedMessageId, hideMessage } from "./change-queries";
 import { requireVisibleMessage } from "./queries";
@@ -29,8 +30,8 @@ async function deleteForUser({ database, clock, io }: ServerContext, userId: str
 	io.to(getUserRoom(userId)).emit("conversation:update", { conversationId });
 }
 
-function deleteForEveryone(context: ServerContext, userId: string, messageId: string): Promise<void> {
-	return changeMessage(context, userId, messageId, async (transaction, message, actor) => {
+async function deleteForEveryone(context: ServerContext, userId: string, messageId: string): Promise<void> {
+	await changeMessage(context, userId, messageId, async (transaction, message, actor) => {
 		if (!canDeleteForEveryone(actor, message)) {
 			throw new ApiError(
 				"forbidden",
@@ -39,4 +40,5 @@ function deleteForEveryone(context: ServerContext, userId: string, messageId: st
 		}
 		await eraseContent(transaction, messageId);
 	});
+	await requestMediaCleanup(context);
 }

@@ -1,3 +1,4 @@
+import type { Media } from "@tern/protocol/media";
 import type { MessageKind } from "@tern/protocol/messages";
 import type { CreatePollInput } from "@tern/protocol/polls";
 import type { Database } from "../core/database";
@@ -9,6 +10,8 @@ export interface NewMessage {
 	kind: MessageKind;
 	body?: string;
 	mediaId?: string;
+	/** Only for the ack and the broadcast. */
+	media?: Media;
 	replyToId?: string;
 	forwardedFromId?: string;
 	poll?: CreatePollInput;

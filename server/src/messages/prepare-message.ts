@@ -2,6 +2,7 @@ import { ApiError, createFieldError } from "@tern/protocol/errors";
 import { canForwardMessage } from "@tern/protocol/message-rules";
 import type { SendMessageInput } from "@tern/protocol/messages";
 import type { ServerContext } from "../context";
+import { requireOwnMedia } from "../media/access";
 import type { NewMessage } from "./insert-messages";
 import { findVisibleMessage } from "./queries";
 
@@ -14,6 +15,8 @@ export async function prepareMessage(
 	const newMessage: NewMessage = { ...input, senderId };
 	if (input.replyToId) await validateReply(context, newMessage, input.replyToId);
 	if (input.forwardedFromId) return copyForwardedContent(context, newMessage, input.forwardedFromId);
+	if ("mediaId" in input)
+		return { ...newMessage, media: await requireOwnMedia(context, senderId, input.mediaId, input.kind) };
 	// Search reads `body`.
 	if (input.kind === "poll") return { ...newMessage, body: input.poll.question };
 	return newMessage;
@@ -50,6 +53,7 @@ async function copyForwardedContent(
 		kind: original.kind,
 		body: original.body ?? undefined,
 		mediaId: original.mediaId ?? undefined,
+		media: original.media ?? undefined,
 		poll: poll
 			? { question: poll.question, options: poll.options, multi: poll.multi, anonymous: poll.anonymous }
 			: undefined,

@@ -2,6 +2,7 @@ import { ApiError } from "@tern/protocol/errors";
 import { MESSAGE_PAGE_SIZE } from "@tern/protocol/limits";
 import type { ListMessagesInput, Message, MessagePage, SyncMessagesInput, SyncPage } from "@tern/protocol/messages";
 import { type Database, queryOptionalRow, queryRows } from "../core/database";
+import { SELECT_MEDIA } from "../media/queries";
 import { createNotMemberError } from "../memberships/queries";
 
 const SYNC_PAGE_SIZE = 200;
@@ -36,6 +37,7 @@ const SHARED_COLUMNS = `
 	message.system_event AS "systemEvent",
 	message.body,
 	message.media_id AS "mediaId",
+	(SELECT to_json(attachment) FROM (${SELECT_MEDIA} WHERE media.id = message.media_id) attachment) AS media,
 	message.reply_to_id AS "replyToId",
 	message.forwarded_from_id AS "forwardedFromId",
 	message.pinned,

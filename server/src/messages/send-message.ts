@@ -47,6 +47,7 @@ function createMessage(newMessage: NewMessage, { id, sequence, createdAt, expire
 		systemEvent: null,
 		body: newMessage.body ?? null,
 		mediaId: newMessage.mediaId ?? null,
+		media: newMessage.media ?? null,
 		replyToId: newMessage.replyToId ?? null,
 		forwardedFromId: newMessage.forwardedFromId ?? null,
 		pinned: false,
