@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 import { sortBy } from "es-toolkit";
 import { getModuleLogger } from "@/src/logger/logger";
+import { getEarliestExpiryMs } from "@/src/utils/expiry";
 import type { Unsubscribe } from "@/src/utils/subscriptions";
 import {
 	createMessageShard,
@@ -20,6 +21,8 @@ const MAX_SHARD_COUNT = 100;
 export interface ShardIndexEntry {
 	conversationId: string;
 	cursor: SyncCursor | null;
+	/** Absent when none of the shard's messages expires. */
+	nextExpiryMs?: number;
 	lastUsedAtMs: number;
 }
 
@@ -30,6 +33,11 @@ export interface MessageCache {
 	deleteShard(conversationId: string): Promise<void>;
 	/** Protects a shard that is on screen from trimming and eviction. */
 	retainShard(conversationId: string): Unsubscribe;
+}
+
+function summarizeShard({ messages, cursor }: MessageShard): Pick<ShardIndexEntry, "cursor" | "nextExpiryMs"> {
+	const expiryMs = getEarliestExpiryMs(messages.getAll());
+	return { cursor: cursor.get(), nextExpiryMs: Number.isFinite(expiryMs) ? expiryMs : undefined };
 }
 
 async function openShardStore(persister: Persister, conversationId: string): Promise<PersistedStore> {
@@ -69,7 +77,9 @@ export async function openMessageCache(
 	async function loadShard(conversationId: string): Promise<MessageShard> {
 		if (!index.get(conversationId)) await evictShards();
 		const shard = createMessageShard((await openShardStore(persister, conversationId)).store);
-		shard.cursor.subscribe(() => index.update(conversationId, { cursor: shard.cursor.get() }));
+		const updateIndex = (): void => index.update(conversationId, summarizeShard(shard));
+		shard.cursor.subscribe(updateIndex);
+		shard.messages.subscribe(updateIndex);
 		loadedShards.set(conversationId, shard);
 		return shard;
 	}
@@ -77,7 +87,7 @@ export async function openMessageCache(
 	async function openShard(conversationId: string): Promise<MessageShard> {
 		const shard = loadedShards.get(conversationId) ?? (await loadShard(conversationId));
 		if (!retainedIds.includes(conversationId)) trimShard(shard);
-		index.set(conversationId, { conversationId, cursor: shard.cursor.get(), lastUsedAtMs: Date.now() });
+		index.set(conversationId, { conversationId, ...summarizeShard(shard), lastUsedAtMs: Date.now() });
 		return shard;
 	}
 

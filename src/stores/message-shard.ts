@@ -11,6 +11,8 @@ export interface SyncCursor {
 	/** The shard has no gap from this sequence on. 0 when it holds the whole history. */
 	oldestCachedSequence: number;
 	cacheVersion: number;
+	/** The latest `expiresAt` among the messages that expiry has erased from the shard. */
+	erasedThroughMs?: number;
 }
 
 /** The cached messages of one conversation. */

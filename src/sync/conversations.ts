@@ -2,6 +2,7 @@ import type { Conversation } from "@tern/protocol/conversations";
 import { hasErrorCode } from "@tern/protocol/errors";
 import { sendEvent } from "@/src/api/socket";
 import type { AppClient } from "@/src/client";
+import { refreshClockOffset } from "./clock-offset";
 
 // Every function in this file runs inside a sync queue task.
 
@@ -47,7 +48,11 @@ export async function refreshConversation(client: AppClient, conversationId: str
 
 export async function refreshConversationList(client: AppClient): Promise<void> {
 	const { conversations, messageCache } = client.stores;
-	const { data } = await client.api.get<{ conversations: Conversation[] }>("/conversations");
+	// Without the offset, a device with a fast clock would erase disappearing messages as they arrive.
+	const [{ data }] = await Promise.all([
+		client.api.get<{ conversations: Conversation[] }>("/conversations"),
+		refreshClockOffset(client),
+	]);
 	conversations.runTransaction(() => {
 		for (const conversation of data.conversations) storeConversation(client, conversation);
 	});
