@@ -1,6 +1,7 @@
 import type { ServerContext } from "../context";
 import { scheduleRecurringJob } from "../core/job-queue";
 import { getConversationRoom, getUserRoom } from "../core/rooms";
+import { deleteUnusedMedia } from "../media/cleanup";
 import { deleteExpiredRows, type ExpiredMessages } from "./queries";
 
 const BATCH_SIZE = 1_000;
@@ -24,6 +25,7 @@ export async function deleteExpiredMessages(context: ServerContext): Promise<voi
 		batches = await deleteExpiredRows(context.database, now, BATCH_SIZE);
 		for (const batch of batches) broadcastExpiry(context, batch);
 	} while (batches.length > 0);
+	await deleteUnusedMedia(context);
 }
 
 export function registerExpiryJobs(context: ServerContext): Promise<void> {
