@@ -14,6 +14,8 @@ const config: ExpoConfig = {
 	ios: { bundleIdentifier: APPLICATION_ID },
 	android: {
 		package: APPLICATION_ID,
+		// Without this file, Android has no push token.
+		googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
 		adaptiveIcon: {
 			foregroundImage: "./assets/adaptive-icon-foreground.png",
 			monochromeImage: "./assets/adaptive-icon-foreground.png",
@@ -27,6 +29,10 @@ const config: ExpoConfig = {
 		"expo-router",
 		"expo-font",
 		"expo-localization",
+		[
+			"expo-notifications",
+			{ icon: "./assets/splash.png", color: "#07707F", enableBackgroundRemoteNotifications: true },
+		],
 		["expo-secure-store", { configureAndroidBackup: false, faceIDPermission: false }],
 		["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 140, backgroundColor: "#06172F" }],
 		[

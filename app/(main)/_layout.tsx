@@ -1,6 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { NotificationRouter } from "@/components/notification-router";
 import { OnboardingGate } from "@/components/onboarding/onboarding-gate";
 import { useSession } from "@/contexts/session-context";
 
@@ -14,6 +15,7 @@ export default function MainLayout(): ReactNode {
 		<QueryClientProvider client={client.queryClient}>
 			<OnboardingGate>
 				<Stack screenOptions={{ headerShown: false }} />
+				<NotificationRouter />
 			</OnboardingGate>
 		</QueryClientProvider>
 	);

@@ -1,5 +1,12 @@
 import { createNativeServices } from "@/src/services/native-services";
 import { startApp } from "@/start-app";
 import { getDevApiUrl } from "../api-url";
+import { createPreviewPushService } from "../services/preview-push";
+import { createPhoneDevice } from "../services/preview-services";
 
-startApp(createNativeServices(getDevApiUrl()));
+const apiUrl = getDevApiUrl();
+
+startApp({
+	...createNativeServices(apiUrl),
+	push: createPreviewPushService(apiUrl, createPhoneDevice()),
+});

@@ -4,13 +4,14 @@ import type { Services } from "@/src/services/types";
 import type { FakeDevice } from "./fake-device";
 import { createFakeServices } from "./fake-services";
 import { createFakeStorage } from "./fake-storage";
+import { createPreviewPushService } from "./preview-push";
 
 /** Session storage makes each tab a separate device. */
 function createBrowserDevice(): FakeDevice {
 	return { storage: createFakeStorage(sessionStorage), askUser: async (question) => confirm(question) };
 }
 
-function createPhoneDevice(): FakeDevice {
+export function createPhoneDevice(): FakeDevice {
 	return {
 		storage: AsyncStorage,
 		askUser: (question) =>
@@ -24,5 +25,9 @@ function createPhoneDevice(): FakeDevice {
 }
 
 export function createPreviewServices(apiUrl: string): Services {
-	return createFakeServices(apiUrl, Platform.OS === "web" ? createBrowserDevice() : createPhoneDevice());
+	const device = Platform.OS === "web" ? createBrowserDevice() : createPhoneDevice();
+	return {
+		...createFakeServices(apiUrl, device),
+		push: createPreviewPushService(apiUrl, device),
+	};
 }

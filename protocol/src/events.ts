@@ -37,9 +37,14 @@ interface ClientRequests {
 	presence: (payload: z.infer<typeof updatePresenceSchema>) => void;
 }
 
+export interface ExpiryEvent extends ConversationReference {
+	messageIds: string[];
+}
+
 export interface ServerEvents {
 	"message:new": (message: Message) => void;
 	"message:update": (message: Message) => void;
+	"message:expire": (event: ExpiryEvent) => void;
 	"message:status": (event: StatusEvent) => void;
 	/** The conversation changed outside its counter. Each member fetches their own view of it. */
 	"conversation:update": (event: ConversationReference) => void;

@@ -8,6 +8,7 @@ import type { Clock } from "./core/clock";
 import type { RateLimiter } from "./core/rate-limiter";
 import type { SocketServer } from "./core/socket-types";
 import type { MessageWriter } from "./messages/message-writer";
+import type { MessageNotifier } from "./notifications/message-notifier";
 
 /** The dependencies of one running server. Feature functions take it as their first parameter. */
 export interface ServerContext {
@@ -19,6 +20,7 @@ export interface ServerContext {
 	clock: Clock;
 	logger: Logger;
 	rateLimiter: RateLimiter;
+	messageNotifier: MessageNotifier;
 	messageWriter: MessageWriter;
 }
 

@@ -10,6 +10,7 @@ import { createContactRoutes } from "./contacts/routes";
 import type { ServerContext } from "./context";
 import { createConversationRoutes } from "./conversations/routes";
 import { createErrorHandler } from "./core/http";
+import { createTimeRoutes } from "./expiry/routes";
 import { createMemberRoutes } from "./groups/routes";
 import { createInvitePageRoutes } from "./invite-links/page-routes";
 import { createInviteLinkRoutes } from "./invite-links/routes";
@@ -19,6 +20,7 @@ import { createPageRoutes } from "./pages/routes";
 import { createPresenceRoutes } from "./presence/routes";
 import { createPushRoutes } from "./push/routes";
 import { createReportRoutes } from "./reports/routes";
+import { createSearchRoutes } from "./search/routes";
 import { createUserRoutes } from "./users/routes";
 
 export function createHttpApp(context: ServerContext, middleware: RequestHandler[]): Express {
@@ -51,6 +53,9 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 	app.use(createContactRoutes(context));
 	app.use(createPresenceRoutes(context));
 	app.use(createPushRoutes(context));
+	app.use(createTimeRoutes(context));
+	// Before the message routes, where /messages/:id would match /messages/search.
+	app.use(createSearchRoutes(context));
 	app.use(createBlockRoutes(context));
 	app.use(createReportRoutes(context));
 	app.use(createConversationRoutes(context));

@@ -15,6 +15,7 @@ import { createHttpApp } from "./http-app";
 import { registerJobs } from "./jobs";
 import { createMessageWriter } from "./messages/message-writer";
 import { migrateDatabase } from "./migrate";
+import { createMessageNotifier } from "./notifications/message-notifier";
 import { acceptSockets, createSocketServer } from "./socket-server";
 
 export interface ServerOptions {
@@ -48,6 +49,7 @@ export async function startServer(
 		io: createSocketServer(),
 		jobQueue: await startJobQueue(database, logger),
 		rateLimiter: createRateLimiter(database, config),
+		messageNotifier: createMessageNotifier(() => context),
 		messageWriter: createMessageWriter(config.DATABASE_URL, clock, logger),
 	};
 	await registerJobs(context);
@@ -64,6 +66,7 @@ export async function startServer(
 		const socketsClosed = context.io.close();
 		httpServer.closeAllConnections();
 		await socketsClosed;
+		await context.messageNotifier.close();
 		await context.jobQueue.stop();
 		await context.messageWriter.close();
 		await database.end();

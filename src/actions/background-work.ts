@@ -2,10 +2,12 @@ import type { AppClient } from "@/src/client";
 import { getModuleLogger } from "@/src/logger/logger";
 import { startCatchUp } from "@/src/sync/catch-up";
 import { startConnection } from "@/src/sync/connection";
+import { startExpiry } from "@/src/sync/expiry";
 import { registerLiveEvents } from "@/src/sync/live-events";
 import { startOutbox } from "@/src/sync/outbox";
 import { startPresence } from "@/src/sync/presence";
 import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";
+import { startNotifications } from "./notifications";
 
 const logger = getModuleLogger("background-work");
 
@@ -23,6 +25,8 @@ export function startBackgroundWork(client: AppClient): Unsubscribe {
 		startConnection(client),
 		startOutbox(client),
 		startCatchUp(client),
+		startExpiry(client),
+		startNotifications(client),
 		startPresence(client),
 		saveOnAppStateChange(client),
 	);

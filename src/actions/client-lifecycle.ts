@@ -8,11 +8,13 @@ import type { Services } from "@/src/services/types";
 import { type ClientStores, openClientStores } from "@/src/stores/client-stores";
 import { type Credentials, eraseCredentials, writeCredentials } from "@/src/stores/credentials";
 import { createEncryptedStorage, eraseEncryptedStorage } from "@/src/stores/encrypted-storage";
+import { eraseExpiredMessages } from "@/src/stores/message-expiry";
 import { createPersister } from "@/src/stores/persister";
 import type { SessionEndReason } from "@/src/stores/schema";
 import { createSyncQueue } from "@/src/sync/sync-queue";
 import { importKey } from "@/src/utils/cipher";
 import { startBackgroundWork } from "./background-work";
+import { resetNotifications } from "./notifications";
 
 export async function openStores(
 	services: Services,
@@ -20,7 +22,10 @@ export async function openStores(
 	signedInUser?: User,
 ): Promise<ClientStores | undefined> {
 	const storage = createEncryptedStorage(services.storage, await importKey(storageKey));
-	return openClientStores(createPersister(storage), signedInUser);
+	const stores = await openClientStores(createPersister(storage), signedInUser);
+	// Before the first frame, which must not show a message that expired while the app was closed.
+	if (stores) await eraseExpiredMessages(stores);
+	return stores;
 }
 
 /** Builds the client and starts its connection and background work. */
@@ -69,6 +74,7 @@ export async function eraseAccountData(services: Services): Promise<void> {
 /** Stops the client and erases its data from the device. */
 export async function destroyClient(client: AppClient, reason: SessionEndReason): Promise<void> {
 	await client.stop();
+	resetNotifications(client.services.push);
 	await eraseAccountData(client.services);
 	client.stores.sessionEndReason.set(reason);
 }

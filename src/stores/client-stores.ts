@@ -1,4 +1,5 @@
 import type { Conversation } from "@tern/protocol/conversations";
+import { DEFAULT_NOTIFICATION_SETTINGS, type NotificationSettings } from "@tern/protocol/push";
 import type { Presence, User, UserProfile } from "@tern/protocol/users";
 import { createStore } from "tinybase";
 import { type MessageCache, openMessageCache } from "./message-cache";
@@ -10,6 +11,10 @@ export interface ClientStores {
 	persister: Persister;
 
 	currentUser: RecordValue<User>;
+	notificationSettings: RecordValue<NotificationSettings>;
+	hasPromptedForNotifications: RecordValue<boolean>;
+	/** The server's clock minus the device's, as last measured. */
+	clockOffsetMs: RecordValue<number>;
 	appearance: RecordValue<Appearance>;
 	isContactsPromptPending: RecordValue<boolean>;
 
@@ -51,6 +56,9 @@ export async function openClientStores(persister: Persister, signedInUser?: User
 		persister,
 
 		currentUser,
+		notificationSettings: createRecordValue(account.store, "notificationSettings", DEFAULT_NOTIFICATION_SETTINGS),
+		hasPromptedForNotifications: createRecordValue(account.store, "hasPromptedForNotifications", false),
+		clockOffsetMs: createRecordValue(account.store, "clockOffsetMs", 0),
 		appearance: createRecordValue<Appearance>(account.store, "appearance", "system"),
 		isContactsPromptPending: createRecordValue(account.store, "isContactsPromptPending", false),
 

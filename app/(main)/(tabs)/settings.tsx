@@ -1,5 +1,6 @@
 import { formatIdentifier } from "@tern/protocol/identifiers";
 import { router } from "expo-router";
+import Bell from "lucide-react-native/icons/bell";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import Eye from "lucide-react-native/icons/eye";
 import FileText from "lucide-react-native/icons/file-text";
@@ -62,6 +63,12 @@ export default function SettingsRoute(): ReactNode {
 					<SafetyRows />
 				</Card>
 				<Card>
+					<ListRow
+						icon={Bell}
+						title={t("notifications.title")}
+						hasChevron
+						onPress={() => router.push("/settings/notifications")}
+					/>
 					<AppearanceRow />
 				</Card>
 				<Card>

@@ -12,6 +12,7 @@ const DAY = 24 * HOUR;
 const RATE_LIMITS = {
 	authRequestsPerAddress: { points: 300, duration: MINUTE, isDurable: false },
 	requestsPerUser: { points: 1_800, duration: MINUTE, isDurable: false },
+	searchesPerUser: { points: 180, duration: MINUTE, isDurable: false },
 	socketEventsPerUser: { points: 1_000, duration: 10, isDurable: false },
 	groupsPerUser: { points: 200, duration: HOUR, isDurable: false },
 	reportsPerUser: { points: 100, duration: HOUR, isDurable: false },

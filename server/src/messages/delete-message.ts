@@ -4,6 +4,7 @@ import type { CancelSendInput, DeleteMessageInput } from "@tern/protocol/message
 import type { ServerContext } from "../context";
 import { getUserRoom } from "../core/rooms";
 import { requestMediaCleanup } from "../media/cleanup";
+import { dismissMessagePush } from "../notifications/message-pushes";
 import { changeMessage } from "./change-message";
 import { eraseContent, findUndeletedMessageId, hideMessage } from "./change-queries";
 import { requireVisibleMessage } from "./queries";
@@ -40,5 +41,6 @@ async function deleteForEveryone(context: ServerContext, userId: string, message
 		}
 		await eraseContent(transaction, messageId);
 	});
+	void dismissMessagePush(context, messageId);
 	await requestMediaCleanup(context);
 }

@@ -30,6 +30,7 @@ export async function sendMessage(
 		.to(getConversationRoom(message.conversationId))
 		.except(senderSocketId ?? [])
 		.emit("message:new", message);
+	context.messageNotifier.queueMessage(message);
 	if (result.isFirstPost) void recordActivity(context, senderId);
 	return { ...message, ownReaction: null, ownOptionIndexes: [] };
 }

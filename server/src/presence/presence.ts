@@ -3,7 +3,7 @@ import type { ServerContext } from "../context";
 import { getUserRoom } from "../core/rooms";
 import { getLastSeen, type LastSeen, listPresenceViewerIds, listVisibleLastSeen, updateLastSeen } from "./queries";
 
-async function findOnlineUserIds(context: ServerContext, userIds: string[]): Promise<Set<string>> {
+export async function findOnlineUserIds(context: ServerContext, userIds: string[]): Promise<Set<string>> {
 	// Socket.IO reads an empty room list as "every socket".
 	if (userIds.length === 0) return new Set();
 	const sockets = await context.io.in(userIds.map(getUserRoom)).fetchSockets();
