@@ -24,7 +24,12 @@ export async function startDevServer(environment: NodeJS.ProcessEnv, options: Se
 		...environment,
 	});
 	// Only the browser preview needs CORS.
-	const middleware = [cors({ exposedHeaders: "*", maxAge: 600 }), ...(options.middleware ?? [])];
+	const middleware = [
+		cors({ exposedHeaders: "*", maxAge: 600 }),
+		fakes.googleCalendar.consentPage,
+		fakes.outlookCalendar.consentPage,
+		...(options.middleware ?? []),
+	];
 	const server = await startServer(config, createProductionAdapters(config), { ...options, clock, middleware });
 	deliverPushes(server.context.io, fakes.push);
 

@@ -3,6 +3,7 @@ export const ERROR_STATUS = {
 	invalid_input: 400,
 	invalid_verification_code: 400,
 	verification_required: 400,
+	calendar_access_denied: 400,
 	unauthenticated: 401,
 	invalid_credentials: 401,
 	session_revoked: 401,
@@ -34,6 +35,7 @@ export const ERROR_STATUS = {
 	quota_exceeded: 429,
 	internal_error: 500,
 	model_failed: 502,
+	calendar_unavailable: 502,
 	code_delivery_failed: 502,
 	feature_unavailable: 503,
 	/** Raised by the client when no response arrives. */

@@ -51,6 +51,10 @@ export interface ServerEvents {
 	"conversation:remove": (event: ConversationReference) => void;
 	/** The recipient's own account changed. */
 	"user:update": () => void;
+	/** One of the recipient's tasks changed. */
+	"task:update": () => void;
+	/** One of the recipient's calendar links changed or finished a sync. */
+	"calendar:update": (event: { hasEventChanges: boolean }) => void;
 	/** The profile of someone who shares a conversation with the recipient changed. */
 	"profile:update": (event: { userId: string }) => void;
 	typing: (event: ConversationReference & { userId: string }) => void;

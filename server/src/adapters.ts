@@ -4,6 +4,9 @@ import { createLanguageModel, type LanguageModel } from "./language-model/langua
 import { createDirectoryStorage } from "./media/storage/directory-storage";
 import { createS3Storage } from "./media/storage/s3-storage";
 import type { MediaStorage } from "./media/storage/types";
+import { createGoogleCalendar } from "./planner/providers/google";
+import { createOutlookCalendar } from "./planner/providers/outlook";
+import type { CalendarProvider } from "./planner/providers/types";
 import { createApnsSender } from "./push/apns-sender";
 import { createFcmSender } from "./push/fcm-sender";
 import type { PushSender } from "./push/types";
@@ -15,6 +18,8 @@ export interface ServerAdapters {
 	emailCodeSender?: VerificationCodeSender;
 	languageModel?: LanguageModel;
 	mediaStorage: MediaStorage;
+	googleCalendar?: CalendarProvider;
+	outlookCalendar?: CalendarProvider;
 	smsCodeSender?: VerificationCodeSender;
 }
 
@@ -25,6 +30,8 @@ export function createProductionAdapters(config: ServerConfig): ServerAdapters {
 		emailCodeSender: createEmailCodeSender(config),
 		languageModel: createLanguageModel(config),
 		mediaStorage: createS3Storage(config) ?? createDirectoryStorage(config.MEDIA_DIRECTORY),
+		googleCalendar: createGoogleCalendar(config),
+		outlookCalendar: createOutlookCalendar(config),
 		smsCodeSender: createSmsCodeSender(config),
 	};
 }

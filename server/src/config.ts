@@ -41,6 +41,14 @@ const configSchema = z.object({
 	SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
 	SMTP_FROM: z.string().optional(),
 
+	GOOGLE_CALENDAR_CLIENT_ID: z.string().optional(),
+	GOOGLE_CALENDAR_CLIENT_SECRET: z.string().optional(),
+	GOOGLE_CALENDAR_ORIGIN: httpUrlSchema.optional(),
+
+	OUTLOOK_CALENDAR_CLIENT_ID: z.string().optional(),
+	OUTLOOK_CALENDAR_CLIENT_SECRET: z.string().optional(),
+	OUTLOOK_CALENDAR_ORIGIN: httpUrlSchema.optional(),
+
 	SMS_GATEWAY_URL: httpUrlSchema.optional(),
 	SMS_GATEWAY_TOKEN: z.string().optional(),
 });
@@ -51,6 +59,8 @@ export type ServerConfig = z.infer<typeof configSchema>;
 const VARIABLE_GROUPS: (keyof ServerConfig)[][] = [
 	["APNS_TEAM_ID", "APNS_KEY_ID", "APNS_PRIVATE_KEY", "APNS_BUNDLE_ID"],
 	["FCM_PROJECT_ID", "FCM_CLIENT_EMAIL", "FCM_PRIVATE_KEY"],
+	["GOOGLE_CALENDAR_CLIENT_ID", "GOOGLE_CALENDAR_CLIENT_SECRET"],
+	["OUTLOOK_CALENDAR_CLIENT_ID", "OUTLOOK_CALENDAR_CLIENT_SECRET"],
 	["MODEL_BASE_URL", "MODEL_NAME"],
 	["S3_ENDPOINT", "S3_BUCKET", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"],
 	["SMTP_URL", "SMTP_FROM"],

@@ -19,6 +19,8 @@ import { createInviteLinkRoutes } from "./invite-links/routes";
 import { createMediaRoutes, createPlaybackRoutes } from "./media/routes";
 import { createMessageRoutes } from "./messages/routes";
 import { createPageRoutes } from "./pages/routes";
+import { createCalendarCallbackRoutes, createCalendarRoutes } from "./planner/calendars/routes";
+import { createPlannerRoutes } from "./planner/routes";
 import { createPresenceRoutes } from "./presence/routes";
 import { createPushRoutes } from "./push/routes";
 import { createReportRoutes } from "./reports/routes";
@@ -45,6 +47,7 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 	app.use(createPlaybackRoutes(context));
 	app.use(createInvitePageRoutes());
 	app.use(createAuthRoutes(context));
+	app.use(createCalendarCallbackRoutes());
 
 	// Every route below this line needs an access token.
 	app.use(requireAccessToken(context));
@@ -55,6 +58,8 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 	app.use(createAvatarRoutes(context));
 	app.use(createGalleryRoutes(context));
 	app.use(createContactRoutes(context));
+	app.use(createPlannerRoutes(context));
+	app.use(createCalendarRoutes(context));
 	app.use(createPresenceRoutes(context));
 	app.use(createPushRoutes(context));
 	app.use(createTimeRoutes(context));

@@ -2,11 +2,13 @@ import { registerAuthJobs } from "./auth/jobs";
 import type { ServerContext } from "./context";
 import { registerExpiryJobs } from "./expiry/jobs";
 import { registerMediaJobs } from "./media/cleanup";
+import { registerPlannerJobs } from "./planner/jobs";
 import { registerPushJobs } from "./push/send-pushes";
 
 export async function registerJobs(context: ServerContext): Promise<void> {
 	await registerPushJobs(context);
 	await registerExpiryJobs(context);
+	await registerPlannerJobs(context);
 	await registerAuthJobs(context);
 	await registerMediaJobs(context);
 }

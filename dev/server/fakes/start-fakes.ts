@@ -1,3 +1,6 @@
+import { startFakeGoogleCalendar } from "./calendars/fake-google";
+import { startFakeOutlookCalendar } from "./calendars/fake-outlook";
+import type { FakeCalendarProvider } from "./calendars/provider-server";
 import { type FakeCodeDelivery, startFakeCodeDelivery } from "./fake-code-delivery";
 import { type FakeModelHost, startFakeModelHost } from "./fake-model-host";
 import { type FakePush, startFakePush } from "./fake-push";
@@ -5,6 +8,8 @@ import { type FakePush, startFakePush } from "./fake-push";
 export type Fakes = {
 	push: FakePush;
 	codeDelivery: FakeCodeDelivery;
+	googleCalendar: FakeCalendarProvider;
+	outlookCalendar: FakeCalendarProvider;
 	modelHost: FakeModelHost;
 };
 
@@ -12,6 +17,8 @@ export async function startFakes(): Promise<Fakes> {
 	return {
 		push: await startFakePush(),
 		codeDelivery: await startFakeCodeDelivery(),
+		googleCalendar: await startFakeGoogleCalendar(),
+		outlookCalendar: await startFakeOutlookCalendar(),
 		modelHost: await startFakeModelHost(),
 	};
 }
