@@ -1,14 +1,15 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { type RefObject, useEffect, useRef, useState } from "react";
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from "react-native";
-import type { ChatRow } from "@/src/utils/chat-rows";
+import { type ChatRow, findMessageRowIndex } from "@/src/utils/chat-rows";
+import type { ChatJump } from "./useChatJump";
 
 /** Within this distance of the end, the user is reading the latest messages. */
 const LATEST_DISTANCE = 120;
 
 interface ChatScroll {
 	isAtLatest: boolean;
-	/** Opens the chat at its first unread message. */
+	/** Opens the list at the target of the jump, otherwise at the first unread message. */
 	initialScrollIndex?: number;
 	handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
 	/** Keeps the latest message in view when the keyboard or the composer shrinks the list. */
@@ -16,9 +17,15 @@ interface ChatScroll {
 	scrollToLatest(): void;
 }
 
-export function useChatScroll(listRef: RefObject<FlashListRef<ChatRow> | null>, rows: ChatRow[]): ChatScroll {
+export function useChatScroll(
+	listRef: RefObject<FlashListRef<ChatRow> | null>,
+	rows: ChatRow[],
+	jump?: ChatJump,
+): ChatScroll {
 	const [isAtLatest, setIsAtLatest] = useState(true);
-	const [dividerIndex] = useState(() => rows.findIndex((row) => row.type === "unread"));
+	const [initialIndex] = useState(() =>
+		jump ? findMessageRowIndex(rows, jump.messageId) : rows.findIndex((row) => row.type === "unread"),
+	);
 	const listHeightRef = useRef(0);
 	const lastRow = rows.at(-1);
 	const pendingRowKey = lastRow?.type === "message" && lastRow.status === "pending" ? lastRow.key : undefined;
@@ -30,7 +37,7 @@ export function useChatScroll(listRef: RefObject<FlashListRef<ChatRow> | null>, 
 
 	return {
 		isAtLatest,
-		initialScrollIndex: dividerIndex >= 0 ? dividerIndex : undefined,
+		initialScrollIndex: initialIndex >= 0 ? initialIndex : undefined,
 		handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
 			setIsAtLatest(contentSize.height - layoutMeasurement.height - contentOffset.y < LATEST_DISTANCE);
 		},

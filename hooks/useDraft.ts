@@ -6,7 +6,7 @@ import { saveDraft, sendTypingEvent } from "@/src/actions/messages";
 const DRAFT_SAVE_DELAY_MS = 400;
 const TYPING_EVENT_INTERVAL_MS = 3_000;
 
-interface Draft {
+export interface Draft {
 	text: string;
 	/** For keystrokes: also tells the other members that the user is typing. */
 	changeText(text: string): void;

@@ -7,6 +7,8 @@ import { ScrollView, StyleSheet } from "react-native";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { useClient } from "@/contexts/session-context";
+import { useChatJump } from "@/hooks/useChatJump";
+import { useChatMessages } from "@/hooks/useChatMessages";
 import { useChatRows } from "@/hooks/useChatRows";
 import { useStoreValue } from "@/hooks/useStore";
 import { requestMessageSync } from "@/src/actions/messages";
@@ -22,7 +24,9 @@ interface ChatHistoryProps {
 export function ChatHistory({ conversation, shard }: ChatHistoryProps): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
-	const rows = useChatRows(conversation, shard);
+	const { jump, jumpToLatest } = useChatJump(conversation.id, shard);
+	const history = useChatMessages(conversation.id, shard, jump?.anchorSequence);
+	const rows = useChatRows(conversation, history.messages);
 	const isOffline = useStoreValue(client.stores.connectionStatus) === "offline";
 
 	useEffect(() => requestMessageSync(client, conversation.id), [client, conversation.id]);
@@ -35,8 +39,20 @@ export function ChatHistory({ conversation, shard }: ChatHistoryProps): ReactNod
 		return <SkeletonRows />;
 	}
 
-	if (rows.length > 0) return <MessageList conversation={conversation} shard={shard} rows={rows} />;
-	return <ScrollView contentContainerStyle={styles.placeholder}>{renderPlaceholder()}</ScrollView>;
+	if (rows.length === 0)
+		return <ScrollView contentContainerStyle={styles.placeholder}>{renderPlaceholder()}</ScrollView>;
+	return (
+		<MessageList
+			// Another part of the history has no scroll position in common with this one.
+			key={jump?.anchorSequence}
+			conversation={conversation}
+			shard={shard}
+			rows={rows}
+			history={history}
+			jump={jump}
+			onJumpToLatest={jumpToLatest}
+		/>
+	);
 }
 
 const styles = StyleSheet.create({

@@ -2,8 +2,15 @@ import type { Conversation } from "@tern/protocol/conversations";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ConnectionBanner } from "@/components/connection-banner";
+import { PinnedBar } from "@/components/pins/pinned-bar";
 import { KeyboardInsetView } from "@/components/ui/keyboard-inset-view";
 import { Screen } from "@/components/ui/screen";
+import {
+	type ComposerTarget,
+	EMPTY_SHARD,
+	MessageShardContext,
+	SetComposerTargetContext,
+} from "@/contexts/chat-context";
 import { useMessageShard } from "@/hooks/useMessageShard";
 import { ChatHeader } from "./chat-header";
 import { ChatHistory } from "./chat-history";
@@ -15,15 +22,24 @@ interface ChatScreenProps {
 
 export function ChatScreen({ conversation }: ChatScreenProps): ReactNode {
 	const shard = useMessageShard(conversation.id);
-	const [replyToId, setReplyToId] = useState<string>();
+	const [composerTarget, setComposerTarget] = useState<ComposerTarget>();
 	return (
 		<Screen>
 			<ChatHeader conversation={conversation} />
 			<ConnectionBanner />
-			<KeyboardInsetView>
-				<View style={styles.history}>{shard && <ChatHistory conversation={conversation} shard={shard} />}</View>
-				<Composer conversation={conversation} replyToId={replyToId} onEndReply={() => setReplyToId(undefined)} />
-			</KeyboardInsetView>
+			<PinnedBar conversationId={conversation.id} />
+			<MessageShardContext value={shard ?? EMPTY_SHARD}>
+				<SetComposerTargetContext value={setComposerTarget}>
+					<KeyboardInsetView>
+						<View style={styles.history}>{shard && <ChatHistory conversation={conversation} shard={shard} />}</View>
+						<Composer
+							conversation={conversation}
+							target={composerTarget}
+							onClearTarget={() => setComposerTarget(undefined)}
+						/>
+					</KeyboardInsetView>
+				</SetComposerTargetContext>
+			</MessageShardContext>
 		</Screen>
 	);
 }

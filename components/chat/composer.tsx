@@ -2,39 +2,55 @@ import type { Conversation } from "@tern/protocol/conversations";
 import { MAX_MESSAGE_LENGTH } from "@tern/protocol/limits";
 import { hasVisibleCharacter } from "@tern/protocol/text";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
+import Check from "lucide-react-native/icons/check";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, type TextInput, View } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { ComposerInput } from "@/components/ui/composer-input";
 import { IconButton } from "@/components/ui/icon-button";
+import type { ComposerTarget } from "@/contexts/chat-context";
 import { useClient } from "@/contexts/session-context";
-import { useDraft } from "@/hooks/useDraft";
+import { useAction } from "@/hooks/useAction";
+import { useComposerText } from "@/hooks/useComposerText";
+import { editMessage } from "@/src/actions/message-changes";
 import { sendTextMessage } from "@/src/actions/messages";
 import { playHaptic } from "@/src/utils/haptics";
 import { showToast } from "@/src/utils/toast";
 import { SPACING } from "@/theme/metrics";
 import { AttachMenuButton } from "./attach-menu-button";
+import { ComposerTargetBar } from "./composer-target-bar";
 
 interface ComposerProps {
 	conversation: Conversation;
-	/** The message that the next one, of any kind, replies to. */
-	replyToId?: string;
-	onEndReply(): void;
+	target?: ComposerTarget;
+	onClearTarget(): void;
 }
 
-export function Composer({ conversation, replyToId, onEndReply }: ComposerProps): ReactNode {
+export function Composer({ conversation, target, onClearTarget }: ComposerProps): ReactNode {
 	const conversationId = conversation.id;
 	const { t } = useTranslation();
 	const client = useClient();
-	const { text, changeText, replaceText } = useDraft(conversationId);
+	const { text, changeText, replaceText } = useComposerText(conversationId, target);
+	const inputRef = useRef<TextInput>(null);
+	const isEditing = target?.mode === "edit";
 	const excessLength = text.trim().length - MAX_MESSAGE_LENGTH;
+
+	useEffect(() => {
+		if (target) inputRef.current?.focus();
+	}, [target]);
+
+	const edit = useAction(async (messageId: string) => {
+		await editMessage(client, messageId, text);
+		onClearTarget();
+	});
 
 	/** Returns the `replyToId` for a message that is being sent, and ends the reply. */
 	function consumeReplyToId(): string | undefined {
-		onEndReply();
-		return replyToId;
+		if (target?.mode !== "reply") return undefined;
+		onClearTarget();
+		return target.messageId;
 	}
 
 	function handleSend(): void {
@@ -53,15 +69,16 @@ export function Composer({ conversation, replyToId, onEndReply }: ComposerProps)
 					{t("chat.tooLong", { count: excessLength, maxLength: MAX_MESSAGE_LENGTH })}
 				</Banner>
 			)}
+			{target && <ComposerTargetBar conversationId={conversationId} target={target} onCancel={onClearTarget} />}
 			<View style={styles.controls}>
 				<AttachMenuButton conversationId={conversationId} consumeReplyToId={consumeReplyToId} />
-				<ComposerInput label={t("chat.messagePlaceholder")} value={text} onChangeText={changeText} />
+				<ComposerInput ref={inputRef} label={t("chat.messagePlaceholder")} value={text} onChangeText={changeText} />
 				<IconButton
-					icon={ArrowUp}
-					label={t("chat.send")}
+					icon={isEditing ? Check : ArrowUp}
+					label={t(isEditing ? "common.save" : "chat.send")}
 					variant="primary"
 					disabled={!hasVisibleCharacter(text) || excessLength > 0}
-					onPress={handleSend}
+					onPress={isEditing ? () => edit.run(target.messageId) : handleSend}
 				/>
 			</View>
 		</View>

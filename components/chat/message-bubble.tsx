@@ -1,11 +1,15 @@
+import Forward from "lucide-react-native/icons/forward";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
 import type { MessageRow } from "@/src/utils/chat-rows";
 import { formatTime } from "@/src/utils/dates";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 import { MessageContent } from "./message-content";
+import { MessageQuote } from "./message-quote";
 
 export type MessageBubbleProps = Omit<MessageRow, "type" | "key">;
 
@@ -13,6 +17,7 @@ export function MessageBubble({ message, status, isRunStart }: MessageBubbleProp
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const isOwn = status !== undefined;
+	const secondaryColor = isOwn ? "onPrimarySecondary" : "textSecondary";
 	const time = formatTime(message.createdAt);
 	const label = message.editedAt ? t("chat.editedAt", { time }) : time;
 
@@ -24,6 +29,19 @@ export function MessageBubble({ message, status, isRunStart }: MessageBubbleProp
 				!isRunStart && (isOwn ? styles.continuedOwnBubble : styles.continuedIncomingBubble),
 			]}
 		>
+			{message.forwardedFromId && (
+				<View style={styles.forwardedLabel}>
+					<Icon icon={Forward} color={secondaryColor} size={14} />
+					<Text variant="caption" color={secondaryColor}>
+						{t("chat.forward.forwarded")}
+					</Text>
+				</View>
+			)}
+			{message.replyToId && (
+				<View style={styles.quote}>
+					<MessageQuote conversationId={message.conversationId} messageId={message.replyToId} isOnPrimary={isOwn} />
+				</View>
+			)}
 			<MessageContent message={message} isOwn={isOwn} footer={{ label, status }} />
 		</View>
 	);
@@ -35,4 +53,6 @@ const useStyles = createStylesHook((colors) => ({
 	incomingBubble: { borderBottomLeftRadius: RADIUS.xs, backgroundColor: colors.surface },
 	continuedOwnBubble: { borderTopRightRadius: RADIUS.xs },
 	continuedIncomingBubble: { borderTopLeftRadius: RADIUS.xs },
+	forwardedLabel: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, marginBottom: SPACING.xxs },
+	quote: { marginHorizontal: -SPACING.sm, marginBottom: SPACING.xs },
 }));

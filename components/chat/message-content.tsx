@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { PollContent } from "@/components/polls/poll-content";
 import { Text } from "@/components/ui/text";
 import { MessageFooter, MessageFooterSpacer } from "./message-footer";
 import { type MessageContentProps, MessageTextContent } from "./message-text-content";
@@ -8,6 +9,8 @@ import { type MessageContentProps, MessageTextContent } from "./message-text-con
 export function MessageContent(props: MessageContentProps): ReactNode {
 	if (props.message.deleted) return <DeletedContent {...props} />;
 	switch (props.message.kind) {
+		case "poll":
+			return <PollContent key={props.message.clientId} {...props} />;
 		default:
 			return <MessageTextContent {...props} />;
 	}

@@ -1,38 +1,95 @@
-import type { Message } from "@tern/protocol/messages";
-import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
-import { SPACING } from "@/theme/metrics";
+import { memo, type ReactNode, type RefObject, use, useLayoutEffect, useRef } from "react";
+import { View } from "react-native";
+import Animated, { FadeIn, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { SetComposerTargetContext } from "@/contexts/chat-context";
+import type { ConsumeArrival } from "@/hooks/useChatArrivals";
+import { isActionableMessage } from "@/src/utils/messages";
+import { MOTION, SPACING } from "@/theme/metrics";
+import { createStylesHook } from "@/theme/theme-context";
 import { MessageBubble, type MessageBubbleProps } from "./message-bubble";
+import { MessageMenuTrigger } from "./message-menu-trigger";
+import { MessageReactions } from "./message-reactions";
 import { SendFailure } from "./send-failure";
+import { SwipeToReply } from "./swipe-to-reply";
+
+const ARRIVAL_DURATION_MS = 200;
+const ARRIVAL_DISTANCE = 12;
+
+export interface MenuTarget {
+	rowKey: string;
+	bubbleRef: RefObject<View | null>;
+}
 
 interface MessageItemProps extends MessageBubbleProps {
-	onOpenMenu(message: Message): void;
+	rowKey: string;
+	canReply: boolean;
+	isHighlighted: boolean;
+	consumeArrival: ConsumeArrival;
+	onOpenMenu(target: MenuTarget): void;
 }
 
 /** One message's row. Its props are primitives and stored records, so only a changed row re-renders. */
-export const MessageItem = memo(function MessageItem({ onOpenMenu, ...bubbleProps }: MessageItemProps): ReactNode {
-	const { t } = useTranslation();
+export const MessageItem = memo(function MessageItem({
+	rowKey,
+	canReply,
+	isHighlighted,
+	consumeArrival,
+	onOpenMenu,
+	...bubbleProps
+}: MessageItemProps): ReactNode {
+	const styles = useStyles();
 	const { message, status, isRunStart } = bubbleProps;
+	const isOwn = status !== undefined;
+	const bubbleRef = useRef<View>(null);
+	const setComposerTarget = use(SetComposerTargetContext);
+	const handleReply =
+		canReply && isActionableMessage(message)
+			? () => setComposerTarget({ mode: "reply", messageId: message.id })
+			: undefined;
+
+	const arrivalProgress = useSharedValue(1);
+	const arrivalStyle = useAnimatedStyle(() => ({
+		opacity: arrivalProgress.get(),
+		transform: [{ translateY: (1 - arrivalProgress.get()) * ARRIVAL_DISTANCE }],
+	}));
+	useLayoutEffect(() => {
+		if (!consumeArrival(message)) return;
+		arrivalProgress.set(0);
+		arrivalProgress.set(withTiming(1, { duration: ARRIVAL_DURATION_MS }));
+	}, [message, consumeArrival, arrivalProgress]);
+
 	return (
-		<View role="listitem" style={[styles.row, status && styles.ownRow, isRunStart && styles.runStartRow]}>
-			<Pressable
-				accessibilityActions={[{ name: "longpress", label: t("common.options") }]}
-				onAccessibilityAction={() => onOpenMenu(message)}
-				onLongPress={() => onOpenMenu(message)}
-				delayLongPress={300}
-				style={styles.bubble}
-			>
-				<MessageBubble {...bubbleProps} />
-			</Pressable>
-			{status === "failed" && <SendFailure clientId={message.clientId} />}
-		</View>
+		<Animated.View role="listitem" style={[isRunStart ? styles.runStartRow : styles.row, arrivalStyle]}>
+			<View>
+				{isHighlighted && <Animated.View entering={FadeIn.duration(MOTION.fadeMs)} style={styles.highlight} />}
+				<SwipeToReply onReply={handleReply} style={[styles.content, isOwn && styles.ownContent]}>
+					<MessageMenuTrigger
+						ref={bubbleRef}
+						hasControls={message.kind !== "text" || message.replyToId !== null}
+						onOpenMenu={() => onOpenMenu({ rowKey, bubbleRef })}
+						onReply={handleReply}
+					>
+						<MessageBubble {...bubbleProps} />
+					</MessageMenuTrigger>
+					{message.reactions.length > 0 && <MessageReactions key={message.id} message={message} isOwn={isOwn} />}
+					{status === "failed" && <SendFailure clientId={message.clientId} />}
+				</SwipeToReply>
+			</View>
+		</Animated.View>
 	);
 });
 
-const styles = StyleSheet.create({
-	row: { alignItems: "flex-start", paddingHorizontal: SPACING.lg, paddingTop: SPACING.xxs },
-	ownRow: { alignItems: "flex-end" },
+const useStyles = createStylesHook((colors) => ({
+	row: { paddingTop: SPACING.xxs },
 	runStartRow: { paddingTop: SPACING.md },
-	bubble: { maxWidth: "79%" },
-});
+	content: { alignItems: "flex-start", paddingHorizontal: SPACING.lg },
+	ownContent: { alignItems: "flex-end" },
+	highlight: {
+		position: "absolute",
+		top: -SPACING.xxs,
+		bottom: -SPACING.xxs,
+		left: 0,
+		right: 0,
+		backgroundColor: colors.accentSubtle,
+	},
+}));

@@ -1,18 +1,21 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { Conversation } from "@tern/protocol/conversations";
-import type { Message } from "@tern/protocol/messages";
 import { type ReactElement, type ReactNode, useCallback, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { Spinner } from "@/components/ui/spinner";
+import { useChatArrivals } from "@/hooks/useChatArrivals";
+import { useChatHighlight } from "@/hooks/useChatHighlight";
+import type { ChatJump } from "@/hooks/useChatJump";
+import type { ChatMessages } from "@/hooks/useChatMessages";
 import { useChatScroll } from "@/hooks/useChatScroll";
 import { useMarkRead } from "@/hooks/useMarkRead";
-import { useOlderMessages } from "@/hooks/useOlderMessages";
 import type { MessageShard } from "@/src/stores/message-shard";
 import type { ChatRow } from "@/src/utils/chat-rows";
 import { playHaptic } from "@/src/utils/haptics";
+import { canPostMessages } from "@/src/utils/messages";
 import { SPACING } from "@/theme/metrics";
 import { DaySeparator, UnreadDivider } from "./chat-dividers";
-import { MessageItem } from "./message-item";
+import { type MenuTarget, MessageItem } from "./message-item";
 import { MessageMenu } from "./message-menu";
 import { ScrollToLatestButton } from "./scroll-to-latest-button";
 
@@ -20,18 +23,25 @@ interface MessageListProps {
 	conversation: Conversation;
 	shard: MessageShard;
 	rows: ChatRow[];
+	history: ChatMessages;
+	jump?: ChatJump;
+	onJumpToLatest(): void;
 }
 
-export function MessageList({ conversation, shard, rows }: MessageListProps): ReactNode {
+export function MessageList({ conversation, shard, rows, history, jump, onJumpToLatest }: MessageListProps): ReactNode {
 	const listRef = useRef<FlashListRef<ChatRow>>(null);
-	const scroll = useChatScroll(listRef, rows);
-	const olderMessages = useOlderMessages(conversation.id, shard);
-	const [menuMessage, setMenuMessage] = useState<Message>();
-	useMarkRead(conversation, shard, scroll.isAtLatest);
+	const scroll = useChatScroll(listRef, rows, jump);
+	const highlight = useChatHighlight(listRef, rows, jump);
+	const consumeArrival = useChatArrivals(conversation.lastChangeId);
+	const [menuTarget, setMenuTarget] = useState<MenuTarget>();
+	const menuRow = rows.find((row) => row.key === menuTarget?.rowKey);
+	const isAtLatest = scroll.isAtLatest && !history.isDetached;
+	useMarkRead(conversation, shard, isAtLatest);
 
-	const handleOpenMenu = useCallback((message: Message) => {
+	const handleOpenMenu = useCallback((target: MenuTarget) => {
 		playHaptic("medium");
-		setMenuMessage(message);
+		Keyboard.dismiss();
+		setMenuTarget(target);
 	}, []);
 
 	function renderRow(row: ChatRow): ReactElement {
@@ -40,15 +50,19 @@ export function MessageList({ conversation, shard, rows }: MessageListProps): Re
 				return <DaySeparator time={row.time} />;
 			case "unread":
 				return <UnreadDivider unreadCount={row.unreadCount} />;
-			case "message":
+			case "message": {
+				const { key, type, ...bubbleProps } = row;
 				return (
 					<MessageItem
-						message={row.message}
-						status={row.status}
-						isRunStart={row.isRunStart}
+						{...bubbleProps}
+						rowKey={key}
+						canReply={canPostMessages(conversation)}
+						isHighlighted={row.message.id === highlight.messageId}
+						consumeArrival={consumeArrival}
 						onOpenMenu={handleOpenMenu}
 					/>
 				);
+			}
 		}
 	}
 
@@ -60,21 +74,35 @@ export function MessageList({ conversation, shard, rows }: MessageListProps): Re
 				keyExtractor={(row) => row.key}
 				getItemType={(row) => (row.type === "message" ? row.message.kind : row.type)}
 				renderItem={({ item }) => renderRow(item)}
-				maintainVisibleContentPosition={{ startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.15 }}
+				maintainVisibleContentPosition={{
+					startRenderingFromBottom: true,
+					autoscrollToBottomThreshold: history.isDetached ? undefined : 0.15,
+				}}
 				initialScrollIndex={scroll.initialScrollIndex}
+				onLoad={highlight.handleLoad}
 				onScroll={scroll.handleScroll}
-				onStartReached={olderMessages.requestPage}
+				onStartReached={history.requestOlderPage}
 				onStartReachedThreshold={1}
+				onEndReached={history.requestNewerPage}
+				onEndReachedThreshold={1}
 				keyboardDismissMode="interactive"
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={styles.content}
 			/>
-			{olderMessages.isLoading && <Spinner style={styles.spinner} />}
-			{!scroll.isAtLatest && (
-				<ScrollToLatestButton unreadCount={conversation.unreadCount} onPress={scroll.scrollToLatest} />
+			{history.isLoading && <Spinner style={styles.spinner} />}
+			{!isAtLatest && (
+				<ScrollToLatestButton
+					unreadCount={conversation.unreadCount}
+					onPress={history.isDetached ? onJumpToLatest : scroll.scrollToLatest}
+				/>
 			)}
-			{menuMessage && (
-				<MessageMenu conversation={conversation} message={menuMessage} onClose={() => setMenuMessage(undefined)} />
+			{menuTarget && menuRow?.type === "message" && (
+				<MessageMenu
+					conversation={conversation}
+					row={menuRow}
+					bubbleRef={menuTarget.bubbleRef}
+					onClose={() => setMenuTarget(undefined)}
+				/>
 			)}
 		</View>
 	);

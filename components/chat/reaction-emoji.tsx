@@ -1,3 +1,4 @@
+import { findAnimatedEmoji } from "@tern/protocol/emoji";
 import type { ReactNode } from "react";
 import { Text } from "@/components/ui/text";
 
@@ -12,7 +13,7 @@ interface ReactionEmojiProps {
 export function ReactionEmoji({ emojiCode, size }: ReactionEmojiProps): ReactNode {
 	return (
 		<Text allowFontScaling={false} isCentered style={{ minWidth: size, fontSize: size * 0.8, lineHeight: size }}>
-			{emojiCode}
+			{findAnimatedEmoji(emojiCode)?.unicode ?? emojiCode}
 		</Text>
 	);
 }

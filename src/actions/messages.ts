@@ -1,5 +1,8 @@
-import { type SendMessageInput, sendMessageSchema } from "@tern/protocol/messages";
+import { ApiError } from "@tern/protocol/errors";
+import { type Message, type SendMessageInput, sendMessageSchema } from "@tern/protocol/messages";
+import type { CreatePollInput } from "@tern/protocol/polls";
 import { hasVisibleCharacter } from "@tern/protocol/text";
+import { getHistoryWindowQuery, getMessageQuery } from "@/src/api/message-queries";
 import { sendEvent } from "@/src/api/socket";
 import type { AppClient } from "@/src/client";
 import { cancelSend } from "@/src/sync/cancelled-sends";
@@ -27,6 +30,29 @@ export function sendTextMessage(
 	return queueMessage(client, { conversationId, clientId: createId(), kind: "text", body, replyToId });
 }
 
+export function sendPoll(
+	client: AppClient,
+	conversationId: string,
+	poll: CreatePollInput,
+	replyToId?: string,
+): Promise<void> {
+	return queueMessage(client, { conversationId, clientId: createId(), kind: "poll", poll, replyToId });
+}
+
+export function forwardMessage(client: AppClient, conversationId: string, original: Message): Promise<void> {
+	// Parsing keeps only the content fields that the kind has.
+	const input = sendMessageSchema.parse({
+		conversationId,
+		clientId: createId(),
+		forwardedFromId: original.id,
+		kind: original.kind,
+		body: original.body ?? undefined,
+		mediaId: original.mediaId,
+		poll: original.poll,
+	});
+	return queueMessage(client, input);
+}
+
 export function retryUnsentMessage(client: AppClient, clientId: string): void {
 	const item = client.stores.outbox.get(clientId);
 	if (item) addToOutbox(client, item.payload);
@@ -46,6 +72,20 @@ export function requestMessageSync(client: AppClient, conversationId: string): v
 
 export function loadOlderMessages(client: AppClient, conversationId: string): Promise<void> {
 	return client.syncQueue.runTask(() => fetchOlderMessages(client, conversationId));
+}
+
+/** Loads the two pages around a message that is not in the shard, and returns the message's sequence. */
+export async function loadHistoryWindow(client: AppClient, conversationId: string, messageId: string): Promise<number> {
+	const { queryClient } = client;
+	const {
+		messages: [message],
+	} = await queryClient.fetchQuery(getMessageQuery(client, conversationId, messageId));
+	if (!message) throw new ApiError("message_gone", `messageId=${messageId} is not visible`);
+	const windowQuery = getHistoryWindowQuery(client, conversationId, message.sequence);
+	// Pages left from an earlier jump may end before messages that have arrived since.
+	queryClient.removeQueries({ queryKey: windowQuery.queryKey, type: "inactive" });
+	await queryClient.fetchInfiniteQuery({ ...windowQuery, pages: 2 });
+	return message.sequence;
 }
 
 export function saveDraft({ stores }: AppClient, conversationId: string, text: string): void {

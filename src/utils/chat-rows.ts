@@ -63,3 +63,8 @@ export function buildChatRows({ messages, userId, receipts, unreadRange }: ChatR
 	}
 	return rows;
 }
+
+/** Returns -1 when no row shows the message. */
+export function findMessageRowIndex(rows: ChatRow[], messageId: string | undefined): number {
+	return rows.findIndex((row) => "message" in row && row.message.id === messageId);
+}

@@ -1,3 +1,5 @@
+import type { Conversation } from "@tern/protocol/conversations";
+import { hasUserContent } from "@tern/protocol/message-rules";
 import type { Message, MessageStatus, Receipt } from "@tern/protocol/messages";
 import { createEmptyPoll } from "@tern/protocol/polls";
 import type { OutboxItem } from "@/src/stores/schema";
@@ -10,6 +12,15 @@ export function isUnreadMessage(message: Message, userId: string, lastReadSequen
 
 export function isUnsentMessage({ status }: Message): boolean {
 	return status === "pending" || status === "failed";
+}
+
+/** Whether the server holds content for the message that a reply, reaction or other action can refer to. */
+export function isActionableMessage(message: Message): boolean {
+	return hasUserContent(message) && !isUnsentMessage(message);
+}
+
+export function canPostMessages({ role, isPeerBlocked }: Conversation): boolean {
+	return role !== "subscriber" && !isPeerBlocked;
 }
 
 /** The tick for one of the user's own messages. */

@@ -17,6 +17,6 @@ export function editMessage(
 				`messageId=${messageId} is not text that the user wrote within windowHours=${SENDER_WINDOW_HOURS}`,
 			);
 		}
-		await updateBody(transaction, messageId, body, context.clock.now());
+		if (body !== message.body) await updateBody(transaction, messageId, body, context.clock.now());
 	});
 }

@@ -1,0 +1,62 @@
+import type { ReactNode, Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { type AccessibilityActionEvent, Pressable, StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { SPACING } from "@/theme/metrics";
+
+const LONG_PRESS_DELAY_MS = 300;
+
+interface MessageMenuTriggerProps {
+	ref: Ref<View>;
+	/** Whether the bubble contains buttons, which a screen reader must reach one by one. */
+	hasControls: boolean;
+	onOpenMenu(): void;
+	onReply?(): void;
+	children: ReactNode;
+}
+
+/** Opens a bubble's menu. Unlike a `Pressable`, the gesture also works over the buttons inside the bubble. */
+export function MessageMenuTrigger({
+	ref,
+	hasControls,
+	onOpenMenu,
+	onReply,
+	children,
+}: MessageMenuTriggerProps): ReactNode {
+	const { t } = useTranslation();
+	const longPress = Gesture.LongPress().minDuration(LONG_PRESS_DELAY_MS).runOnJS(true).onStart(onOpenMenu);
+	const menuAction = { name: "longpress", label: t("common.options") };
+
+	function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+		if (nativeEvent.actionName === "reply") onReply?.();
+		else onOpenMenu();
+	}
+
+	return (
+		<View ref={ref} collapsable={false} style={styles.bubble}>
+			<GestureDetector gesture={longPress} touchAction="pan-y">
+				<View
+					collapsable={false}
+					accessible={!hasControls}
+					accessibilityActions={onReply ? [menuAction, { name: "reply", label: t("chat.reply") }] : [menuAction]}
+					onAccessibilityAction={handleAccessibilityAction}
+				>
+					{children}
+					{hasControls && (
+						<Pressable
+							role="button"
+							aria-label={t("chat.messageOptions")}
+							onPress={onOpenMenu}
+							style={styles.screenReaderButton}
+						/>
+					)}
+				</View>
+			</GestureDetector>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	bubble: { maxWidth: "79%" },
+	screenReaderButton: { position: "absolute", right: 0, bottom: 0, width: SPACING.xs, height: SPACING.xs },
+});

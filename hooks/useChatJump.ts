@@ -1,0 +1,57 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useClient } from "@/contexts/session-context";
+import { loadHistoryWindow } from "@/src/actions/messages";
+import type { MessageShard } from "@/src/stores/message-shard";
+import { showErrorToast } from "@/src/utils/toast";
+
+/** Each jump is a new object, so that jumping to the same message twice scrolls twice. */
+export interface ChatJump {
+	/** Undefined for a jump to the newest message. */
+	messageId?: string;
+	/** Set when the message is older than the shard. */
+	anchorSequence?: number;
+}
+
+interface ChatJumpState {
+	/** Undefined until the first jump. */
+	jump?: ChatJump;
+	jumpToLatest(): void;
+}
+
+/** Scrolls the open chat to a message, however old. */
+export function jumpToMessage(messageId: string): void {
+	router.setParams({ messageId });
+}
+
+/** Turns the route's `messageId` into a jump, after loading the history around that message if necessary. */
+export function useChatJump(conversationId: string, shard: MessageShard): ChatJumpState {
+	const client = useClient();
+	const { messageId: requestedId } = useLocalSearchParams<{ messageId?: string }>();
+	const [jump, setJump] = useState<ChatJump>();
+
+	const startJump = useEffectEvent(async (messageId: string) => {
+		router.setParams({ messageId: undefined });
+		const isCached = shard.messages.get(messageId) !== undefined;
+		const anchorSequence = isCached ? undefined : await loadHistoryWindow(client, conversationId, messageId);
+		setJump({ messageId, anchorSequence });
+	});
+
+	useEffect(() => {
+		if (requestedId) startJump(requestedId).catch(showErrorToast);
+	}, [requestedId]);
+
+	// Sending from old history returns to the newest messages, where the sent one appears.
+	const isInHistoryWindow = jump?.anchorSequence !== undefined;
+	useEffect(() => {
+		if (!isInHistoryWindow) return;
+		const { outbox } = client.stores;
+		const earlierIds = outbox.getAll().map((item) => item.clientId);
+		return outbox.subscribe(() => {
+			const newItems = outbox.getAll().filter((item) => !earlierIds.includes(item.clientId));
+			if (newItems.some((item) => item.payload.conversationId === conversationId)) setJump({});
+		});
+	}, [client, conversationId, isInHistoryWindow]);
+
+	return { jump, jumpToLatest: () => setJump({}) };
+}
