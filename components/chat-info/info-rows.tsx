@@ -4,6 +4,7 @@ import Link from "lucide-react-native/icons/link";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ConversationProps } from "@/components/groups/conversation-props";
+import { PinnedMessagesRow } from "@/components/pins/pinned-messages-row";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { TimerRow } from "./timer-row";
@@ -22,6 +23,7 @@ export function InfoRows({ conversation }: ConversationProps): ReactNode {
 				/>
 			)}
 			<TimerRow conversation={conversation} />
+			<PinnedMessagesRow conversationId={conversation.id} />
 		</Card>
 	);
 }
