@@ -1,0 +1,21 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { hasErrorCode } from "@tern/protocol/errors";
+import type { ReactNode } from "react";
+import { ErrorState } from "@/components/ui/error-state";
+import { SkeletonRows } from "@/components/ui/skeleton-rows";
+import { LockedState } from "./locked-state";
+
+interface DecryptedContentProps<Data> {
+	query: UseQueryResult<Data>;
+	children(data: Data): ReactNode;
+}
+
+/** Shows the locked, error or loading state of a query that needs the user's key, until it has data. */
+export function DecryptedContent<Data>({
+	query: { data, error, refetch },
+	children,
+}: DecryptedContentProps<Data>): ReactNode {
+	if (hasErrorCode(error, "assistant_key_mismatch")) return <LockedState />;
+	if (data !== undefined) return children(data);
+	return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+}

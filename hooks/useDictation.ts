@@ -1,0 +1,51 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback, useRef, useState } from "react";
+import { useClient } from "@/contexts/session-context";
+import { stopReadingAloud } from "@/src/actions/assistant-speech";
+import { getDeviceLanguageTag } from "@/src/utils/device-locale";
+import { playHaptic } from "@/src/utils/haptics";
+
+interface Dictation {
+	status: "idle" | "listening" | "denied" | "failed";
+	/** Resolves to the transcript when the user pauses, and to "" when dictation is stopped, denied or fails. */
+	startDictation(): Promise<string>;
+	stopDictation(): void;
+}
+
+/** Speech to text. The microphone closes when the screen loses focus. */
+export function useDictation(onTranscript: (transcript: string) => void): Dictation {
+	const client = useClient();
+	const { speechRecognition } = client.services;
+	const [status, setStatus] = useState<Dictation["status"]>("idle");
+	const controllerRef = useRef<AbortController>(undefined);
+
+	useFocusEffect(useCallback(() => () => controllerRef.current?.abort(), []));
+
+	async function recognizeQuestion(signal: AbortSignal): Promise<string> {
+		if ((await speechRecognition.requestPermission()) !== "granted") {
+			setStatus("denied");
+			return "";
+		}
+		stopReadingAloud(client);
+		playHaptic("medium");
+		let latestTranscript = "";
+		function handleTranscript(transcript: string): void {
+			latestTranscript = transcript;
+			if (!signal.aborted) onTranscript(transcript);
+		}
+		await speechRecognition.recognizeSpeech(getDeviceLanguageTag(), handleTranscript, signal);
+		setStatus("idle");
+		return signal.aborted ? "" : latestTranscript;
+	}
+
+	function startDictation(): Promise<string> {
+		controllerRef.current = new AbortController();
+		setStatus("listening");
+		return recognizeQuestion(controllerRef.current.signal).catch(() => {
+			setStatus("failed");
+			return "";
+		});
+	}
+
+	return { status, startDictation, stopDictation: () => controllerRef.current?.abort() };
+}

@@ -1,0 +1,88 @@
+import { ApiError } from "@tern/protocol/errors";
+import { getThreadMessagesQuery, getThreadsQuery } from "@/src/api/assistant-queries";
+import type { AppClient } from "@/src/client";
+import { getModuleLogger } from "@/src/logger/logger";
+import type { PendingReply } from "@/src/stores/assistant-stores";
+import type { AssistantMessage } from "@/src/utils/assistant-cipher";
+import { buildTopicSummary, selectContextTurns } from "@/src/utils/assistant-context";
+import { createId } from "@/src/utils/ids";
+import { requestReply } from "./assistant-requests";
+import { readNewReplyAloud, stopReadingAloud } from "./assistant-speech";
+import { createThread, saveThreadMessage, updateThreadSummary } from "./assistant-threads";
+
+const logger = getModuleLogger("assistant");
+
+async function requestThreadReply(
+	client: AppClient,
+	threadId: string,
+	messageId: string,
+	signal: AbortSignal,
+): Promise<string> {
+	const threads = await client.queryClient.ensureQueryData(getThreadsQuery(client));
+	const messages = await client.queryClient.fetchQuery(getThreadMessagesQuery(client, threadId));
+	const request = {
+		turns: selectContextTurns(messages.filter(({ id }) => id !== messageId)),
+		topicSummary: buildTopicSummary(threads, threadId),
+	};
+	return requestReply(client, request, signal, (text) =>
+		client.stores.assistant.pendingReplies.update(threadId, { text }),
+	);
+}
+
+/**
+ * Answers the thread's last question and saves the reply as `messageId`, replacing a reply with that id.
+ * With `text` from an attempt whose save failed, it only saves. Never rejects: a failure stays in `pendingReplies`.
+ */
+export async function generateReply(
+	client: AppClient,
+	threadId: string,
+	{ messageId, text }: PendingReply,
+): Promise<void> {
+	const { pendingReplies, replyControllers } = client.stores.assistant;
+	if (replyControllers.has(threadId)) return;
+	const controller = new AbortController();
+	replyControllers.set(threadId, controller);
+	pendingReplies.set(threadId, { messageId, text });
+	stopReadingAloud(client);
+
+	let content = text;
+	try {
+		content ||= await requestThreadReply(client, threadId, messageId, controller.signal);
+		if (content) {
+			const reply: AssistantMessage = { id: messageId, role: "assistant", content };
+			await saveThreadMessage(client, threadId, reply);
+			if (!controller.signal.aborted) readNewReplyAloud(client, threadId, reply);
+			updateThreadSummary(client, threadId).catch((error) => logger.info("summary postponed", { threadId, error }));
+		}
+		pendingReplies.delete(threadId);
+	} catch (error) {
+		pendingReplies.update(threadId, {
+			text: content,
+			errorCode: error instanceof ApiError ? error.code : "internal_error",
+		});
+	} finally {
+		replyControllers.delete(threadId);
+	}
+}
+
+/** Resolves once the question is saved. An unknown `threadId` starts a thread. The reply continues on any screen. */
+export async function askQuestion(client: AppClient, threadId: string, text: string): Promise<void> {
+	const question: AssistantMessage = { id: createId(), role: "user", content: text.trim() };
+	const unsavedReply = client.stores.assistant.pendingReplies.get(threadId);
+	if (unsavedReply?.text) {
+		await saveThreadMessage(client, threadId, {
+			id: unsavedReply.messageId,
+			role: "assistant",
+			content: unsavedReply.text,
+		});
+	}
+	const threads = await client.queryClient.ensureQueryData(getThreadsQuery(client));
+	if (threads.some(({ id }) => id === threadId)) await saveThreadMessage(client, threadId, question);
+	else await createThread(client, threadId, question);
+	void generateReply(client, threadId, { messageId: createId(), text: "" });
+}
+
+/** The text received so far is saved as the reply. */
+export function stopReply(client: AppClient, threadId: string): void {
+	client.stores.assistant.replyControllers.get(threadId)?.abort();
+}

@@ -1,0 +1,36 @@
+import type { ReplyRequest } from "@tern/protocol/assistant";
+import { hasErrorCode } from "@tern/protocol/errors";
+import { getUsageQuery } from "@/src/api/assistant-queries";
+import { streamReplyEvents } from "@/src/api/reply-stream";
+import type { AppClient } from "@/src/client";
+import { getDeviceLanguageTag } from "@/src/utils/device-locale";
+
+/** False when the usage is unknown: the server enforces the quota in any case. */
+export async function isQuotaExhausted(client: AppClient): Promise<boolean> {
+	const usage = await client.queryClient.ensureQueryData(getUsageQuery(client)).catch(() => undefined);
+	return usage !== undefined && usage.usedCount >= usage.dailyLimit && Date.parse(usage.resetAt) > Date.now();
+}
+
+/** Stores nothing. `onText` receives the whole text so far. An abort resolves with that text, which may be empty. */
+export async function requestReply(
+	client: AppClient,
+	request: ReplyRequest,
+	signal: AbortSignal,
+	onText: (text: string) => void,
+): Promise<string> {
+	const { queryKey } = getUsageQuery(client);
+	let text = "";
+	try {
+		await streamReplyEvents(client, { languageTag: getDeviceLanguageTag(), ...request }, signal, (event) => {
+			if (event.type === "done") client.queryClient.setQueryData(queryKey, event.usage);
+			if (event.type === "text") {
+				text += event.text;
+				onText(text);
+			}
+		});
+		return text;
+	} catch (error) {
+		if (hasErrorCode(error, "quota_exceeded")) await client.queryClient.refetchQueries({ queryKey });
+		throw error;
+	}
+}

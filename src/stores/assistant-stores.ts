@@ -1,0 +1,42 @@
+import type { ErrorCode } from "@tern/protocol/errors";
+import type { Store } from "tinybase";
+import { createRecordTable, createRecordValue, type RecordTable, type RecordValue } from "./records";
+
+/** The draft key of a question that will start a thread. */
+export const NEW_THREAD_DRAFT_KEY = "new";
+
+/** A reply that is not saved yet. */
+export interface PendingReply {
+	messageId: string;
+	text: string;
+	/** With `text`, the save failed. Without it, the request did. */
+	errorCode?: ErrorCode;
+}
+
+export interface AssistantStores {
+	isSpeakerOn: RecordValue<boolean>;
+	/** Unsent questions by thread id. */
+	drafts: RecordTable<string>;
+
+	/** By thread id. */
+	pendingReplies: RecordTable<PendingReply>;
+	/** By thread id, for as long as a reply is in progress. */
+	replyControllers: Map<string, AbortController>;
+	focusedThreadId: RecordValue<string | null>;
+	spokenMessageId: RecordValue<string | null>;
+	/** Text for a chat's composer to append, by conversation id. */
+	composerInsertions: RecordTable<string>;
+}
+
+export function createAssistantStores(persistedStore: Store, memoryStore: Store): AssistantStores {
+	return {
+		isSpeakerOn: createRecordValue(persistedStore, "isAssistantSpeakerOn", false),
+		drafts: createRecordTable(persistedStore, "assistantDrafts"),
+
+		pendingReplies: createRecordTable(memoryStore, "pendingReplies"),
+		replyControllers: new Map(),
+		focusedThreadId: createRecordValue<string | null>(memoryStore, "focusedThreadId", null),
+		spokenMessageId: createRecordValue<string | null>(memoryStore, "spokenMessageId", null),
+		composerInsertions: createRecordTable(memoryStore, "composerInsertions"),
+	};
+}
