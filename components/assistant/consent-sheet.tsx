@@ -15,6 +15,7 @@ import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
 import { updateAccount } from "@/src/actions/account";
 import { getDeviceLanguageTag } from "@/src/utils/device-locale";
+import { SPACING } from "@/theme/metrics";
 
 interface ConsentSheetProps {
 	onClose(): void;

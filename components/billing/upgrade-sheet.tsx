@@ -8,11 +8,10 @@ import { ListRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { formatFileSize } from "@/src/utils/media-text";
 import { SPACING } from "@/theme/metrics";
 
 const PLANS: Plan[] = ["free", "pro", "business"];
-const MEGABYTE = 1024 * 1024;
-const GIGABYTE = 1024 * MEGABYTE;
 
 function formatAllowance(plan: Plan, limit: keyof PlanRules): string {
 	const value = PLAN_RULES[plan][limit];
@@ -21,9 +20,7 @@ function formatAllowance(plan: Plan, limit: keyof PlanRules): string {
 		case "dailyAssistantReplies":
 			return t("billing.allowance.perDay", { value });
 		case "maxFileBytes":
-			return value < GIGABYTE
-				? t("billing.allowance.megabytes", { value: value / MEGABYTE })
-				: t("billing.allowance.gigabytes", { value: value / GIGABYTE });
+			return formatFileSize(value);
 		case "maxMeetingDurationMin":
 			return value < 60 ? t("common.minutes", { count: value }) : t("billing.allowance.hours", { value: value / 60 });
 		default:

@@ -4,7 +4,7 @@ import { MAX_MESSAGE_LENGTH } from "./limits";
 import { hasVisibleCharacter, idSchema } from "./text";
 
 export const MAX_CONTEXT_TURNS = 20;
-export const MAX_SHARED_MESSAGES = 50;
+const MAX_SHARED_MESSAGES = 50;
 export const MAX_QUESTION_LENGTH = MAX_MESSAGE_LENGTH;
 export const MAX_TOPIC_LENGTH = 200;
 export const MAX_SUMMARY_LENGTH = 1_500;

@@ -4,6 +4,7 @@ import { getUsageQuery } from "@/src/api/assistant-queries";
 import { streamReplyEvents } from "@/src/api/reply-stream";
 import type { AppClient } from "@/src/client";
 import { getDeviceLanguageTag } from "@/src/utils/device-locale";
+import { convertMarkdownToText } from "@/src/utils/markdown-text";
 
 /** False when the usage is unknown: the server enforces the quota in any case. */
 export async function isQuotaExhausted(client: AppClient): Promise<boolean> {
@@ -33,4 +34,9 @@ export async function requestReply(
 		if (hasErrorCode(error, "quota_exceeded")) await client.queryClient.refetchQueries({ queryKey });
 		throw error;
 	}
+}
+
+/** Appends the reply to the chat's draft. Sending it is left to the user. */
+export function insertReplyInChat(client: AppClient, conversationId: string, markdown: string): void {
+	client.stores.assistant.composerInsertions.set(conversationId, convertMarkdownToText(markdown));
 }

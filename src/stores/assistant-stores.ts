@@ -15,7 +15,7 @@ export interface PendingReply {
 
 export interface AssistantStores {
 	isSpeakerOn: RecordValue<boolean>;
-	/** Unsent questions by thread id. */
+	/** Unsent questions by thread or conversation id. */
 	drafts: RecordTable<string>;
 
 	/** By thread id. */

@@ -6,7 +6,13 @@ import type { Unsubscribe } from "@/src/utils/subscriptions";
 export function startAssistantSync(client: AppClient): Unsubscribe {
 	const { socket, queryClient, stores } = client;
 	const usageQueryKey = getUsageQuery(client).queryKey;
-	socket.on("assistant:update", () => queryClient.invalidateQueries({ queryKey: ASSISTANT_QUERY_KEY }));
+
+	function invalidateQueries(): void {
+		void queryClient.invalidateQueries({ queryKey: ASSISTANT_QUERY_KEY });
+	}
+
+	socket.on("connect", invalidateQueries);
+	socket.on("assistant:update", invalidateQueries);
 	socket.on("assistant:usage", (usage) => queryClient.setQueryData(usageQueryKey, usage));
 	// The plan sets the daily limit.
 	socket.on("user:update", () => queryClient.resetQueries({ queryKey: usageQueryKey }));

@@ -48,7 +48,7 @@ export function listThreads(database: Database, userId: string): Promise<Encrypt
 export async function insertThread(
 	database: Database,
 	userId: string,
-	input: CreateThreadInput,
+	input: Pick<CreateThreadInput, "id" | "encryptedTopic">,
 	now: Date,
 ): Promise<void> {
 	await database.query(

@@ -1,0 +1,173 @@
+import { MAX_CONTEXT_TURNS, type Turn } from "@tern/protocol/assistant";
+import type { Conversation } from "@tern/protocol/conversations";
+import Copy from "lucide-react-native/icons/copy";
+import CornerDownLeft from "lucide-react-native/icons/corner-down-left";
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { AssistantGradient } from "@/components/ui/brand-gradient";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Chip, ChipGroup } from "@/components/ui/chip";
+import { IconButton } from "@/components/ui/icon-button";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { UserText } from "@/components/ui/user-text";
+import { useClient } from "@/contexts/session-context";
+import { useAssistantDraft } from "@/hooks/useAssistantDraft";
+import { useMessageShard } from "@/hooks/useMessageShard";
+import { usePrivateReply } from "@/hooks/usePrivateReply";
+import { useSharedMessages } from "@/hooks/useSharedMessages";
+import { insertReplyInChat } from "@/src/actions/assistant-requests";
+import type { MessageShard } from "@/src/stores/message-shard";
+import { copyText } from "@/src/utils/clipboard";
+import { convertMarkdownToText } from "@/src/utils/markdown-text";
+import { SPACING } from "@/theme/metrics";
+import { AssistantComposer } from "./assistant-composer";
+import { AssistantGateSheet } from "./assistant-gate-sheet";
+import { JunoAvatar } from "./juno-avatar";
+import { QuotaBadge } from "./quota-badge";
+import { ReplyFailure } from "./reply-failure";
+import { ReplyMarkdown } from "./reply-markdown";
+import { SharedMessagesNotice } from "./shared-messages-notice";
+
+const PRESET_NAMES = ["summarize", "suggestReply", "translate"] as const;
+
+interface AskJunoSheetProps {
+	conversation: Conversation;
+	/** Shares only this message, in place of the recent ones. */
+	messageId?: string;
+	onClose(): void;
+}
+
+interface AskJunoContentProps extends AskJunoSheetProps {
+	shard: MessageShard;
+}
+
+function AskJunoContent({ conversation, messageId, shard, onClose }: AskJunoContentProps): ReactNode {
+	const { t } = useTranslation();
+	const client = useClient();
+	const draft = useAssistantDraft(conversation.id);
+	const sharedMessages = useSharedMessages(shard, messageId);
+	const { state, request, gate, sendRequest, stopReply } = usePrivateReply();
+	const turns = request?.turns ?? [];
+	const question = turns.at(-1)?.content ?? "";
+	const presets = PRESET_NAMES.map((name) => t(`assistant.ask.presets.${name}`, { returnObjects: true }));
+	const scope = messageId ? "message" : "chat";
+	const canInsert = conversation.role !== "subscriber" && !conversation.isPeerBlocked;
+
+	function sendTurns(newTurns: Turn[]): Promise<boolean> {
+		return sendRequest({ turns: newTurns.slice(-MAX_CONTEXT_TURNS), sharedMessages });
+	}
+
+	/** A typed question follows up on the reply that is showing. */
+	function sendQuestion(content: string): Promise<boolean> {
+		const history: Turn[] = state.status === "done" ? [...turns, { role: "assistant", content: state.text }] : [];
+		return sendTurns([...history, { role: "user", content }]);
+	}
+
+	function insertReply(markdown: string): void {
+		insertReplyInChat(client, conversation.id, markdown);
+		onClose();
+	}
+
+	if (sharedMessages.length === 0) {
+		return (
+			<Text color="textSecondary" isCentered style={styles.emptyText}>
+				{t("assistant.ask.nothingToShare")}
+			</Text>
+		);
+	}
+	return (
+		<>
+			<ChipGroup>
+				{presets.map(({ label, prompt }) => (
+					<Chip
+						key={label}
+						label={label}
+						isSelected={prompt === question}
+						onPress={() => sendTurns([{ role: "user", content: prompt }])}
+					/>
+				))}
+			</ChipGroup>
+			<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+				{state.status !== "idle" && (
+					<Card style={styles.reply}>
+						{presets.every(({ prompt }) => prompt !== question) && (
+							<UserText text={question} variant="bodySmall" color="textSecondary" selectable />
+						)}
+						{state.status === "failed" ? (
+							<ReplyFailure text={state.errorText} onRetry={() => sendTurns(turns)} />
+						) : (
+							<ReplyMarkdown markdown={state.text} />
+						)}
+						{state.status === "done" && (
+							<View style={styles.actions}>
+								{canInsert && (
+									<Button
+										label={t("assistant.ask.insert")}
+										icon={CornerDownLeft}
+										size="small"
+										onPress={() => insertReply(state.text)}
+									/>
+								)}
+								<Button
+									label={t("common.copy")}
+									icon={Copy}
+									size="small"
+									variant="elevated"
+									onPress={() => copyText(convertMarkdownToText(state.text))}
+								/>
+							</View>
+						)}
+					</Card>
+				)}
+				<SharedMessagesNotice messages={sharedMessages} scope={scope} />
+			</ScrollView>
+			<AssistantComposer
+				{...draft}
+				label={t(`assistant.ask.placeholder.${scope}`)}
+				onSend={sendQuestion}
+				onStop={state.status === "streaming" ? stopReply : undefined}
+			/>
+			<AssistantGateSheet gate={gate} />
+		</>
+	);
+}
+
+/** Nothing asked or answered here is saved to a thread or a summary, so disappearing text cannot outlive its timer. */
+export function AskJunoSheet(props: AskJunoSheetProps): ReactNode {
+	const { t } = useTranslation();
+	const shard = useMessageShard(props.conversation.id);
+	return (
+		<Sheet background={<AssistantGradient height={180} />} onClose={props.onClose}>
+			<View style={styles.header}>
+				<JunoAvatar size={40} />
+				<View style={styles.titles}>
+					<Text role="heading" variant="heading">
+						{t("assistant.ask.title")}
+					</Text>
+					<QuotaBadge variant="subtitle" />
+				</View>
+				<IconButton icon={X} label={t("assistant.ask.close")} variant="elevated" onPress={props.onClose} />
+			</View>
+			{shard && <AskJunoContent {...props} shard={shard} />}
+		</Sheet>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACING.lg,
+		paddingHorizontal: SPACING.xl,
+		paddingBottom: SPACING.lg,
+	},
+	titles: { flex: 1 },
+	content: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
+	reply: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg },
+	actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md, paddingVertical: SPACING.sm },
+	emptyText: { padding: SPACING.xxxl },
+});
