@@ -1,6 +1,6 @@
 import type { SecureStorage } from "@/src/services/storage/types";
 import { getAssistantKeyItemName } from "@/src/stores/assistant-key";
-import { SEED_ASSISTANT_KEY } from "../seed-assistant-key";
+import { SEED_ASSISTANT_KEY } from "../server/seed/assistant-key";
 
 /** A keychain that starts with the key of the seeded Juno topics, as the phone that wrote them would. */
 export function createSeededKeychain(storage: SecureStorage): SecureStorage {

@@ -8,7 +8,7 @@ import {
 import type { ServerContext } from "@tern/server/context";
 import { addSeconds } from "@tern/server/core/clock";
 import { updateUserRow } from "@tern/server/users/queries";
-import { SEED_ASSISTANT_KEY } from "../../seed-assistant-key";
+import { SEED_ASSISTANT_KEY } from "./assistant-key";
 
 const { userId, encodedKey } = SEED_ASSISTANT_KEY;
 
