@@ -29,6 +29,7 @@ const config: ExpoConfig = {
 		"expo-router",
 		"expo-font",
 		"expo-localization",
+		["expo-speech-recognition", { speechRecognitionPermission: "Tern turns what you say to Juno into text." }],
 		[
 			"expo-notifications",
 			{ icon: "./assets/splash.png", color: "#07707F", enableBackgroundRemoteNotifications: true },

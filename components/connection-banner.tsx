@@ -12,14 +12,19 @@ import { SPACING } from "@/theme/metrics";
 /** A reconnection faster than this shows no banner. */
 const APPEAR_DELAY_MS = 1_000;
 
-export function ConnectionBanner(): ReactNode {
+interface ConnectionBannerProps {
+	/** What being offline means on this screen. */
+	message?: string;
+}
+
+export function ConnectionBanner({ message }: ConnectionBannerProps): ReactNode {
 	const { t } = useTranslation();
 	const isOffline = useStoreValue(useClient().stores.connectionStatus) === "offline";
 	const [hasStayedOffline] = useDebounce(isOffline, APPEAR_DELAY_MS);
 	if (!isOffline || !hasStayedOffline) return null;
 	return (
 		<Banner variant="warning" icon={WifiOff} style={styles.banner}>
-			<Span weight="semibold">{t("common.offlineTitle")}</Span> {t("common.offlineMessage")}
+			<Span weight="semibold">{t("common.offlineTitle")}</Span> {message ?? t("common.offlineMessage")}
 		</Banner>
 	);
 }

@@ -2,7 +2,7 @@ import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
-import type { TextStyle } from "react-native";
+import { Platform, type TextStyle } from "react-native";
 
 export const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 
@@ -12,6 +12,8 @@ export const FONT_FAMILIES = {
 	semibold: "Inter_600SemiBold",
 	bold: "Inter_700Bold",
 } as const;
+
+export const MONOSPACE_FONT_FAMILY = Platform.select({ ios: "Menlo", default: "monospace" });
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { AskJunoButton } from "@/components/assistant/ask-juno-button";
 import { ConversationAvatar } from "@/components/conversation-avatar";
 import { BackButton } from "@/components/ui/back-button";
 import { PressableScale } from "@/components/ui/pressable-scale";
@@ -35,6 +36,7 @@ export function ChatHeader({ conversation }: ChatHeaderProps): ReactNode {
 					<ChatSubtitle conversation={conversation} />
 				</View>
 			</PressableScale>
+			<AskJunoButton conversation={conversation} />
 		</View>
 	);
 }

@@ -5,7 +5,9 @@ import { createFakeContactsService } from "./fake-contacts";
 import { fakeDateTimePickerService } from "./fake-date-time-picker";
 import type { FakeDevice } from "./fake-device";
 import { createFakePushService } from "./fake-push";
+import { createFakeSpeechRecognitionService, fakeSpeechSynthesisService } from "./fake-speech";
 import { createFakeSystemService } from "./fake-system";
+import { createSeededKeychain } from "./seeded-keychain";
 
 /** Shared by the preview and the app's tests. A native adapter that runs everywhere needs no fake. */
 export function createFakeServices(apiUrl: string, device: FakeDevice): Services {
@@ -16,7 +18,9 @@ export function createFakeServices(apiUrl: string, device: FakeDevice): Services
 		dateTimePicker: fakeDateTimePickerService,
 		network: nativeNetworkService,
 		push: createFakePushService(apiUrl, device),
-		secureStorage: device.storage,
+		secureStorage: createSeededKeychain(device.storage),
+		speechRecognition: createFakeSpeechRecognitionService(device),
+		speechSynthesis: fakeSpeechSynthesisService,
 		storage: device.storage,
 		system: createFakeSystemService(device),
 	};

@@ -1,5 +1,7 @@
 import type { ErrorCode } from "@tern/protocol/errors";
+import assistant from "./assistant.json";
 import auth from "./auth.json";
+import billing from "./billing.json";
 import chat from "./chat.json";
 import chatList from "./chat-list.json";
 import common from "./common.json";
@@ -16,7 +18,9 @@ import settings from "./settings.json";
 import systemMessages from "./system-messages.json";
 
 export const en = {
+	assistant,
 	auth,
+	billing,
 	chat,
 	chatList,
 	common,

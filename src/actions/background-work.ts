@@ -1,5 +1,6 @@
 import type { AppClient } from "@/src/client";
 import { getModuleLogger } from "@/src/logger/logger";
+import { startAssistantSync } from "@/src/sync/assistant";
 import { startCatchUp } from "@/src/sync/catch-up";
 import { startConnection } from "@/src/sync/connection";
 import { startExpiry } from "@/src/sync/expiry";
@@ -23,6 +24,7 @@ export function startBackgroundWork(client: AppClient): Unsubscribe {
 	registerLiveEvents(client);
 	return combineSubscriptions(
 		startConnection(client),
+		startAssistantSync(client),
 		startOutbox(client),
 		startCatchUp(client),
 		startExpiry(client),

@@ -3,6 +3,8 @@ import { nativeContactsService } from "./contacts/native";
 import { nativeDateTimePickerService } from "./date-time-picker/native";
 import { nativeNetworkService } from "./network/native";
 import { createNativePushService } from "./push/native";
+import { nativeSpeechRecognitionService } from "./speech-recognition/native";
+import { nativeSpeechSynthesisService } from "./speech-synthesis/native";
 import { nativeSecureStorage, nativeStorage } from "./storage/native";
 import { nativeSystemService } from "./system/native";
 import type { Services } from "./types";
@@ -16,6 +18,8 @@ export function createNativeServices(apiUrl: string): Services {
 		network: nativeNetworkService,
 		push: createNativePushService(),
 		secureStorage: nativeSecureStorage,
+		speechRecognition: nativeSpeechRecognitionService,
+		speechSynthesis: nativeSpeechSynthesisService,
 		storage: nativeStorage,
 		system: nativeSystemService,
 	};

@@ -3,6 +3,8 @@ import type { ContactsService } from "./contacts/types";
 import type { DateTimePickerService } from "./date-time-picker/types";
 import type { NetworkService } from "./network/types";
 import type { PushService } from "./push/types";
+import type { SpeechRecognitionService } from "./speech-recognition/types";
+import type { SpeechSynthesisService } from "./speech-synthesis/types";
 import type { KeyValueStorage, SecureStorage } from "./storage/types";
 import type { SystemService } from "./system/types";
 
@@ -15,6 +17,8 @@ export interface Services {
 	network: NetworkService;
 	push: PushService;
 	secureStorage: SecureStorage;
+	speechRecognition: SpeechRecognitionService;
+	speechSynthesis: SpeechSynthesisService;
 	storage: KeyValueStorage;
 	system: SystemService;
 }

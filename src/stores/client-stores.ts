@@ -2,6 +2,7 @@ import type { Conversation } from "@tern/protocol/conversations";
 import { DEFAULT_NOTIFICATION_SETTINGS, type NotificationSettings } from "@tern/protocol/push";
 import type { Presence, User, UserProfile } from "@tern/protocol/users";
 import { createStore } from "tinybase";
+import { type AssistantStores, createAssistantStores } from "./assistant-stores";
 import { type MessageCache, openMessageCache } from "./message-cache";
 import type { Persister } from "./persister";
 import { createRecordTable, createRecordValue, type RecordTable, type RecordValue } from "./records";
@@ -16,6 +17,7 @@ export interface ClientStores {
 	/** The server's clock minus the device's, as last measured. */
 	clockOffsetMs: RecordValue<number>;
 	appearance: RecordValue<Appearance>;
+	assistant: AssistantStores;
 	isContactsPromptPending: RecordValue<boolean>;
 
 	conversations: RecordTable<Conversation>;
@@ -60,6 +62,7 @@ export async function openClientStores(persister: Persister, signedInUser?: User
 		hasPromptedForNotifications: createRecordValue(account.store, "hasPromptedForNotifications", false),
 		clockOffsetMs: createRecordValue(account.store, "clockOffsetMs", 0),
 		appearance: createRecordValue<Appearance>(account.store, "appearance", "system"),
+		assistant: createAssistantStores(account.store, memoryStore),
 		isContactsPromptPending: createRecordValue(account.store, "isContactsPromptPending", false),
 
 		conversations: createRecordTable(chatList.store, "conversations"),

@@ -5,6 +5,10 @@ export function getDeviceRegionCode(): string | undefined {
 	return Localization.getLocales()[0].regionCode?.match(/^[A-Z]{2}$/)?.[0];
 }
 
+export function getDeviceLanguageTag(): string {
+	return Localization.getLocales()[0].languageTag;
+}
+
 export function getDeviceTimeZone(): string | undefined {
 	return Localization.getCalendars()[0].timeZone ?? undefined;
 }

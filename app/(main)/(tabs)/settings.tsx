@@ -7,6 +7,7 @@ import FileText from "lucide-react-native/icons/file-text";
 import Mail from "lucide-react-native/icons/mail";
 import Phone from "lucide-react-native/icons/phone";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
+import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AccountSwitchRow } from "@/components/settings/account-switch-row";
@@ -70,6 +71,12 @@ export default function SettingsRoute(): ReactNode {
 						onPress={() => router.push("/settings/notifications")}
 					/>
 					<AppearanceRow />
+					<ListRow
+						icon={Sparkles}
+						title={t("assistant.name")}
+						hasChevron
+						onPress={() => router.push("/settings/juno")}
+					/>
 				</Card>
 				<Card>
 					<ListRow

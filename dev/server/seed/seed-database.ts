@@ -1,5 +1,6 @@
 import type { DevServer } from "../dev-server";
 import { seedAccounts } from "./accounts";
+import { seedAssistantThreads } from "./assistant-threads";
 import { seedDirectChats } from "./direct-chats";
 
 /** Does nothing to a database that has any user. */
@@ -8,5 +9,6 @@ export async function seedDatabase(server: DevServer): Promise<void> {
 	const { rowCount } = await context.database.query("SELECT FROM users LIMIT 1");
 	if (rowCount) return;
 	await seedAccounts(context);
+	await seedAssistantThreads(context);
 	await seedDirectChats(context);
 }

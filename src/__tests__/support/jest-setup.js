@@ -17,6 +17,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 // jest-expo's own mock has no AES and no randomness. These implementations use Node's Web Crypto.
 jest.mock("expo-crypto/build/aes/ExpoCryptoAES", () => jest.requireActual("expo-crypto/build/aes/ExpoCryptoAES.web"));
 jest.mock("expo-crypto/build/ExpoCrypto", () => jest.requireActual("expo-crypto/build/ExpoCrypto.web"));
+// jest-expo stubs the native module behind expo/fetch. Node's own fetch streams in the same way.
+jest.mock("expo/fetch", () => ({ fetch: require("node:vm").runInThisContext("fetch") }));
 jest.mock("expo-localization", () => ({
 	getLocales: () => [{ languageTag: "en-US", languageCode: "en", regionCode: "US" }],
 	getCalendars: () => [{ timeZone: "UTC", uses24hourClock: true, firstWeekday: 2 }],
