@@ -1,0 +1,92 @@
+import { updateAccount } from "@/src/actions/account";
+import { leaveConversation, markConversationRead } from "@/src/actions/conversations";
+import { addMembers, createGroup, removeMember } from "@/src/actions/groups";
+import { sendRequest } from "@/src/api/socket";
+import { createGroupChat } from "../support/groups";
+import {
+	createSecondDevice,
+	createSignedInDevice,
+	relaunchApp,
+	sendTexts,
+	waitForCachedBodies,
+} from "../support/test-client";
+import { setUpServer } from "../support/test-server";
+import { waitUntil } from "../support/wait-until";
+
+const server = setUpServer();
+
+function getUser({ client }) {
+	return client.stores.currentUser.get();
+}
+
+function waitForProfileName({ client }, userId, displayName) {
+	return waitUntil(() => expect(client.stores.profiles.get(userId)).toMatchObject({ displayName }));
+}
+
+describe("profiles", () => {
+	it("of someone who left are available offline after a relaunch", async () => {
+		const { ana, ben, conversationId } = await createGroupChat(server);
+		await leaveConversation(ben.client, conversationId);
+		const tablet = await createSecondDevice(server, ana);
+		await waitForProfileName(tablet, ben.client.userId, "Ben");
+		await tablet.client.stores.persister.saveAllStores();
+		tablet.setOnline(false);
+		await relaunchApp(tablet);
+		expect(tablet.client.stores.profiles.get(ben.client.userId).displayName).toBe("Ben");
+	});
+
+	it.each([true, false])("follow a new name that is set while isOnline=%s", async (isOnline) => {
+		const { ana, ben } = await createGroupChat(server);
+		await waitForProfileName(ben, ana.client.userId, "Ana");
+		if (!isOnline) ben.setOnline(false);
+		await updateAccount(ana.client, { displayName: "Ana Ruiz" });
+		if (!isOnline) ben.setOnline(true);
+		await waitForProfileName(ben, ana.client.userId, "Ana Ruiz");
+	});
+});
+
+describe("the mention mark", () => {
+	async function createChatWithMention() {
+		const { ana, ben, conversationId } = await createGroupChat(server);
+		const [message] = await sendTexts(ana, conversationId, [`Ready, @${getUser(ben).username}?`]);
+		const hasMark = () => ben.client.stores.conversations.get(conversationId).hasUnreadMention;
+		await waitUntil(() => expect(hasMark()).toBe(true));
+		return { ana, ben, conversationId, message, hasMark };
+	}
+
+	it("is cleared by reading the chat", async () => {
+		const { ben, conversationId, hasMark } = await createChatWithMention();
+		markConversationRead(ben.client, conversationId);
+		expect(hasMark()).toBe(false);
+	});
+
+	it("is cleared when an edit removes the mention", async () => {
+		const { ana, message, hasMark } = await createChatWithMention();
+		await sendRequest(ana.client.socket, "message:edit", { messageId: message.id, body: "Ready?" });
+		await waitUntil(() => expect(hasMark()).toBe(false));
+	});
+});
+
+it("a member who is removed and added again while offline loses the earlier messages", async () => {
+	const { ana, ben, conversationId } = await createGroupChat(server);
+	await sendTexts(ana, conversationId, ["Before"]);
+	await waitForCachedBodies(ben, conversationId, [null, "Before"]);
+	ben.setOnline(false);
+	await removeMember(ana.client, conversationId, ben.client.userId);
+	await addMembers(ana.client, conversationId, [getUser(ben)]);
+	await sendTexts(ana, conversationId, ["After"]);
+	ben.setOnline(true);
+	await waitForCachedBodies(ben, conversationId, [null, "After"]);
+});
+
+it("createGroup leaves out, and returns, the users who cannot be added", async () => {
+	const { ana, ben } = await createGroupChat(server);
+	const cleo = await createSignedInDevice(server, "Cleo");
+	await updateAccount(ben.client, { groupAddPolicy: "nobody" });
+	const { result, refusedUsers } = await createGroup(ana.client, { type: "group", title: "Choir" }, [
+		getUser(ben),
+		getUser(cleo),
+	]);
+	expect(refusedUsers).toMatchObject([{ displayName: "Ben" }]);
+	expect(ana.client.stores.conversations.get(result).memberCount).toBe(2);
+});
