@@ -35,8 +35,12 @@ export async function insertMembers(
 	const rows = await queryRows<{ id: string }>(
 		database,
 		`WITH lifted_removals AS (DELETE FROM removed_members WHERE conversation_id = $1 AND user_id = ANY($2))
-		INSERT INTO memberships (conversation_id, user_id, role, joined_at, joined_sequence, delivered_sequence, read_sequence)
-		SELECT id, user_id, $3, $4, CASE type WHEN 'group' THEN last_change_id + 1 ELSE 0 END, last_change_id, last_change_id
+		INSERT INTO memberships (
+			conversation_id, user_id, role, joined_at, joined_sequence, delivered_sequence, read_sequence, cache_version
+		)
+		SELECT id, user_id, $3, $4, CASE type WHEN 'group' THEN last_change_id + 1 ELSE 0 END, last_change_id, last_change_id,
+			-- Not 0, so that a device that missed an earlier removal discards that membership's messages.
+			last_change_id
 		FROM conversations, unnest($2::uuid[]) WITH ORDINALITY AS input (user_id, position)
 		WHERE id = $1 ORDER BY position
 		ON CONFLICT DO NOTHING
