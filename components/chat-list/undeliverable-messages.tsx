@@ -1,4 +1,17 @@
-//icons circle-alert copy trash
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Copy from "lucide-react-native/icons/copy";
+import Trash from "lucide-react-native/icons/trash";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionSheet, type MenuAction } from "@/components/ui/action-sheet";
+import { ListRow } from "@/components/ui/list-row";
+import { useClient } from "@/contexts/session-context";
+import { useRecords } from "@/hooks/useStore";
+import { deleteUnsentMessage } from "@/src/actions/messages";
+import { copyText } from "@/src/utils/clipboard";
+import { getMessagePreview } from "@/src/utils/message-preview";
+import { getUnsentMessage } from "@/src/utils/messages";
+
 /** Unsent messages whose chat is gone, so that the user can still copy or delete them. */
 export function UndeliverableMessages(): ReactNode {
 	const { t } = useTranslation();

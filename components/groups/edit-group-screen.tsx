@@ -1,7 +1,10 @@
 import { groupDetailsSchema } from "@tern/protocol/conversations";
 import type { ReactNode } from "react";
+import { useEffect } from "react";
+import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { navigateBack } from "@/components/ui/back-button";
+import { DiscardGuard } from "@/components/ui/discard-guard";
 import { FormScreen } from "@/components/ui/form-screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useClient } from "@/contexts/session-context";
@@ -19,11 +22,13 @@ export function EditGroupScreen({ conversation }: ConversationProps): ReactNode 
 	const form = useValidatedForm({
 		schema: groupDetailsSchema,
 		defaultValues: { title: getConversationTitle(conversation), description: conversation.description },
-		async onSubmit(details) {
-			await updateConversation(client, conversation.id, details);
-			navigateBack();
-		},
+		onSubmit: (details) => updateConversation(client, conversation.id, details),
 	});
+	const { isDirty, isSubmitSuccessful } = useFormState({ control: form.control });
+
+	useEffect(() => {
+		if (isSubmitSuccessful) navigateBack();
+	}, [isSubmitSuccessful]);
 
 	return (
 		<FormScreen
@@ -34,6 +39,7 @@ export function EditGroupScreen({ conversation }: ConversationProps): ReactNode 
 			submitLabel={t("common.save")}
 		>
 			<GroupDetailsFields type={type} control={form.control} />
+			<DiscardGuard hasChanges={isDirty && !isSubmitSuccessful} />
 		</FormScreen>
 	);
 }

@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { Card } from "@/components/ui/card";
@@ -30,11 +31,20 @@ export function MentionSuggestions({
 }: MentionSuggestionsProps): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
-	const query = conversation.type === "group" ? findMentionQuery(text, cursorIndex) : undefined;
+	// The cursor moves only after a completion is rendered, and until then still points into the mention.
+	const [completedText, setCompletedText] = useState<string>();
+	const query =
+		conversation.type === "group" && text !== completedText ? findMentionQuery(text, cursorIndex) : undefined;
 	const { data: members = [] } = useQuery({
 		...getMembersQuery(client, conversation.id),
 		enabled: query !== undefined,
 	});
+
+	function handleSelect(username: string): void {
+		const newText = completeMention(text, cursorIndex, username);
+		setCompletedText(newText);
+		onChangeText(newText);
+	}
 
 	if (query === undefined) return null;
 	const suggestions = filterMembers(members, query).filter(({ id }) => id !== client.userId);
@@ -49,7 +59,7 @@ export function MentionSuggestions({
 						leading={<UserAvatar user={member} size={30} />}
 						title={getDisplayName(member)}
 						value={`@${member.username}`}
-						onPress={() => onChangeText(completeMention(text, cursorIndex, member.username))}
+						onPress={() => handleSelect(member.username)}
 					/>
 				))}
 			</ScrollView>

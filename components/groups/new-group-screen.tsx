@@ -1,9 +1,11 @@
 import { groupDetailsSchema } from "@tern/protocol/conversations";
 import type { UserProfile } from "@tern/protocol/users";
-import { router } from "expo-router";
+import { Redirect } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
+import { DiscardGuard } from "@/components/ui/discard-guard";
 import { FormScreen } from "@/components/ui/form-screen";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -27,6 +29,7 @@ export function NewGroupScreen({ type }: NewGroupScreenProps): ReactNode {
 	const client = useClient();
 	const [step, setStep] = useState<"members" | "details">("members");
 	const [selectedUsers, setSelectedUsers] = useState<UserProfile[]>([]);
+	const [createdId, setCreatedId] = useState<string>();
 	const form = useValidatedForm({
 		schema: groupDetailsSchema,
 		defaultValues: { title: "", description: "" },
@@ -34,11 +37,13 @@ export function NewGroupScreen({ type }: NewGroupScreenProps): ReactNode {
 			const { result: conversationId, refusedUsers } = await createGroup(client, { type, ...details }, selectedUsers);
 			playHaptic("success");
 			showRefusedUsersToast(refusedUsers);
-			router.replace(`/chat/${conversationId}`);
+			setCreatedId(conversationId);
 		},
 	});
+	const { isDirty } = useFormState({ control: form.control });
 	useHardwareBack(step === "details" ? () => setStep("members") : undefined);
 
+	if (createdId) return <Redirect href={`/chat/${createdId}`} />;
 	if (step === "members") {
 		return (
 			<Screen>
@@ -46,6 +51,7 @@ export function NewGroupScreen({ type }: NewGroupScreenProps): ReactNode {
 				<MemberPicker selectedUsers={selectedUsers} onChange={setSelectedUsers}>
 					<Button label={t("common.continue")} onPress={() => setStep("details")} />
 				</MemberPicker>
+				<DiscardGuard hasChanges={isDirty || selectedUsers.length > 0} />
 			</Screen>
 		);
 	}
@@ -63,6 +69,7 @@ export function NewGroupScreen({ type }: NewGroupScreenProps): ReactNode {
 			submitLabel={t(`groups.${type}.create`)}
 		>
 			<GroupDetailsFields type={type} control={form.control} />
+			<DiscardGuard hasChanges={isDirty || selectedUsers.length > 0} />
 		</FormScreen>
 	);
 }

@@ -10,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
@@ -35,6 +36,7 @@ export function ReportSheet({ target, senderId, onClose }: ReportSheetProps): Re
 	const [reason, setReason] = useState<ReportReason>();
 	const [details, setDetails] = useState("");
 	const [shouldBlock, setShouldBlock] = useState(false);
+	const [isDiscarding, setIsDiscarding] = useState(false);
 	const reportedUserId = target.targetType === "user" ? target.userId : senderId;
 	const name = useUserName(reportedUserId ?? client.userId);
 	const submission = useAction(async () => {
@@ -47,7 +49,10 @@ export function ReportSheet({ target, senderId, onClose }: ReportSheetProps): Re
 	});
 
 	return (
-		<Sheet title={t(`safety.report.title.${target.targetType}`, { name })} onClose={onClose}>
+		<Sheet
+			title={t(`safety.report.title.${target.targetType}`, { name })}
+			onClose={details.trim() ? () => setIsDiscarding(true) : onClose}
+		>
 			<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
 				<Card footer={t(`safety.report.disclosure.${target.targetType}`)}>
 					{REPORT_REASONS.map((option) => (
@@ -80,6 +85,16 @@ export function ReportSheet({ target, senderId, onClose }: ReportSheetProps): Re
 					onPress={submission.run}
 				/>
 			</ScrollView>
+			{isDiscarding && (
+				<ConfirmDialog
+					title={t("common.discard.title")}
+					message={t("common.discard.message")}
+					confirmLabel={t("common.discard.confirm")}
+					isDestructive
+					onConfirm={onClose}
+					onClose={() => setIsDiscarding(false)}
+				/>
+			)}
 		</Sheet>
 	);
 }

@@ -9,7 +9,7 @@ import { updateRole } from "@tern/server/memberships/member-queries";
 import type { ConversationKey } from "@tern/server/memberships/queries";
 import { insertMessages } from "@tern/server/messages/insert-messages";
 import { SEED_ACCOUNTS, type SeedAccount } from "./accounts";
-import { DAY, getPastTime, HOUR } from "./direct-chats";
+import { DAY, getPastTime, HOUR, markSeedMessagesRead } from "./direct-chats";
 
 const { alex, maya, daniel, kenji, ines, omar, priya } = SEED_ACCOUNTS;
 
