@@ -5,14 +5,14 @@ import { useClient } from "@/contexts/session-context";
 import { buildChatRows, type ChatRow, type UnreadRange } from "@/src/utils/chat-rows";
 
 export function useChatRows(
-	{ receipts, lastReadSequence, lastChangeId }: Conversation,
+	{ type, receipts, lastReadSequence, lastChangeId }: Conversation,
 	messages: Message[],
 ): ChatRow[] {
 	const { userId } = useClient();
 	// Fixed when the chat opens, so the divider stays after its messages are marked read.
 	const [unreadRange] = useState<UnreadRange>({ lastReadSequence, lastSequence: lastChangeId });
 	return useMemo(
-		() => buildChatRows({ messages, userId, receipts, unreadRange }),
-		[messages, userId, receipts, unreadRange],
+		() => buildChatRows({ messages, userId, receipts, isGroup: type === "group", unreadRange }),
+		[messages, userId, receipts, type, unreadRange],
 	);
 }

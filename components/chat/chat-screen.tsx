@@ -2,6 +2,7 @@ import type { Conversation } from "@tern/protocol/conversations";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ConnectionBanner } from "@/components/connection-banner";
+import { ComposerGate } from "@/components/groups/composer-gate";
 import { PinnedBar } from "@/components/pins/pinned-bar";
 import { KeyboardInsetView } from "@/components/ui/keyboard-inset-view";
 import { Screen } from "@/components/ui/screen";
@@ -32,11 +33,13 @@ export function ChatScreen({ conversation }: ChatScreenProps): ReactNode {
 				<SetComposerTargetContext value={setComposerTarget}>
 					<KeyboardInsetView>
 						<View style={styles.history}>{shard && <ChatHistory conversation={conversation} shard={shard} />}</View>
-						<Composer
-							conversation={conversation}
-							target={composerTarget}
-							onClearTarget={() => setComposerTarget(undefined)}
-						/>
+						<ComposerGate conversation={conversation}>
+							<Composer
+								conversation={conversation}
+								target={composerTarget}
+								onClearTarget={() => setComposerTarget(undefined)}
+							/>
+						</ComposerGate>
 					</KeyboardInsetView>
 				</SetComposerTargetContext>
 			</MessageShardContext>

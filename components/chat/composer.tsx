@@ -4,9 +4,10 @@ import { hasVisibleCharacter } from "@tern/protocol/text";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Check from "lucide-react-native/icons/check";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput, View } from "react-native";
+import { MentionSuggestions } from "@/components/groups/mention-suggestions";
 import { Banner } from "@/components/ui/banner";
 import { ComposerInput } from "@/components/ui/composer-input";
 import { IconButton } from "@/components/ui/icon-button";
@@ -34,6 +35,7 @@ export function Composer({ conversation, target, onClearTarget }: ComposerProps)
 	const client = useClient();
 	const { text, changeText, replaceText } = useComposerText(conversationId, target);
 	const inputRef = useRef<TextInput>(null);
+	const [cursorIndex, setCursorIndex] = useState(0);
 	const isEditing = target?.mode === "edit";
 	const excessLength = text.trim().length - MAX_MESSAGE_LENGTH;
 
@@ -69,10 +71,17 @@ export function Composer({ conversation, target, onClearTarget }: ComposerProps)
 					{t("chat.tooLong", { count: excessLength, maxLength: MAX_MESSAGE_LENGTH })}
 				</Banner>
 			)}
+			<MentionSuggestions conversation={conversation} text={text} cursorIndex={cursorIndex} onChangeText={changeText} />
 			{target && <ComposerTargetBar conversationId={conversationId} target={target} onCancel={onClearTarget} />}
 			<View style={styles.controls}>
 				<AttachMenuButton conversationId={conversationId} consumeReplyToId={consumeReplyToId} />
-				<ComposerInput ref={inputRef} label={t("chat.messagePlaceholder")} value={text} onChangeText={changeText} />
+				<ComposerInput
+					ref={inputRef}
+					label={t("chat.messagePlaceholder")}
+					value={text}
+					onChangeText={changeText}
+					onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
+				/>
 				<IconButton
 					icon={isEditing ? Check : ArrowUp}
 					label={t(isEditing ? "common.save" : "chat.send")}

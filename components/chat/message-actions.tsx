@@ -10,6 +10,7 @@ import {
 import type { Message } from "@tern/protocol/messages";
 import CircleStop from "lucide-react-native/icons/circle-stop";
 import Copy from "lucide-react-native/icons/copy";
+import Flag from "lucide-react-native/icons/flag";
 import Forward from "lucide-react-native/icons/forward";
 import Info from "lucide-react-native/icons/info";
 import MessageCircleX from "lucide-react-native/icons/message-circle-x";
@@ -21,6 +22,7 @@ import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, use, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ReportSheet } from "@/components/reports/report-sheet";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import type { IconComponent } from "@/components/ui/icon";
 import { SetComposerTargetContext } from "@/contexts/chat-context";
@@ -126,6 +128,19 @@ export function useMessageActions(conversation: Conversation, message: Message):
 			icon: Info,
 			isAvailable: isActionable,
 			renderOverlay: (onClose) => <MessageInfoSheet message={message} onClose={onClose} />,
+		},
+		{
+			label: t("safety.report.label"),
+			icon: Flag,
+			color: "danger",
+			isAvailable: isActionable && message.senderId !== client.userId,
+			renderOverlay: (onClose) => (
+				<ReportSheet
+					target={{ targetType: "message", messageId: message.id }}
+					senderId={conversation.type === "channel" ? undefined : message.senderId}
+					onClose={onClose}
+				/>
+			),
 		},
 		{
 			label: t("common.delete"),

@@ -2,6 +2,7 @@ import Forward from "lucide-react-native/icons/forward";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { SenderName } from "@/components/groups/message-sender";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { MessageRow } from "@/src/utils/chat-rows";
@@ -13,13 +14,14 @@ import { MessageQuote } from "./message-quote";
 
 export type MessageBubbleProps = Omit<MessageRow, "type" | "key">;
 
-export function MessageBubble({ message, status, isRunStart }: MessageBubbleProps): ReactNode {
+export function MessageBubble({ message, status, isRunStart, showsSender, readCount }: MessageBubbleProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const isOwn = status !== undefined;
 	const secondaryColor = isOwn ? "onPrimarySecondary" : "textSecondary";
 	const time = formatTime(message.createdAt);
-	const label = message.editedAt ? t("chat.editedAt", { time }) : time;
+	const timeLabel = message.editedAt ? t("chat.editedAt", { time }) : time;
+	const label = readCount > 0 ? t("groups.readBy", { time: timeLabel, readCount }) : timeLabel;
 
 	return (
 		<View
@@ -29,6 +31,7 @@ export function MessageBubble({ message, status, isRunStart }: MessageBubbleProp
 				!isRunStart && (isOwn ? styles.continuedOwnBubble : styles.continuedIncomingBubble),
 			]}
 		>
+			{showsSender && isRunStart && <SenderName userId={message.senderId} />}
 			{message.forwardedFromId && (
 				<View style={styles.forwardedLabel}>
 					<Icon icon={Forward} color={secondaryColor} size={14} />

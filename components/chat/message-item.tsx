@@ -1,6 +1,7 @@
 import { memo, type ReactNode, type RefObject, use, useLayoutEffect, useRef } from "react";
 import { View } from "react-native";
 import Animated, { FadeIn, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { SENDER_COLUMN_WIDTH, SenderAvatar } from "@/components/groups/message-sender";
 import { SetComposerTargetContext } from "@/contexts/chat-context";
 import type { ConsumeArrival } from "@/hooks/useChatArrivals";
 import { isActionableMessage } from "@/src/utils/messages";
@@ -38,7 +39,7 @@ export const MessageItem = memo(function MessageItem({
 	...bubbleProps
 }: MessageItemProps): ReactNode {
 	const styles = useStyles();
-	const { message, status, isRunStart } = bubbleProps;
+	const { message, status, isRunStart, showsSender, showsAvatar } = bubbleProps;
 	const isOwn = status !== undefined;
 	const bubbleRef = useRef<View>(null);
 	const setComposerTarget = use(SetComposerTargetContext);
@@ -62,7 +63,10 @@ export const MessageItem = memo(function MessageItem({
 		<Animated.View role="listitem" style={[isRunStart ? styles.runStartRow : styles.row, arrivalStyle]}>
 			<View>
 				{isHighlighted && <Animated.View entering={FadeIn.duration(MOTION.fadeMs)} style={styles.highlight} />}
-				<SwipeToReply onReply={handleReply} style={[styles.content, isOwn && styles.ownContent]}>
+				<SwipeToReply
+					onReply={handleReply}
+					style={[styles.content, isOwn && styles.ownContent, showsSender && styles.indentedContent]}
+				>
 					<MessageMenuTrigger
 						ref={bubbleRef}
 						hasControls={message.kind !== "text" || message.replyToId !== null}
@@ -70,6 +74,7 @@ export const MessageItem = memo(function MessageItem({
 						onReply={handleReply}
 					>
 						<MessageBubble {...bubbleProps} />
+						{showsAvatar && <SenderAvatar userId={message.senderId} />}
 					</MessageMenuTrigger>
 					{message.reactions.length > 0 && <MessageReactions key={message.id} message={message} isOwn={isOwn} />}
 					{status === "failed" && <SendFailure clientId={message.clientId} />}
@@ -83,6 +88,7 @@ const useStyles = createStylesHook((colors) => ({
 	row: { paddingTop: SPACING.xxs },
 	runStartRow: { paddingTop: SPACING.md },
 	content: { alignItems: "flex-start", paddingHorizontal: SPACING.lg },
+	indentedContent: { paddingLeft: SPACING.lg + SENDER_COLUMN_WIDTH },
 	ownContent: { alignItems: "flex-end" },
 	highlight: {
 		position: "absolute",

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { Conversation } from "@tern/protocol/conversations";
 import { type ReactElement, type ReactNode, useCallback, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { SystemMessage } from "@/components/groups/system-message";
 import { Spinner } from "@/components/ui/spinner";
 import { useChatArrivals } from "@/hooks/useChatArrivals";
 import { useChatHighlight } from "@/hooks/useChatHighlight";
@@ -51,6 +52,7 @@ export function MessageList({ conversation, shard, rows, history, jump, onJumpTo
 			case "unread":
 				return <UnreadDivider unreadCount={row.unreadCount} />;
 			case "message": {
+				if (row.message.kind === "system") return <SystemMessage message={row.message} />;
 				const { key, type, ...bubbleProps } = row;
 				return (
 					<MessageItem

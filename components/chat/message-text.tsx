@@ -1,10 +1,10 @@
-import * as Linking from "expo-linking";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { MentionText } from "@/components/groups/mention-text";
 import { Span } from "@/components/ui/text";
 import { UserText } from "@/components/ui/user-text";
+import { useOpenLink } from "@/hooks/useOpenLink";
 import { splitLinks } from "@/src/utils/links";
-import { showErrorToast } from "@/src/utils/toast";
 
 interface MessageTextProps {
 	text: string;
@@ -15,6 +15,7 @@ interface MessageTextProps {
 
 /** A message's text with tappable links. Nothing else in it is interpreted. */
 export function MessageText({ text, isOwn, trailing }: MessageTextProps): ReactNode {
+	const openLink = useOpenLink();
 	return (
 		<UserText text={text} color={isOwn ? "onPrimary" : "textPrimary"}>
 			{splitLinks(text).map(({ text: segmentText, url, startIndex }) =>
@@ -24,12 +25,12 @@ export function MessageText({ text, isOwn, trailing }: MessageTextProps): ReactN
 						role="link"
 						color={isOwn ? "accentOnPrimary" : "accent"}
 						style={styles.link}
-						onPress={() => Linking.openURL(url).catch(showErrorToast)}
+						onPress={() => openLink(url)}
 					>
 						{segmentText}
 					</Span>
 				) : (
-					segmentText
+					<MentionText key={startIndex} text={segmentText} color={isOwn ? "accentOnPrimary" : "accent"} />
 				),
 			)}
 			{trailing}

@@ -1,5 +1,5 @@
 import type { Message, MessageStatus, Receipt } from "@tern/protocol/messages";
-import { getMessageStatus, isUnreadMessage } from "./messages";
+import { countReaders, getMessageStatus, isUnreadMessage } from "./messages";
 
 /** Messages from one sender this close together are drawn as one run. */
 const MAX_RUN_GAP_MS = 5 * 60_000;
@@ -11,6 +11,11 @@ export interface MessageRow {
 	/** Set only for the user's own messages. */
 	status?: MessageStatus;
 	isRunStart: boolean;
+	/** Set for incoming messages in a group. The name heads a run, and the avatar ends it. */
+	showsSender: boolean;
+	showsAvatar: boolean;
+	/** Above 0 only for the user's own messages in a group. */
+	readCount: number;
 }
 
 export type ChatRow =
@@ -27,16 +32,18 @@ interface ChatRowOptions {
 	messages: Message[];
 	userId: string;
 	receipts: Receipt[];
+	isGroup: boolean;
 	unreadRange: UnreadRange;
 }
 
 function continuesRun(previousRow: ChatRow | undefined, message: Message): boolean {
 	if (previousRow?.type !== "message" || previousRow.message.senderId !== message.senderId) return false;
+	if (message.kind === "system" || previousRow.message.kind === "system") return false;
 	return Date.parse(message.createdAt) - Date.parse(previousRow.message.createdAt) <= MAX_RUN_GAP_MS;
 }
 
 /** Interleaves messages with day separators and the unread divider. */
-export function buildChatRows({ messages, userId, receipts, unreadRange }: ChatRowOptions): ChatRow[] {
+export function buildChatRows({ messages, userId, receipts, isGroup, unreadRange }: ChatRowOptions): ChatRow[] {
 	const unreadMessages = messages.filter(
 		(message) =>
 			message.sequence <= unreadRange.lastSequence && isUnreadMessage(message, userId, unreadRange.lastReadSequence),
@@ -52,13 +59,20 @@ export function buildChatRows({ messages, userId, receipts, unreadRange }: ChatR
 			rows.push({ type: "day", key: `day:${message.senderId}:${message.clientId}`, time: message.createdAt });
 		}
 		if (message === unreadMessages[0]) rows.push({ type: "unread", key: "unread", unreadCount: unreadMessages.length });
+		const isOwn = message.senderId === userId;
+		const previousRow = rows.at(-1);
+		const isRunStart = !continuesRun(previousRow, message);
+		if (!isRunStart && previousRow?.type === "message") previousRow.showsAvatar = false;
 		rows.push({
 			type: "message",
 			// The same before and after the ack, so the bubble is not remounted.
 			key: `${message.senderId}:${message.clientId}`,
 			message,
-			status: message.senderId === userId ? getMessageStatus(message, receipts) : undefined,
-			isRunStart: !continuesRun(rows.at(-1), message),
+			status: isOwn ? getMessageStatus(message, receipts) : undefined,
+			isRunStart,
+			showsSender: isGroup && !isOwn,
+			showsAvatar: isGroup && !isOwn,
+			readCount: isGroup && isOwn ? countReaders(message, receipts) : 0,
 		});
 	}
 	return rows;

@@ -23,11 +23,22 @@ export function canPostMessages({ role, isPeerBlocked }: Conversation): boolean 
 	return role !== "subscriber" && !isPeerBlocked;
 }
 
+/** Leaves out members who joined after `message` was sent. */
+function listRecipientReceipts(message: Message, receipts: Receipt[]): Receipt[] {
+	return receipts.filter((receipt) => receipt.joinedSequence <= message.sequence);
+}
+
+export function countReaders(message: Message, receipts: Receipt[]): number {
+	if (isUnsentMessage(message)) return 0;
+	return listRecipientReceipts(message, receipts).filter((receipt) => receipt.readSequence >= message.sequence).length;
+}
+
 /** The tick for one of the user's own messages. */
 export function getMessageStatus(message: Message, receipts: Receipt[]): MessageStatus {
 	if (isUnsentMessage(message)) return message.status;
-	if (receipts.some((receipt) => receipt.readSequence >= message.sequence)) return "read";
-	if (receipts.some((receipt) => receipt.deliveredSequence >= message.sequence)) return "delivered";
+	if (countReaders(message, receipts) > 0) return "read";
+	if (listRecipientReceipts(message, receipts).some((receipt) => receipt.deliveredSequence >= message.sequence))
+		return "delivered";
 	return "sent";
 }
 

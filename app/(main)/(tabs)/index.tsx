@@ -8,6 +8,7 @@ import { ChatSearch } from "@/components/chat-list/chat-search";
 import { ConversationList } from "@/components/chat-list/conversation-list";
 import { JunoRow } from "@/components/chat-list/juno-row";
 import { NoChats } from "@/components/chat-list/no-chats";
+import { UndeliverableMessages } from "@/components/chat-list/undeliverable-messages";
 import { ConnectionBanner } from "@/components/connection-banner";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -40,6 +41,7 @@ export default function ChatsRoute(): ReactNode {
 				<ChatFilterChips conversations={conversations} selectedFilter={filter} onSelect={setFilter} />
 			)}
 			<ConnectionBanner />
+			<UndeliverableMessages />
 			<ConversationList
 				conversations={conversations.filter(CHAT_FILTERS[filter])}
 				header={filter === "all" ? <JunoRow /> : undefined}

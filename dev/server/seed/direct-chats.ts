@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto";
 import type { ServerContext } from "@tern/server/context";
 import { upsertDirectConversation } from "@tern/server/conversations/queries";
+import type { Database } from "@tern/server/core/database";
 import { updateMembership } from "@tern/server/memberships/queries";
 import { insertMessages } from "@tern/server/messages/insert-messages";
 import { SEED_ACCOUNTS, type SeedAccount } from "./accounts";
 
-const HOUR = 60;
-const DAY = 24 * HOUR;
+export const HOUR = 60;
+export const DAY = 24 * HOUR;
 const { alex, maya, daniel, kenji, ines, omar } = SEED_ACCOUNTS;
 
 interface SeedChat {
@@ -80,8 +81,20 @@ const DIRECT_CHATS: SeedChat[] = [
 	},
 ];
 
-function getPastTime(minutesAgo: number): Date {
+export function getPastTime(minutesAgo: number): Date {
 	return new Date(Date.now() - minutesAgo * 60_000);
+}
+
+export async function markSeedMessagesRead(
+	database: Database,
+	conversationId: string,
+	messageCount: number,
+	unreadCount: number,
+): Promise<void> {
+	await database.query(
+		"UPDATE memberships SET delivered_sequence = $2, read_sequence = $3 WHERE conversation_id = $1",
+		[conversationId, messageCount, messageCount - unreadCount],
+	);
 }
 
 export async function seedDirectChats({ database }: ServerContext): Promise<void> {
@@ -100,9 +113,6 @@ export async function seedDirectChats({ database }: ServerContext): Promise<void
 			);
 		}
 		await updateMembership(database, members[0].id, conversationId, settings);
-		await database.query(
-			"UPDATE memberships SET delivered_sequence = $2, read_sequence = $3 WHERE conversation_id = $1",
-			[conversationId, messages.length, messages.length - unreadCount],
-		);
+		await markSeedMessagesRead(database, conversationId, messages.length, unreadCount);
 	}
 }

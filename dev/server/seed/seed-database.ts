@@ -2,6 +2,7 @@ import type { DevServer } from "../dev-server";
 import { seedAccounts } from "./accounts";
 import { seedAssistantThreads } from "./assistant-threads";
 import { seedDirectChats } from "./direct-chats";
+import { seedGroupChats } from "./group-chats";
 
 /** Does nothing to a database that has any user. */
 export async function seedDatabase(server: DevServer): Promise<void> {
@@ -11,4 +12,5 @@ export async function seedDatabase(server: DevServer): Promise<void> {
 	await seedAccounts(context);
 	await seedAssistantThreads(context);
 	await seedDirectChats(context);
+	await seedGroupChats(context);
 }
