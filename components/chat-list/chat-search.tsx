@@ -1,9 +1,8 @@
-import SearchX from "lucide-react-native/icons/search-x";
+import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDebounce } from "use-debounce";
+import { SearchResults } from "@/components/search/search-results";
 import { Button } from "@/components/ui/button";
-import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { HeaderRow } from "@/components/ui/screen-header";
 import { SearchField } from "@/components/ui/search-field";
@@ -12,8 +11,7 @@ import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { useRecords } from "@/hooks/useStore";
 import { searchConversations } from "@/src/utils/chat-list";
 import { ConversationList } from "./conversation-list";
-
-const SEARCH_DELAY_MS = 120;
+import { NoChats } from "./no-chats";
 
 interface ChatSearchProps {
 	onClose(): void;
@@ -24,7 +22,6 @@ export function ChatSearch({ onClose }: ChatSearchProps): ReactNode {
 	const { t } = useTranslation();
 	const conversations = useRecords(useClient().stores.conversations);
 	const [query, setQuery] = useState("");
-	const [debouncedQuery] = useDebounce(query, SEARCH_DELAY_MS);
 	useHardwareBack(onClose);
 
 	return (
@@ -33,12 +30,15 @@ export function ChatSearch({ onClose }: ChatSearchProps): ReactNode {
 				<SearchField label={t("chatList.search")} value={query} onChangeText={setQuery} autoFocus />
 				<Button label={t("common.cancel")} variant="link" size="small" onPress={onClose} />
 			</HeaderRow>
-			<ConversationList
-				conversations={searchConversations(conversations, debouncedQuery)}
-				emptyState={
-					<EmptyState icon={SearchX} title={t("chatList.noResultsTitle")} message={t("chatList.noResultsMessage")} />
-				}
-			/>
+			{query.trim() ? (
+				<SearchResults
+					query={query}
+					conversations={searchConversations(conversations, query)}
+					onOpenMessage={({ id, conversationId }) => router.push(`/chat/${conversationId}?messageId=${id}`)}
+				/>
+			) : (
+				<ConversationList conversations={conversations} emptyState={<NoChats />} />
+			)}
 		</Screen>
 	);
 }

@@ -1,6 +1,6 @@
 import type { Server } from "socket.io";
-import { PUSH_DELIVERY_NAMESPACE } from "../push-delivery";
 import type { FakePush } from "./fakes/fake-push";
+import { PUSH_DELIVERY_NAMESPACE } from "./push-delivery";
 
 /** Forwards each push that a fake provider accepts to the fake device that holds its token, if it is connected. */
 export function deliverPushes(io: Server, fakePush: FakePush): void {

@@ -3,7 +3,7 @@ import { once } from "es-toolkit";
 import { io } from "socket.io-client";
 import type { PushListener, PushService } from "@/src/services/push/types";
 import { createId } from "@/src/utils/ids";
-import { type DeliveredPush, PUSH_DELIVERY_NAMESPACE } from "../push-delivery";
+import { type DeliveredPush, PUSH_DELIVERY_NAMESPACE } from "../server/push-delivery";
 import { createFakePermission, type FakeDevice } from "./fake-device";
 
 const TOKEN_KEY = "push/token";

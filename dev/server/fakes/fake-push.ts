@@ -1,5 +1,5 @@
 import type { PushToken } from "@tern/protocol/push";
-import type { DeliveredPush } from "../../push-delivery";
+import type { DeliveredPush } from "../push-delivery";
 import { startFakeApns } from "./fake-apns";
 import { startFakeFcm } from "./fake-fcm";
 import type { FakeServer } from "./fake-server";

@@ -13,7 +13,10 @@ const SEARCH_MESSAGES = `
 		CROSS JOIN LATERAL (
 			SELECT id, created_at, sequence FROM visible_messages($1, $2) message
 			WHERE conversation_id = member.conversation_id
-				AND fold_message_text(coalesce(body, poll->>'question')) LIKE ALL ($4)
+				AND (
+					fold_message_text(coalesce(body, poll->>'question')) LIKE ALL ($4)
+					OR (kind = 'file' AND (SELECT fold_message_text(file_name) FROM media WHERE media.id = media_id) LIKE ALL ($4))
+				)
 			ORDER BY sequence DESC LIMIT $5::bigint + $6::bigint
 		) match
 		WHERE member.user_id = $1 AND ($3::uuid IS NULL OR member.conversation_id = $3)

@@ -102,3 +102,14 @@ test("a 3D emoji is announced in its Unicode form", async () => {
 	await sendText(ana, conversationId, "Nice 🔥\ufe0d");
 	expect(await listBodies(token)).toEqual(["Nice 🔥"]);
 });
+
+test("deleting a message withdraws its notification", async () => {
+	const { ana, ben, conversationId } = await createDirectChat(server);
+	const token = await moveToBackground(ben);
+	const message = await sendText(ana, conversationId, "Wrong chat");
+	await server.context.messageNotifier.flushQueue();
+	await ana.sendRequest("message:delete", { messageId: message.id, deleteScope: "everyone" });
+	await expect
+		.poll(() => server.fakes.push.listPushes(token).at(-1).data, { timeout: 20_000 })
+		.toEqual({ type: "dismiss", tag: message.id });
+});

@@ -3,6 +3,7 @@ import { foldMessageText } from "@tern/protocol/search";
 import { expect, test } from "vitest";
 import { createConnectedUser, createDirectChat, sendNumberedTexts, sendText } from "../support/chats";
 import { addMember, createGroupChat } from "../support/groups";
+import { uploadFile } from "../support/media";
 import { setUpServer } from "../support/test-server";
 
 const server = await setUpServer();
@@ -94,4 +95,18 @@ test("searching another user's chat is refused", async () => {
 test.each(["", "  ", "\u0301", "a\0", "a".repeat(201)])("the query %j is refused", async (query) => {
 	const { body } = await requestSearch(await createConnectedUser(server), { query });
 	expect(Object.keys(body.error.fields)).toEqual(["query"]);
+});
+
+test.each(["me", "everyone"])("a message deleted for %s is not found", async (deleteScope) => {
+	const { ana, conversationId } = await createDirectChat(server);
+	const message = await sendText(ana, conversationId, "Gate code 4471");
+	await ana.sendRequest("message:delete", { messageId: message.id, deleteScope });
+	expect(await searchBodies(ana, { query: "4471" })).toEqual([]);
+});
+
+test("a file is found by its name", async () => {
+	const { ana, conversationId } = await createDirectChat(server);
+	const { body: media } = await uploadFile(server, ana, "file", "content", "Résumé.txt");
+	await ana.sendRequest("message:send", { conversationId, clientId: randomUUID(), kind: "file", mediaId: media.id });
+	expect((await requestSearch(ana, { query: "resume" })).body.messages).toMatchObject([{ kind: "file" }]);
 });

@@ -1,0 +1,62 @@
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { MESSAGE_PAGE_SIZE } from "@tern/protocol/limits";
+import type { Message } from "@tern/protocol/messages";
+import { getSearchTerms } from "@tern/protocol/search";
+import { uniqBy } from "es-toolkit";
+import { useIsFocused } from "expo-router";
+import { useEffect } from "react";
+import { useDebounce } from "use-debounce";
+import { useClient } from "@/contexts/session-context";
+import { searchMessages } from "@/src/actions/search";
+
+const SEARCH_DELAY_MS = 250;
+
+export interface MessageSearch {
+	messages: Message[];
+	/** The terms that `messages` match. */
+	terms: string[];
+	isLoading: boolean;
+	isFromCache: boolean;
+	error: Error | null;
+	loadMore(): void;
+	retrySearch(): void;
+}
+
+/** Searches one conversation, or all of them when `conversationId` is omitted. */
+export function useMessageSearch(typedQuery: string, conversationId?: string): MessageSearch {
+	const client = useClient();
+	const isFocused = useIsFocused();
+	const [query] = useDebounce(typedQuery.trim(), SEARCH_DELAY_MS);
+	const terms = getSearchTerms(query);
+	const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+		queryKey: ["message-search", conversationId, terms],
+		queryFn: ({ pageParam }) => searchMessages(client, { query, conversationId, offset: pageParam }),
+		initialPageParam: 0,
+		getNextPageParam: ({ hasMore }, pages) => (hasMore ? pages.length * MESSAGE_PAGE_SIZE : null),
+		// Regaining focus refetches, since the user may have deleted a result in its chat.
+		enabled: isFocused && terms.length > 0,
+		gcTime: 0,
+	});
+	// A message that arrives between two pages shifts the offsets.
+	const messages = uniqBy(data?.pages.flatMap((page) => page.messages) ?? [], ({ id }) => id);
+
+	useEffect(() => {
+		function refetchChangedResult({ id, body, deleted }: Message): void {
+			if (messages.some((result) => result.id === id && (deleted || result.body !== body))) void refetch();
+		}
+		client.socket.on("message:update", refetchChangedResult);
+		return () => void client.socket.off("message:update", refetchChangedResult);
+	}, [client, messages, refetch]);
+
+	return {
+		messages,
+		terms,
+		isLoading: isFetching || query !== typedQuery.trim(),
+		isFromCache: data?.pages.some((page) => page.isFromCache) ?? false,
+		error,
+		loadMore() {
+			if (hasNextPage && !isFetching && !error) void fetchNextPage();
+		},
+		retrySearch: () => void refetch(),
+	};
+}
