@@ -1,5 +1,7 @@
+import { router } from "expo-router";
 import Bell from "lucide-react-native/icons/bell";
 import BellOff from "lucide-react-native/icons/bell-off";
+import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -22,6 +24,7 @@ export function InfoShortcuts({ conversation }: ConversationProps): ReactNode {
 				label={t(muted ? "chatList.unmute" : "chatList.mute")}
 				onPress={muting.run}
 			/>
+			<InfoShortcut icon={Search} label={t("common.search")} onPress={() => router.push(`/chat/${id}/search`)} />
 		</View>
 	);
 }

@@ -14,6 +14,7 @@ import media from "./media.json";
 import notifications from "./notifications.json";
 import people from "./people.json";
 import safety from "./safety.json";
+import search from "./search.json";
 import settings from "./settings.json";
 import systemMessages from "./system-messages.json";
 
@@ -33,6 +34,7 @@ export const en = {
 	notifications,
 	people,
 	safety,
+	search,
 	settings,
 	systemMessages,
 };
