@@ -12,6 +12,11 @@ export default defineConfig({
 	workers: 2,
 	forbidOnly: true,
 	reporter: "list",
+	projects: [
+		{ name: "app", grepInvert: /@webrtc/ },
+		// Runs through dev/scripts/run-in-namespace.sh. One at a time, because each test encodes several videos.
+		{ name: "webrtc", grep: /@webrtc/, workers: 1 },
+	],
 	use: {
 		viewport: { width: 390, height: 844 },
 		locale: "en-US",

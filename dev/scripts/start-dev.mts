@@ -1,8 +1,10 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
+import which from "which";
 import { createDatabaseIfMissing, getDevDatabaseUrl } from "../server/databases";
 import { type DevServer, startDevServer } from "../server/dev-server";
+import { type MediaServer, startJanus } from "../server/media-servers";
 import { SEED_ACCOUNTS, SEED_PASSWORD } from "../server/seed/accounts";
 import { seedDatabase } from "../server/seed/seed-database";
 import { copyCanvasKit } from "./copy-canvaskit.mjs";
@@ -10,14 +12,25 @@ import { copyCanvasKit } from "./copy-canvaskit.mjs";
 const isPhone = process.argv.includes("--phone");
 const expoPort = process.env.EXPO_PORT ?? "8081";
 
-async function startSeededServer(): Promise<DevServer> {
+/** Returns undefined when Janus is not installed, or JANUS_URLS names one that is already running. */
+async function startLocalJanus(): Promise<MediaServer | undefined> {
+	if (process.env.JANUS_URLS) return undefined;
+	if (await which("janus", { nothrow: true })) return startJanus();
+	console.warn('"janus" is not on PATH, so calls and meetings cannot start. Everything else works.');
+	return undefined;
+}
+
+async function startSeededServer(janus?: MediaServer): Promise<DevServer> {
 	const databaseUrl = getDevDatabaseUrl();
 	await createDatabaseIfMissing(databaseUrl);
 	// Like Metro, the server listens on every interface so that a phone on the same network reaches it.
 	const server = await startDevServer({
 		HOST: "0.0.0.0",
 		LOG_LEVEL: "warn",
+		// An empty value turns calls off. The fake Janus, which carries no media, is only for tests.
+		JANUS_URLS: "",
 		...process.env,
+		...janus?.environment,
 		DATABASE_URL: databaseUrl,
 	});
 	await seedDatabase(server);
@@ -50,12 +63,14 @@ async function runExpo(apiPort: string): Promise<number> {
 }
 
 try {
-	const server = await startSeededServer();
+	const janus = await startLocalJanus();
+	const server = await startSeededServer(janus);
 	const { port } = new URL(server.url);
 	await copyCanvasKit();
 	printInstructions(port);
 	const exitCode = await runExpo(port);
 	await server.stop();
+	await janus?.stop();
 	process.exit(exitCode);
 } catch (error) {
 	console.error(error instanceof Error ? error.message : error);

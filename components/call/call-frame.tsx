@@ -1,0 +1,36 @@
+import { router, usePathname } from "expo-router";
+import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { RoomFrame } from "@/components/media-room/room-frame";
+import { useCurrentCall } from "@/hooks/useCurrentCall";
+import { CallStatus } from "./call-status";
+
+const CALL_PATHS = ["/call", "/call/add"];
+
+function openCallScreen(): void {
+	Keyboard.dismiss();
+	router.navigate("/call");
+}
+
+interface CallFrameProps {
+	children: ReactNode;
+}
+
+/** Opens the call screen when a call begins, and offers the way back to it from every other screen. */
+export function CallFrame({ children }: CallFrameProps): ReactNode {
+	const { t } = useTranslation();
+	const call = useCurrentCall();
+	const isCallScreenOpen = CALL_PATHS.includes(usePathname());
+	const callId = call?.id;
+
+	useEffect(() => {
+		if (callId) openCallScreen();
+	}, [callId]);
+
+	const minimizedCall =
+		call && !isCallScreenOpen
+			? { label: t("calls.returnToCall"), status: <CallStatus call={call} />, onReturn: openCallScreen }
+			: undefined;
+	return <RoomFrame minimizedRoom={minimizedCall}>{children}</RoomFrame>;
+}

@@ -1,0 +1,91 @@
+import { FlashList } from "@shopify/flash-list";
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { router, useFocusEffect } from "expo-router";
+import Phone from "lucide-react-native/icons/phone";
+import { type ReactElement, type ReactNode, useCallback, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ErrorState } from "@/components/ui/error-state";
+import { SkeletonRows } from "@/components/ui/skeleton-rows";
+import { Text } from "@/components/ui/text";
+import { useClient } from "@/contexts/session-context";
+import { useIsForeground } from "@/hooks/useIsForeground";
+import { markCallsSeen } from "@/src/actions/calls";
+import { getCallHistoryQuery } from "@/src/api/call-queries";
+import { buildCallHistory, type CallHistoryRow, isMissedCall, searchCalls } from "@/src/utils/calls";
+import { SIZE, SPACING } from "@/theme/metrics";
+import { CallRow } from "./call-row";
+
+export type CallFilter = "all" | "missed";
+
+function renderRow(row: CallHistoryRow): ReactElement {
+	if (row.type === "call") return <CallRow call={row.call} missedCount={row.missedCount} />;
+	return (
+		<Text role="heading" variant="bodySmall" weight="semibold" color="textSecondary" style={styles.day}>
+			{row.id}
+		</Text>
+	);
+}
+
+interface CallHistoryProps {
+	filter: CallFilter;
+	query: string;
+}
+
+export function CallHistory({ filter, query }: CallHistoryProps): ReactNode {
+	const { t } = useTranslation();
+	const client = useClient();
+	const isForeground = useIsForeground();
+	const paddingBottom = useSafeAreaInsets().bottom + SIZE.tabBarClearance;
+	const history = useInfiniteQuery(getCallHistoryQuery(client));
+	const { data: calls, error, fetchNextPage } = history;
+
+	const newestCall = calls?.[0];
+	useFocusEffect(
+		useCallback(() => {
+			if (newestCall && isForeground) markCallsSeen(client, newestCall);
+		}, [client, newestCall, isForeground]),
+	);
+
+	const matchingCalls = searchCalls(calls ?? [], client.userId, query).filter(
+		(call) => filter === "all" || isMissedCall(call, client.userId),
+	);
+	const canLoadMore = history.hasNextPage && !history.isFetching && !error;
+	// A filter covers the whole history, not only the pages that scrolling has loaded.
+	const needsNextPage = canLoadMore && (filter !== "all" || query !== "");
+	useEffect(() => {
+		if (needsNextPage) void fetchNextPage();
+	}, [needsNextPage, fetchNextPage]);
+
+	if (!calls) return error ? <ErrorState error={error} onRetry={history.refetch} /> : <SkeletonRows />;
+	if (matchingCalls.length === 0) {
+		const cause = query === "" ? filter : "search";
+		return (
+			<ScrollView keyboardDismissMode="on-drag" contentContainerStyle={{ flexGrow: 1, paddingBottom }}>
+				<EmptyState icon={Phone} title={t(`calls.empty.${cause}.title`)} message={t(`calls.empty.${cause}.message`)}>
+					{cause === "all" && <Button label={t("calls.startCall")} onPress={() => router.push("/new-call")} />}
+				</EmptyState>
+			</ScrollView>
+		);
+	}
+	return (
+		<FlashList
+			data={buildCallHistory(matchingCalls, client.userId)}
+			keyExtractor={(row) => row.id}
+			getItemType={(row) => row.type}
+			renderItem={({ item }) => renderRow(item)}
+			onEndReached={() => canLoadMore && fetchNextPage()}
+			maintainVisibleContentPosition={{ disabled: true }}
+			keyboardShouldPersistTaps="handled"
+			keyboardDismissMode="on-drag"
+			contentContainerStyle={{ paddingBottom }}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	day: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,86 @@
+import { randomUUID } from "node:crypto";
+import { ApiError } from "@tern/protocol/errors";
+import { requireAdapter, type ServerContext } from "../context";
+import type { ClientSocket } from "../core/socket-types";
+import { getParticipantsRoom } from "./membership";
+import { type FeedChanges, findMember, listParticipants, replaceFeed, updateFeed, updateRoomInstance } from "./queries";
+import { type FeedListeners, type MediaRoom, type SfuFeed, SfuUnreachableError } from "./sfu-client";
+
+interface FeedLocation {
+	roomId: string;
+	feedId: string;
+}
+
+export type Feed = SfuFeed & FeedLocation;
+
+function createNotAdmittedError(roomId: string): ApiError {
+	return new ApiError("forbidden", `device is not admitted to roomId=${roomId}`);
+}
+
+export async function changeFeed(
+	{ database, io }: ServerContext,
+	{ roomId, feedId }: FeedLocation,
+	changes: FeedChanges,
+): Promise<void> {
+	const participant = await updateFeed(database, feedId, changes);
+	if (participant) io.to(getParticipantsRoom(roomId)).emit("room:participant", { roomId, participant });
+}
+
+function createFeedListeners(context: ServerContext, socket: ClientSocket, location: FeedLocation): FeedListeners {
+	const { roomId, feedId } = location;
+
+	function setPublishing(isPublishing: boolean): void {
+		changeFeed(context, location, { isPublishing }).catch((error) =>
+			context.logger.warn({ error, roomId }, "feed update failed"),
+		);
+	}
+
+	return {
+		onPublishing: () => setPublishing(true),
+		onSpeaking(isSpeaking) {
+			context.io
+				.to(getParticipantsRoom(roomId))
+				.emit("room:speaking", { roomId, userId: socket.data.userId, isSpeaking });
+		},
+		onClose() {
+			socket.emit("room:interrupted", { feedId });
+			setPublishing(false);
+		},
+	};
+}
+
+/** Moves the room off an unreachable instance, and makes anyone who is still on that instance follow. */
+async function moveToNextInstance(context: ServerContext, room: MediaRoom): Promise<void> {
+	const { instanceUrls } = requireAdapter(context, "sfu");
+	const nextUrl = instanceUrls[(instanceUrls.indexOf(room.sfuUrl) + 1) % instanceUrls.length];
+	if (!nextUrl || nextUrl === room.sfuUrl || !(await updateRoomInstance(context.database, room, nextUrl))) return;
+	for (const { feedId } of await listParticipants(context.database, room.id)) {
+		if (feedId) context.io.to(getParticipantsRoom(room.id)).emit("room:interrupted", { feedId });
+	}
+}
+
+/** Connects an admitted device to the SFU, in place of its previous feed. */
+export async function openFeed(context: ServerContext, socket: ClientSocket, roomId: string): Promise<Feed> {
+	const sfu = requireAdapter(context, "sfu");
+	const member = await findMember(context.database, roomId, socket.data.userId);
+	if (member?.sessionId !== socket.data.sessionId) throw createNotAdmittedError(roomId);
+
+	const location = { roomId, feedId: randomUUID() };
+	let sfuFeed: SfuFeed | undefined;
+	try {
+		// After a network change, the previous feed's socket may still look open to another process.
+		if (member.feedId) await sfu.removeFeed(member.room, member.feedId);
+		sfuFeed = await sfu.openFeed(member.room, location.feedId, createFeedListeners(context, socket, location));
+		const participant = await replaceFeed(context.database, member, location.feedId);
+		if (!participant) throw new ApiError("sfu_unavailable", `membership of roomId=${roomId} changed during the join`);
+		await socket.join(getParticipantsRoom(roomId));
+		socket.to(getParticipantsRoom(roomId)).emit("room:participant", { roomId, participant });
+		return { ...sfuFeed, ...location };
+	} catch (error) {
+		sfuFeed?.close();
+		if (!(error instanceof SfuUnreachableError)) throw error;
+		context.logger.error({ error: error.cause, roomId }, "SFU is unreachable");
+		await moveToNextInstance(context, member.room);
+		throw new ApiError("sfu_unavailable", `the SFU of roomId=${roomId} is unreachable`);
+	}
+}

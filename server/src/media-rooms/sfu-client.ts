@@ -1,0 +1,37 @@
+import type { Subscription, SubscriptionResult } from "@tern/protocol/media-rooms";
+
+export interface MediaRoom {
+	id: string;
+	/** The SFU instance that carries the room's media. */
+	sfuUrl: string;
+}
+
+export interface FeedListeners {
+	/** The feed's media has reached the SFU, so others can subscribe to it. */
+	onPublishing(): void;
+	onSpeaking(isSpeaking: boolean): void;
+	/** Fires once, whichever side closed the feed. */
+	onClose(): void;
+}
+
+/** One participant's publisher and subscriber connections. */
+export interface SfuFeed {
+	/** Returns the answer's SDP. */
+	publishTracks(offerSdp: string): Promise<string>;
+	setSubscriptions(subscriptions: Subscription[]): Promise<SubscriptionResult>;
+	acceptAnswer(answerSdp: string): Promise<void>;
+	close(): void;
+}
+
+export class SfuUnreachableError extends Error {
+	override readonly name = "SfuUnreachableError";
+}
+
+export interface SfuClient {
+	instanceUrls: string[];
+	/** Creates the room on its instance if needed. Rejects with `SfuUnreachableError` when the instance is down. */
+	openFeed(room: MediaRoom, feedId: string, listeners: FeedListeners): Promise<SfuFeed>;
+	/** Closes a feed, whichever server process opened it. */
+	removeFeed(room: MediaRoom, feedId: string): Promise<void>;
+	destroyRoom(room: MediaRoom): Promise<void>;
+}

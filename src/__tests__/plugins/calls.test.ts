@@ -1,0 +1,59 @@
+import { readFileSync } from "node:fs";
+import { uniq } from "es-toolkit";
+import { setUpPrebuild } from "../support/prebuild";
+
+const readGeneratedFile = setUpPrebuild();
+
+describe("the iOS project", () => {
+	it("sets CallKeep up before React Native starts", () => {
+		expect(readGeneratedFile("ios/Tern/AppDelegate.swift")).toMatch(
+			/-> Bool \{\n\s+setUpCalls\(\)\n.+startReactNative/s,
+		);
+	});
+
+	it("reports a VoIP push to CallKit natively", () => {
+		expect(readGeneratedFile("ios/Tern/AppDelegate.swift")).toMatch(
+			/didReceiveIncomingPushWith.+RNCallKeep\.reportNewIncomingCall.+withCompletionHandler: completion/s,
+		);
+	});
+
+	it.each(["RNCallKeep.h", "RNVoipPushNotificationManager.h"])("exposes %s to Swift", (header) => {
+		expect(readGeneratedFile("ios/Tern/Tern-Bridging-Header.h")).toContain(`/${header}>`);
+	});
+
+	it.each(["audio", "voip"])("has the background mode %s", (mode) => {
+		const [modes] = readGeneratedFile("ios/Tern/Info.plist").match(/UIBackgroundModes.+?<\/array>/s);
+		expect(modes).toContain(`<string>${mode}</string>`);
+	});
+});
+
+describe("the Android project", () => {
+	function findElement(name) {
+		const elements = readGeneratedFile("android/app/src/main/AndroidManifest.xml").match(/<[^>]+>/g);
+		return elements.find((element) => element.includes(`android:name="${name}"`));
+	}
+
+	it.each(["FOREGROUND_SERVICE_PHONE_CALL", "FOREGROUND_SERVICE_MICROPHONE", "CAMERA", "RECORD_AUDIO"])(
+		"declares the permission %s",
+		(name) => {
+			expect(findElement(`android.permission.${name}`)).toBe(
+				`<uses-permission android:name="android.permission.${name}"/>`,
+			);
+		},
+	);
+
+	it.each([
+		["io.wazo.callkeep.VoiceConnectionService", 'android:label="@string/app_name"'],
+		["io.wazo.callkeep.VoiceConnectionService", 'android:foregroundServiceType="phoneCall|microphone"'],
+		["io.wazo.callkeep.RNCallKeepBackgroundMessagingService", 'android:exported="false"'],
+		[".MainActivity", 'android:supportsPictureInPicture="true"'],
+	])("gives %s the attribute %s", (name, attribute) => {
+		expect(findElement(name)).toContain(attribute);
+	});
+
+	it("exports each CallKeep method once, as the New Architecture requires", () => {
+		const path = "node_modules/react-native-callkeep/android/src/main/java/io/wazo/callkeep/RNCallKeepModule.java";
+		const methodNames = readFileSync(path, "utf8").match(/(?<=@ReactMethod\s+public \w+ )\w+/g);
+		expect(methodNames).toEqual(uniq(methodNames));
+	});
+});

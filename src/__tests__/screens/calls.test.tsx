@@ -1,0 +1,78 @@
+import { screen } from "@testing-library/react-native";
+import { endCall } from "@/src/actions/calls";
+import { placeCall, waitForPhase } from "../support/calls";
+import { pressButton, renderApp } from "../support/render-app";
+import { createDirectChat, createSignedInDevice } from "../support/test-client";
+import { setUpServer } from "../support/test-server";
+
+const server = setUpServer();
+
+async function leaveMissedCall(caller, conversationId) {
+	await caller.client.api.post(`/calls/${await placeCall(caller, conversationId)}/leave`);
+	await waitForPhase(caller, undefined);
+}
+
+describe("the Calls tab", () => {
+	it("counts missed calls, lists them in one row and calls back", async () => {
+		const { ana, ben, conversationId } = await createDirectChat(server);
+		await leaveMissedCall(ana, conversationId);
+		await leaveMissedCall(ana, conversationId);
+		await renderApp(ben);
+
+		await pressButton("Calls, 2 new", "tab");
+		await screen.findByText("Ana (2)");
+		await screen.findByRole("tab", { name: "Calls" });
+		await pressButton("Voice call Ana");
+
+		await waitForPhase(ana, "ringingInApp");
+	});
+});
+
+describe("the call screen", () => {
+	it("rings in the app when the system screen is unavailable", async () => {
+		const { ana, ben, conversationId } = await createDirectChat(server);
+		await placeCall(ana, conversationId, "video");
+		await renderApp(ben);
+
+		await screen.findByText("Incoming video call");
+		await pressButton("Answer");
+
+		await screen.findByRole("switch", { name: "Camera", checked: true });
+	});
+
+	it("closes when the other person hangs up", async () => {
+		const { ana, ben, conversationId } = await createDirectChat(server);
+		await renderApp(ben);
+		const callId = await placeCall(ana, conversationId);
+		await screen.findByText("Incoming voice call");
+
+		await endCall(ana.client, callId);
+
+		await screen.findByRole("heading", { name: "Chats" });
+	});
+
+	it("links to Settings when the microphone is denied", async () => {
+		const { ana, conversationId } = await createDirectChat(server);
+		ana.services.webRtc.permissions.microphone.requestPermission = async () => "denied";
+		await renderApp(ana, `/chat/${conversationId}`);
+
+		await pressButton("Voice call");
+
+		await screen.findByText("To be heard on calls, allow the microphone in Settings.");
+	});
+
+	it("opens from a group's banner on the call that is already running", async () => {
+		const { ana, ben } = await createDirectChat(server);
+		const cleo = await createSignedInDevice(server, "Cleo");
+		const memberIds = [ben.client.userId, cleo.client.userId];
+		const { data: group } = await ana.client.api.post("/conversations", { type: "group", title: "Choir", memberIds });
+		await cleo.client.api.post(`/calls/${await placeCall(ana, group.id)}/decline`);
+		await placeCall(ben, group.id);
+		await renderApp(cleo, `/chat/${group.id}`);
+
+		await screen.findByText("Call in progress · 2 people");
+		await pressButton("Join");
+
+		for (const name of ["Ana", "Ben", "You"]) await screen.findByRole("img", { name });
+	});
+});

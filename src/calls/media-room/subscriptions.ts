@@ -1,0 +1,32 @@
+import { getTrackKey, type RoomParticipant, type Subscription, VIDEO_LAYERS } from "@tern/protocol/media-rooms";
+import { orderBy, sortBy, uniqBy } from "es-toolkit";
+
+/** Keeps a phone's load the same in a room of any size. */
+const MAX_AUDIO_SUBSCRIPTIONS = 9;
+
+/** Orders participants by how likely they are to speak next: unmuted first, and among those the latest speakers. */
+export function rankParticipants(participants: RoomParticipant[], recentSpeakerIds: string[]): RoomParticipant[] {
+	function getSpeakerIndex({ user }: RoomParticipant): number {
+		const index = recentSpeakerIds.indexOf(user.id);
+		return index === -1 ? recentSpeakerIds.length : index;
+	}
+	return sortBy(participants, ["isMuted", getSpeakerIndex]);
+}
+
+/** Returns the tracks to receive, in a stable order. A video that is on screen twice gets the higher of its layers. */
+export function selectSubscriptions(
+	participants: RoomParticipant[],
+	recentSpeakerIds: string[],
+	videoRequests: Subscription[],
+): Subscription[] {
+	const feedIds = rankParticipants(participants, recentSpeakerIds).flatMap(({ feedId }) => feedId ?? []);
+	const audio = feedIds
+		.slice(0, MAX_AUDIO_SUBSCRIPTIONS)
+		.map((feedId): Subscription => ({ feedId, source: "microphone" }));
+	const video = orderBy(
+		videoRequests.filter(({ feedId }) => feedIds.includes(feedId)),
+		[({ layer = "high" }) => VIDEO_LAYERS.indexOf(layer)],
+		["desc"],
+	);
+	return sortBy([...audio, ...uniqBy(video, getTrackKey)], [getTrackKey]);
+}
