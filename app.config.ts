@@ -27,6 +27,11 @@ const config: ExpoConfig = {
 	},
 	plugins: [
 		"expo-router",
+		"./plugins/with-call-service",
+		"./plugins/with-voip-push",
+		"@config-plugins/react-native-callkeep",
+		"@config-plugins/react-native-webrtc",
+		["expo-pip", {}],
 		"expo-font",
 		"expo-localization",
 		["expo-speech-recognition", { speechRecognitionPermission: "Tern turns what you say to Juno into text." }],

@@ -7,11 +7,13 @@ import { type ReactNode, use } from "react";
 import { SessionProvider } from "@/components/session-provider";
 import { ServicesContext } from "@/contexts/services-context";
 import { listenForDismissals } from "@/src/actions/notifications";
+import { listenForSystemCalls } from "@/src/actions/system-calls";
 import type { Services } from "@/src/services/types";
 
 /** Every entry point calls this. Routes load after `rendererReady`, when an entry must set up Skia first. */
 export function startApp(services: Services, rendererReady?: Promise<void>): void {
 	listenForDismissals(services.push);
+	listenForSystemCalls(services);
 	void SplashScreen.preventAutoHideAsync();
 	registerRootComponent(function App(): ReactNode {
 		if (rendererReady) use(rendererReady);

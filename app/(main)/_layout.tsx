@@ -1,6 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { CallFrame } from "@/components/call/call-frame";
 import { NotificationRouter } from "@/components/notification-router";
 import { OnboardingGate } from "@/components/onboarding/onboarding-gate";
 import { useSession } from "@/contexts/session-context";
@@ -14,7 +15,9 @@ export default function MainLayout(): ReactNode {
 	return (
 		<QueryClientProvider client={client.queryClient}>
 			<OnboardingGate>
-				<Stack screenOptions={{ headerShown: false }} />
+				<CallFrame>
+					<Stack screenOptions={{ headerShown: false }} />
+				</CallFrame>
 				<NotificationRouter />
 			</OnboardingGate>
 		</QueryClientProvider>

@@ -5,6 +5,7 @@ import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { CallButtons } from "@/components/call/call-buttons";
 import type { ConversationProps } from "@/components/groups/conversation-props";
 import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
@@ -19,6 +20,7 @@ export function InfoShortcuts({ conversation }: ConversationProps): ReactNode {
 	const muting = useAction(() => updateMembership(client, id, { muted: !muted }));
 	return (
 		<View style={styles.row}>
+			<CallButtons conversation={conversation} variant="shortcut" />
 			<InfoShortcut
 				icon={muted ? Bell : BellOff}
 				label={t(muted ? "chatList.unmute" : "chatList.mute")}

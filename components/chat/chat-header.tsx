@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AskJunoButton } from "@/components/assistant/ask-juno-button";
+import { CallButtons } from "@/components/call/call-buttons";
 import { ConversationAvatar } from "@/components/conversation-avatar";
 import { BackButton } from "@/components/ui/back-button";
 import { PressableScale } from "@/components/ui/pressable-scale";
@@ -36,6 +37,7 @@ export function ChatHeader({ conversation }: ChatHeaderProps): ReactNode {
 					<ChatSubtitle conversation={conversation} />
 				</View>
 			</PressableScale>
+			<CallButtons conversation={conversation} variant="header" />
 			<AskJunoButton conversation={conversation} />
 		</View>
 	);

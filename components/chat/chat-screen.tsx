@@ -1,6 +1,7 @@
 import type { Conversation } from "@tern/protocol/conversations";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { LiveCallBanner } from "@/components/call/live-call-banner";
 import { ConnectionBanner } from "@/components/connection-banner";
 import { ComposerGate } from "@/components/groups/composer-gate";
 import { PinnedBar } from "@/components/pins/pinned-bar";
@@ -28,6 +29,7 @@ export function ChatScreen({ conversation }: ChatScreenProps): ReactNode {
 		<Screen>
 			<ChatHeader conversation={conversation} />
 			<ConnectionBanner />
+			<LiveCallBanner conversationId={conversation.id} />
 			<PinnedBar conversationId={conversation.id} />
 			<MessageShardContext value={shard ?? EMPTY_SHARD}>
 				<SetComposerTargetContext value={setComposerTarget}>

@@ -1,5 +1,6 @@
 import type { Message } from "@tern/protocol/messages";
 import type { SystemEvent } from "@tern/protocol/system-events";
+import Phone from "lucide-react-native/icons/phone";
 import Timer from "lucide-react-native/icons/timer";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -9,6 +10,7 @@ import { useSystemText } from "@/hooks/useSystemText";
 import { SPACING } from "@/theme/metrics";
 
 const EVENT_ICONS: Partial<Record<SystemEvent["type"], IconComponent>> = {
+	call: Phone,
 	timer_changed: Timer,
 };
 

@@ -1,6 +1,7 @@
 import { nativeAppStateService } from "@/src/services/app-state/native";
 import { nativeNetworkService } from "@/src/services/network/native";
 import type { Services } from "@/src/services/types";
+import { createFakeCallServices } from "./fake-call-services";
 import { createFakeContactsService } from "./fake-contacts";
 import { fakeDateTimePickerService } from "./fake-date-time-picker";
 import type { FakeDevice } from "./fake-device";
@@ -12,6 +13,7 @@ import { createSeededKeychain } from "./seeded-keychain";
 /** Shared by the preview and the app's tests. A native adapter that runs everywhere needs no fake. */
 export function createFakeServices(apiUrl: string, device: FakeDevice): Services {
 	return {
+		...createFakeCallServices(device),
 		apiUrl,
 		appState: nativeAppStateService,
 		contacts: createFakeContactsService(device),

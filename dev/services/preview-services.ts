@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Alert, Platform } from "react-native";
 import type { Services } from "@/src/services/types";
+import { createBrowserCallServices } from "./browser-calls/browser-call-services";
 import type { FakeDevice } from "./fake-device";
 import { createFakeServices } from "./fake-services";
 import { createFakeStorage } from "./fake-storage";
@@ -28,6 +29,7 @@ export function createPreviewServices(apiUrl: string): Services {
 	const device = Platform.OS === "web" ? createBrowserDevice() : createPhoneDevice();
 	return {
 		...createFakeServices(apiUrl, device),
+		...(Platform.OS === "web" && createBrowserCallServices(device)),
 		push: createPreviewPushService(apiUrl, device),
 	};
 }

@@ -11,6 +11,7 @@ interface DeviceOptions {
 interface Fixtures {
 	/** `accounts` seeds only the test logins; `everything` also seeds their content. */
 	seed: "accounts" | "everything";
+	serverEnvironment: NodeJS.ProcessEnv;
 	server: TestServer;
 	/** Opens the app on a new, signed-out device. */
 	openDevice(options?: DeviceOptions): Promise<Page>;
@@ -25,9 +26,10 @@ export async function submitSignIn(page: Page, email: string, password = SEED_PA
 
 export const test = base.extend<Fixtures & { createDevice(path: string, options?: DeviceOptions): Promise<Page> }>({
 	seed: ["accounts", { option: true }],
+	serverEnvironment: [{}, { option: true }],
 
-	async server({ seed }, use) {
-		const server = await startTestServer();
+	async server({ seed, serverEnvironment }, use) {
+		const server = await startTestServer(serverEnvironment);
 		await (seed === "everything" ? seedDatabase(server) : seedAccounts(server.context));
 		await use(server);
 		await server.stop();

@@ -2,6 +2,7 @@ import type { ErrorCode } from "@tern/protocol/errors";
 import assistant from "./assistant.json";
 import auth from "./auth.json";
 import billing from "./billing.json";
+import calls from "./calls.json";
 import chat from "./chat.json";
 import chatList from "./chat-list.json";
 import common from "./common.json";
@@ -11,6 +12,7 @@ import errors from "./errors.json";
 import groups from "./groups.json";
 import legal from "./legal.json";
 import media from "./media.json";
+import mediaRoom from "./media-room.json";
 import notifications from "./notifications.json";
 import people from "./people.json";
 import safety from "./safety.json";
@@ -22,6 +24,7 @@ export const en = {
 	assistant,
 	auth,
 	billing,
+	calls,
 	chat,
 	chatList,
 	common,
@@ -30,6 +33,7 @@ export const en = {
 	errors: errors satisfies Record<ErrorCode, string>,
 	groups,
 	legal,
+	mediaRoom,
 	media,
 	notifications,
 	people,

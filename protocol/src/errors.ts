@@ -22,6 +22,8 @@ export const ERROR_STATUS = {
 	username_taken: 409,
 	pin_limit_reached: 409,
 	poll_closed: 409,
+	call_full: 409,
+	call_ended: 410,
 	message_gone: 410,
 	context_exceeded: 413,
 	payload_too_large: 413,
@@ -38,6 +40,7 @@ export const ERROR_STATUS = {
 	calendar_unavailable: 502,
 	code_delivery_failed: 502,
 	feature_unavailable: 503,
+	sfu_unavailable: 503,
 	/** Raised by the client when no response arrives. */
 	network_error: 503,
 } as const;

@@ -1,7 +1,9 @@
 import { z } from "zod";
 import type { AssistantUsage } from "./assistant";
+import type { Call } from "./calls";
 import type { ConversationReference } from "./conversations";
 import type { ErrorBody } from "./errors";
+import type { MediaRoomEvents, MediaRoomRequests } from "./media-rooms";
 import type {
 	CancelSendInput,
 	DeleteMessageInput,
@@ -22,7 +24,7 @@ import type { Presence } from "./users";
 export const updatePresenceSchema = z.object({ online: z.boolean() });
 
 /** Each client event as a function from its payload to its ack data. */
-interface ClientRequests {
+interface ClientRequests extends MediaRoomRequests {
 	"message:send": (payload: SendMessageInput) => Message;
 	"message:sync": (payload: SyncMessagesInput) => SyncPage;
 	"message:status": (payload: UpdateStatusInput) => void;
@@ -41,7 +43,8 @@ export interface ExpiryEvent extends ConversationReference {
 	messageIds: string[];
 }
 
-export interface ServerEvents {
+export interface ServerEvents extends MediaRoomEvents {
+	"call:update": (call: Call) => void;
 	"message:new": (message: Message) => void;
 	"message:update": (message: Message) => void;
 	"message:expire": (event: ExpiryEvent) => void;

@@ -4,6 +4,8 @@ import { createLanguageModel, type LanguageModel } from "./language-model/langua
 import { createDirectoryStorage } from "./media/storage/directory-storage";
 import { createS3Storage } from "./media/storage/s3-storage";
 import type { MediaStorage } from "./media/storage/types";
+import { createJanusClient } from "./media-rooms/janus/janus-client";
+import type { SfuClient } from "./media-rooms/sfu-client";
 import { createGoogleCalendar } from "./planner/providers/google";
 import { createOutlookCalendar } from "./planner/providers/outlook";
 import type { CalendarProvider } from "./planner/providers/types";
@@ -20,6 +22,7 @@ export interface ServerAdapters {
 	mediaStorage: MediaStorage;
 	googleCalendar?: CalendarProvider;
 	outlookCalendar?: CalendarProvider;
+	sfu?: SfuClient;
 	smsCodeSender?: VerificationCodeSender;
 }
 
@@ -32,6 +35,7 @@ export function createProductionAdapters(config: ServerConfig): ServerAdapters {
 		mediaStorage: createS3Storage(config) ?? createDirectoryStorage(config.MEDIA_DIRECTORY),
 		googleCalendar: createGoogleCalendar(config),
 		outlookCalendar: createOutlookCalendar(config),
+		sfu: createJanusClient(config),
 		smsCodeSender: createSmsCodeSender(config),
 	};
 }

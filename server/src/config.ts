@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { MEDIA_ROOM_VARIABLES } from "./media-rooms/config";
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 /** An environment file holds a key on one line, with `\n` for each line break. */
@@ -48,6 +49,7 @@ const configSchema = z.object({
 	OUTLOOK_CALENDAR_CLIENT_ID: z.string().optional(),
 	OUTLOOK_CALENDAR_CLIENT_SECRET: z.string().optional(),
 	OUTLOOK_CALENDAR_ORIGIN: httpUrlSchema.optional(),
+	...MEDIA_ROOM_VARIABLES,
 
 	SMS_GATEWAY_URL: httpUrlSchema.optional(),
 	SMS_GATEWAY_TOKEN: z.string().optional(),
@@ -61,6 +63,8 @@ const VARIABLE_GROUPS: (keyof ServerConfig)[][] = [
 	["FCM_PROJECT_ID", "FCM_CLIENT_EMAIL", "FCM_PRIVATE_KEY"],
 	["GOOGLE_CALENDAR_CLIENT_ID", "GOOGLE_CALENDAR_CLIENT_SECRET"],
 	["OUTLOOK_CALENDAR_CLIENT_ID", "OUTLOOK_CALENDAR_CLIENT_SECRET"],
+	["JANUS_URLS", "JANUS_API_SECRET"],
+	["TURN_URLS", "TURN_SECRET"],
 	["MODEL_BASE_URL", "MODEL_NAME"],
 	["S3_ENDPOINT", "S3_BUCKET", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"],
 	["SMTP_URL", "SMTP_FROM"],

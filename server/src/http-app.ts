@@ -7,6 +7,7 @@ import { requireAccessToken } from "./auth/middleware";
 import { createAuthRoutes, createIdentifierRoutes } from "./auth/routes";
 import { createAvatarRoutes } from "./avatars/routes";
 import { createBlockRoutes } from "./blocks/routes";
+import { createCallRoutes } from "./calls/routes";
 import { createContactRoutes } from "./contacts/routes";
 import type { ServerContext } from "./context";
 import { createConversationRoutes } from "./conversations/routes";
@@ -60,6 +61,7 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 	app.use(createContactRoutes(context));
 	app.use(createPlannerRoutes(context));
 	app.use(createCalendarRoutes(context));
+	app.use(createCallRoutes(context));
 	app.use(createPresenceRoutes(context));
 	app.use(createPushRoutes(context));
 	app.use(createTimeRoutes(context));

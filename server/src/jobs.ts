@@ -1,4 +1,5 @@
 import { registerAuthJobs } from "./auth/jobs";
+import { registerCallJobs } from "./calls/sweep-calls";
 import type { ServerContext } from "./context";
 import { registerExpiryJobs } from "./expiry/jobs";
 import { registerMediaJobs } from "./media/cleanup";
@@ -10,5 +11,6 @@ export async function registerJobs(context: ServerContext): Promise<void> {
 	await registerExpiryJobs(context);
 	await registerPlannerJobs(context);
 	await registerAuthJobs(context);
+	await registerCallJobs(context);
 	await registerMediaJobs(context);
 }

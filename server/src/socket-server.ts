@@ -4,6 +4,7 @@ import { authenticateSocket, enforceTokenExpiry } from "./auth/socket-auth";
 import type { ServerContext } from "./context";
 import { convertToApiError } from "./core/errors";
 import type { ClientSocket, SocketServer } from "./core/socket-types";
+import { registerMediaRoomHandlers } from "./media-rooms/socket-handlers";
 import { joinRooms, reconcileRooms } from "./memberships/socket-rooms";
 import { registerMessageHandlers } from "./messages/socket-handlers";
 import { registerPresenceHandlers } from "./presence/socket-handlers";
@@ -38,6 +39,7 @@ export function acceptSockets(context: ServerContext): void {
 		registerMessageHandlers(context, socket);
 		registerReceiptHandlers(context, socket);
 		registerPresenceHandlers(context, socket);
+		registerMediaRoomHandlers(context, socket);
 	});
 }
 

@@ -1,3 +1,4 @@
+import { startCalls } from "@/src/calls/call-effects";
 import type { AppClient } from "@/src/client";
 import { getModuleLogger } from "@/src/logger/logger";
 import { startAssistantSync } from "@/src/sync/assistant";
@@ -23,6 +24,7 @@ function saveOnAppStateChange({ services, stores }: AppClient): Unsubscribe {
 export function startBackgroundWork(client: AppClient): Unsubscribe {
 	registerLiveEvents(client);
 	return combineSubscriptions(
+		startCalls(client),
 		startConnection(client),
 		startAssistantSync(client),
 		startOutbox(client),

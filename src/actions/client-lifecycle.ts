@@ -15,6 +15,7 @@ import { createSyncQueue } from "@/src/sync/sync-queue";
 import { importKey } from "@/src/utils/cipher";
 import { startBackgroundWork } from "./background-work";
 import { resetNotifications } from "./notifications";
+import { getClientSlot } from "./running-client";
 
 export async function openStores(
 	services: Services,
@@ -55,12 +56,14 @@ export function startClient(services: Services, credentials: Credentials, stores
 		async stop() {
 			if (isStopped) return;
 			isStopped = true;
+			getClientSlot(services).client = undefined;
 			client.syncQueue.close();
 			stopBackgroundWork();
 			client.queryClient.clear();
 			await stores.persister.close();
 		},
 	};
+	getClientSlot(services).client = client;
 	const stopBackgroundWork = startBackgroundWork(client);
 	return client;
 }
@@ -73,8 +76,10 @@ export async function eraseAccountData(services: Services): Promise<void> {
 
 /** Stops the client and erases its data from the device. */
 export async function destroyClient(client: AppClient, reason: SessionEndReason): Promise<void> {
-	await client.stop();
-	resetNotifications(client.services.push);
-	await eraseAccountData(client.services);
+	await getClientSlot(client.services).lock.runExclusive(async () => {
+		await client.stop();
+		resetNotifications(client.services.push);
+		await eraseAccountData(client.services);
+	});
 	client.stores.sessionEndReason.set(reason);
 }

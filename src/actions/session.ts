@@ -6,13 +6,19 @@ import type { Services } from "@/src/services/types";
 import { readCredentials, writeCredentials } from "@/src/stores/credentials";
 import { generateEncodedKey } from "@/src/utils/cipher";
 import { destroyClient, eraseAccountData, openStores, startClient } from "./client-lifecycle";
+import { getClientSlot } from "./running-client";
 
 const logger = getModuleLogger("session");
 /** Refresh tokens of sessions that ended here and that the server has yet to revoke. */
 const PENDING_REVOCATIONS_KEY = "tern.pendingRevocations";
 
 /** Returns undefined when nobody is signed in. Rejects, and erases nothing, when stored data cannot be read. */
-export async function restoreSession(services: Services): Promise<AppClient | undefined> {
+export function restoreSession(services: Services): Promise<AppClient | undefined> {
+	const slot = getClientSlot(services);
+	return slot.lock.runExclusive(async () => slot.client ?? startStoredSession(services));
+}
+
+async function startStoredSession(services: Services): Promise<AppClient | undefined> {
 	void sendPendingRevocations(services);
 	const credentials = await readCredentials(services.secureStorage);
 	if (!credentials) return undefined;
@@ -23,7 +29,11 @@ export async function restoreSession(services: Services): Promise<AppClient | un
 	return undefined;
 }
 
-export async function startSession(services: Services, { user, ...tokens }: AuthResponse): Promise<AppClient> {
+export function startSession(services: Services, response: AuthResponse): Promise<AppClient> {
+	return getClientSlot(services).lock.runExclusive(() => startNewSession(services, response));
+}
+
+async function startNewSession(services: Services, { user, ...tokens }: AuthResponse): Promise<AppClient> {
 	void sendPendingRevocations(services);
 	await eraseAccountData(services);
 	const credentials = { ...tokens, storageKey: await generateEncodedKey() };

@@ -1,4 +1,5 @@
 import { nativeAppStateService } from "./app-state/native";
+import { createNativeCallServices } from "./call-services/native";
 import { nativeContactsService } from "./contacts/native";
 import { nativeDateTimePickerService } from "./date-time-picker/native";
 import { nativeNetworkService } from "./network/native";
@@ -11,6 +12,7 @@ import type { Services } from "./types";
 
 export function createNativeServices(apiUrl: string): Services {
 	return {
+		...createNativeCallServices(),
 		apiUrl,
 		appState: nativeAppStateService,
 		contacts: nativeContactsService,

@@ -1,4 +1,5 @@
 import type { AppStateService } from "./app-state/types";
+import type { CallServices } from "./call-services/types";
 import type { ContactsService } from "./contacts/types";
 import type { DateTimePickerService } from "./date-time-picker/types";
 import type { NetworkService } from "./network/types";
@@ -9,7 +10,7 @@ import type { KeyValueStorage, SecureStorage } from "./storage/types";
 import type { SystemService } from "./system/types";
 
 /** Everything that the app needs from its environment. An entry point supplies it. */
-export interface Services {
+export interface Services extends CallServices {
 	apiUrl: string;
 	appState: AppStateService;
 	contacts: ContactsService;

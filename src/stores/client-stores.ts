@@ -3,6 +3,8 @@ import { DEFAULT_NOTIFICATION_SETTINGS, type NotificationSettings } from "@tern/
 import type { Presence, User, UserProfile } from "@tern/protocol/users";
 import { createStore } from "tinybase";
 import { type AssistantStores, createAssistantStores } from "./assistant-stores";
+import { type CallStores, createCallStores } from "./call-stores";
+import { createMediaRoomStores, type MediaRoomStores } from "./media-room-stores";
 import { type MessageCache, openMessageCache } from "./message-cache";
 import type { Persister } from "./persister";
 import { createRecordTable, createRecordValue, type RecordTable, type RecordValue } from "./records";
@@ -31,6 +33,9 @@ export interface ClientStores {
 	/** Unsent text by conversation id. */
 	drafts: RecordTable<string>;
 	saveOutbox(): Promise<void>;
+
+	calls: CallStores;
+	mediaRoom: MediaRoomStores;
 
 	connectionStatus: RecordValue<ConnectionStatus>;
 	sessionEndReason: RecordValue<SessionEndReason | null>;
@@ -75,6 +80,9 @@ export async function openClientStores(persister: Persister, signedInUser?: User
 		cancelledSends: createRecordTable(outbox.store, "cancelledSends"),
 		drafts: createRecordTable(outbox.store, "drafts"),
 		saveOutbox: outbox.save,
+
+		calls: createCallStores(account.store),
+		mediaRoom: createMediaRoomStores(),
 
 		connectionStatus: createRecordValue<ConnectionStatus>(memoryStore, "connectionStatus", "connecting"),
 		sessionEndReason: createRecordValue<SessionEndReason | null>(memoryStore, "sessionEndReason", null),

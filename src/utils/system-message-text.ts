@@ -1,6 +1,7 @@
 import type { Message } from "@tern/protocol/messages";
 import type { SystemEvent } from "@tern/protocol/system-events";
 import { t } from "i18next";
+import { describeCallEvent } from "./calls";
 import { formatTimer } from "./conversation-text";
 
 /** Surrounds names in a translated sentence. User text cannot contain it. */
@@ -47,6 +48,8 @@ function translateEvent(event: SystemEvent, names: EventNames): string {
 		case "member_removed":
 		case "owner_changed":
 			return t(`systemMessages.${event.type}`, { actor, users: formatUserList(event.userIds.length, names) });
+		case "call":
+			return describeCallEvent(event, actor);
 		case "title_changed":
 			return t("systemMessages.title_changed", { actor, title: delimitName(event.title) });
 		case "timer_changed":

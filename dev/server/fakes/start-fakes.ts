@@ -2,6 +2,7 @@ import { startFakeGoogleCalendar } from "./calendars/fake-google";
 import { startFakeOutlookCalendar } from "./calendars/fake-outlook";
 import type { FakeCalendarProvider } from "./calendars/provider-server";
 import { type FakeCodeDelivery, startFakeCodeDelivery } from "./fake-code-delivery";
+import { type FakeJanus, startFakeJanus } from "./fake-janus";
 import { type FakeModelHost, startFakeModelHost } from "./fake-model-host";
 import { type FakePush, startFakePush } from "./fake-push";
 
@@ -10,6 +11,7 @@ export type Fakes = {
 	codeDelivery: FakeCodeDelivery;
 	googleCalendar: FakeCalendarProvider;
 	outlookCalendar: FakeCalendarProvider;
+	janus: FakeJanus;
 	modelHost: FakeModelHost;
 };
 
@@ -19,6 +21,7 @@ export async function startFakes(): Promise<Fakes> {
 		codeDelivery: await startFakeCodeDelivery(),
 		googleCalendar: await startFakeGoogleCalendar(),
 		outlookCalendar: await startFakeOutlookCalendar(),
+		janus: await startFakeJanus(),
 		modelHost: await startFakeModelHost(),
 	};
 }

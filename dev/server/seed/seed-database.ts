@@ -1,6 +1,7 @@
 import type { DevServer } from "../dev-server";
 import { seedAccounts } from "./accounts";
 import { seedAssistantThreads } from "./assistant-threads";
+import { seedCalls } from "./calls";
 import { seedDirectChats } from "./direct-chats";
 import { seedGroupChats } from "./group-chats";
 
@@ -13,4 +14,5 @@ export async function seedDatabase(server: DevServer): Promise<void> {
 	await seedAssistantThreads(context);
 	await seedDirectChats(context);
 	await seedGroupChats(context);
+	await seedCalls(context);
 }

@@ -18,6 +18,8 @@ const RATE_LIMITS = {
 	reportsPerUser: { points: 100, duration: HOUR, isDurable: false },
 	assistantRepliesPerUser: { points: 60, duration: MINUTE, isDurable: false },
 	uploadsPerUser: { points: 1_000, duration: HOUR, isDurable: false },
+	ringsPerUser: { points: 40, duration: MINUTE, isDurable: false },
+	roomJoinsPerUser: { points: 120, duration: MINUTE, isDurable: false },
 	codesPerAddress: { points: 30, duration: HOUR, isDurable: true },
 	hourlyCodesPerIdentifier: { points: 5, duration: HOUR, isDurable: true },
 	dailyCodesPerIdentifier: { points: 10, duration: DAY, isDurable: true },
