@@ -4,10 +4,10 @@ import type { Message } from "@tern/protocol/messages";
 import { getSearchTerms } from "@tern/protocol/search";
 import { uniqBy } from "es-toolkit";
 import { useIsFocused } from "expo-router";
-import { useEffect } from "react";
 import { useDebounce } from "use-debounce";
 import { useClient } from "@/contexts/session-context";
 import { searchMessages } from "@/src/actions/search";
+import { findMatchingText } from "@/src/utils/search-highlight";
 
 const SEARCH_DELAY_MS = 250;
 
@@ -29,27 +29,20 @@ export function useMessageSearch(typedQuery: string, conversationId?: string): M
 	const [query] = useDebounce(typedQuery.trim(), SEARCH_DELAY_MS);
 	const terms = getSearchTerms(query);
 	const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
-		queryKey: ["message-search", conversationId, terms],
+		queryKey: ["search", "messages", conversationId, terms],
 		queryFn: ({ pageParam }) => searchMessages(client, { query, conversationId, offset: pageParam }),
 		initialPageParam: 0,
 		getNextPageParam: ({ hasMore }, pages) => (hasMore ? pages.length * MESSAGE_PAGE_SIZE : null),
-		// Regaining focus refetches, since the user may have deleted a result in its chat.
+		// Regaining focus refetches, which adds the messages that were sent meanwhile.
 		enabled: isFocused && terms.length > 0,
 		gcTime: 0,
 	});
 	// A message that arrives between two pages shifts the offsets.
 	const messages = uniqBy(data?.pages.flatMap((page) => page.messages) ?? [], ({ id }) => id);
 
-	useEffect(() => {
-		function refetchChangedResult({ id, body, deleted }: Message): void {
-			if (messages.some((result) => result.id === id && (deleted || result.body !== body))) void refetch();
-		}
-		client.socket.on("message:update", refetchChangedResult);
-		return () => void client.socket.off("message:update", refetchChangedResult);
-	}, [client, messages, refetch]);
-
 	return {
-		messages,
+		// An edit or a deletion reaches the loaded results, and can end a match.
+		messages: messages.filter((message) => findMatchingText(message, terms)),
 		terms,
 		isLoading: isFetching || query !== typedQuery.trim(),
 		isFromCache: data?.pages.some((page) => page.isFromCache) ?? false,

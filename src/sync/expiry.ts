@@ -1,6 +1,5 @@
 import type { ExpiryEvent } from "@tern/protocol/events";
 import { clamp } from "es-toolkit";
-import { eraseQueriedMessages, listMessages, listQueriedMessages } from "@/src/api/queried-messages";
 import type { AppClient } from "@/src/client";
 import { getModuleLogger } from "@/src/logger/logger";
 import {
@@ -13,15 +12,16 @@ import {
 import { getEarliestExpiryMs, getExpiryMs, type MessagePredicate } from "@/src/utils/expiry";
 import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";
 import { refreshConversation } from "./conversations";
+import { listQueriedMessages, removeQueriedMessages } from "./message-copies";
 
 const logger = getModuleLogger("expiry");
 /** A 30-day delay overflows `setTimeout`, and no timer follows a change of the device's clock. */
 const MAX_TIMER_DELAY_MS = 60_000;
 
 async function applyExpiryEvent(client: AppClient, { conversationId, messageIds }: ExpiryEvent): Promise<void> {
-	const { stores, queryClient } = client;
+	const { stores } = client;
 	const isExpired: MessagePredicate = ({ id }) => messageIds.includes(id);
-	eraseQueriedMessages(queryClient, isExpired);
+	removeQueriedMessages(client, isExpired);
 	await eraseMessages(stores, conversationId, isExpired);
 
 	const conversation = stores.conversations.get(conversationId);
@@ -57,8 +57,9 @@ export function startExpiry(client: AppClient): Unsubscribe {
 		isErasing = true;
 		let minDelayMs = 0;
 		try {
-			eraseQueriedMessages(queryClient, (message) => getExpiryMs(message) <= getServerTimeMs(stores));
-			queryExpiryMs = getEarliestExpiryMs(listQueriedMessages(queryClient));
+			const nowMs = getServerTimeMs(stores);
+			if (queryExpiryMs <= nowMs) removeQueriedMessages(client, (message) => getExpiryMs(message) <= nowMs);
+			queryExpiryMs = getEarliestExpiryMs(listQueriedMessages(client));
 			await eraseExpiredMessages(stores);
 		} catch (error) {
 			if (!isStopped) logger.error("erasing expired messages failed", { error });
@@ -77,7 +78,7 @@ export function startExpiry(client: AppClient): Unsubscribe {
 		client.services.appState.onChange(runErasure),
 		queryClient.getQueryCache().subscribe((event) => {
 			if (event.type !== "updated" || event.action.type !== "success") return;
-			queryExpiryMs = Math.min(queryExpiryMs, getEarliestExpiryMs(listMessages(event.query.state.data)));
+			queryExpiryMs = getEarliestExpiryMs(listQueriedMessages(client));
 			scheduleErasure();
 		}),
 		() => {

@@ -4,6 +4,8 @@ import { compact, memoize } from "es-toolkit";
 
 /** A character with the marks, Hangul vowels and finals, and kana voicing signs that fold together with it. */
 const CLUSTER = /.(?:\p{M}|[\u1160-\u11ff\uff9e\uff9f])*/gu;
+/** A match up to this index fits in a row without cutting the start of the text. */
+const MAX_UNCUT_MATCH_INDEX = 30;
 const LEADING_CLUSTER_COUNT = 16;
 const MAX_CLUSTER_COUNT = 160;
 
@@ -42,7 +44,7 @@ export function createExcerpt(text: string, terms: string[]): ExcerptSegment[] {
 	const clusters: string[] = text.replace(/\s+/g, " ").match(CLUSTER) ?? [];
 	const matchingIndexes = findMatchingClusterIndexes(clusters, terms);
 	const firstMatchIndex = clusters.findIndex((_, index) => matchingIndexes.has(index));
-	let startIndex = Math.max(0, firstMatchIndex - LEADING_CLUSTER_COUNT);
+	let startIndex = firstMatchIndex > MAX_UNCUT_MATCH_INDEX ? firstMatchIndex - LEADING_CLUSTER_COUNT : 0;
 	const spaceIndex = clusters.indexOf(" ", startIndex - 1);
 	if (startIndex > 0 && spaceIndex >= 0 && spaceIndex < firstMatchIndex) startIndex = spaceIndex + 1;
 
