@@ -60,6 +60,13 @@ function refreshPinsIfMissing(client: AppClient, { id, conversationId }: Message
 	void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
 }
 
+export function listQueriedMessages({ queryClient }: AppClient): Message[] {
+	return queryClient
+		.getQueriesData<MessageQueryData>(MESSAGE_QUERIES)
+		.flatMap(([, data]) => (data && "pages" in data ? data.pages : (data ?? [])))
+		.flatMap((list) => list.messages);
+}
+
 export function removeQueriedMessages(client: AppClient, isRemoved: (message: Message) => boolean): void {
 	transformQueriedMessages(client, (messages) => messages.filter((message) => !isRemoved(message)));
 }
