@@ -23,6 +23,7 @@ import { insertReplyInChat } from "@/src/actions/assistant-requests";
 import type { MessageShard } from "@/src/stores/message-shard";
 import { copyText } from "@/src/utils/clipboard";
 import { convertMarkdownToText } from "@/src/utils/markdown-text";
+import { canPostMessages } from "@/src/utils/messages";
 import { SPACING } from "@/theme/metrics";
 import { AssistantComposer } from "./assistant-composer";
 import { AssistantGateSheet } from "./assistant-gate-sheet";
@@ -55,7 +56,6 @@ function AskJunoContent({ conversation, messageId, shard, onClose }: AskJunoCont
 	const question = turns.at(-1)?.content ?? "";
 	const presets = PRESET_NAMES.map((name) => t(`assistant.ask.presets.${name}`, { returnObjects: true }));
 	const scope = messageId ? "message" : "chat";
-	const canInsert = conversation.role !== "subscriber" && !conversation.isPeerBlocked;
 
 	function sendTurns(newTurns: Turn[]): Promise<boolean> {
 		return sendRequest({ turns: newTurns.slice(-MAX_CONTEXT_TURNS), sharedMessages });
@@ -104,7 +104,7 @@ function AskJunoContent({ conversation, messageId, shard, onClose }: AskJunoCont
 						)}
 						{state.status === "done" && (
 							<View style={styles.actions}>
-								{canInsert && (
+								{canPostMessages(conversation) && (
 									<Button
 										label={t("assistant.ask.insert")}
 										icon={CornerDownLeft}

@@ -53,7 +53,7 @@ export function getThreadsQuery(client: AppClient): UseQueryOptions<AssistantThr
 
 export function getThreadMessagesQuery(client: AppClient, threadId: string): UseQueryOptions<AssistantMessage[]> {
 	return {
-		queryKey: [...ASSISTANT_QUERY_KEY, "messages", threadId],
+		queryKey: [...ASSISTANT_QUERY_KEY, "turns", threadId],
 		staleTime: Number.POSITIVE_INFINITY,
 		async queryFn() {
 			const { encryptionKey } = await fetchAssistantKey(client);

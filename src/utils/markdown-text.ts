@@ -23,6 +23,8 @@ function getTokenText(token: Token): string {
 		case "heading":
 		case "paragraph":
 			return `${joinTokens(token.tokens ?? [])}\n`;
+		case "link":
+			return token.href.endsWith(token.text) ? token.text : `${joinTokens(token.tokens ?? [])} (${token.href})`;
 		case "code":
 			return `${token.text}\n`;
 		default:

@@ -1,0 +1,69 @@
+import { screen } from "@testing-library/react-native";
+import { updateAccount } from "@/src/actions/account";
+import { createId } from "@/src/utils/ids";
+import { createConsentingDevice, enqueueModelResponse, findPrompt } from "../support/assistant";
+import { fillField, pressButton, renderApp } from "../support/render-app";
+import { createDirectChat, createSignedInDevice, sendTexts, waitForCachedBodies } from "../support/test-client";
+import { setUpServer } from "../support/test-server";
+
+const server = setUpServer({ MODEL_STALL_TIMEOUT_MS: "3000" });
+
+async function askInNewTopic(device, question) {
+	await renderApp(device, `/juno/${createId()}`);
+	await fillField("Ask Juno anything", question);
+	await pressButton("Send");
+}
+
+describe("a Juno topic", () => {
+	it.each(["stall", "error_frame", "empty"])("shows retry, the question and the full quota after %s", async (fault) => {
+		await enqueueModelResponse(server, { fault });
+		await askInNewTopic(await createConsentingDevice(server), "Is it going to rain?\nI have no coat.");
+		expect(await screen.findByText(/Juno couldn't answer/)).toBeOnTheScreen();
+		expect(screen.getByRole("button", { name: "Try again" })).toBeOnTheScreen();
+		expect(screen.getByText("Is it going to rain?\nI have no coat.", { normalizer: (text) => text })).toBeOnTheScreen();
+		expect(await screen.findByText("20 of 20 left today")).toBeOnTheScreen();
+	});
+
+	it("keeps the question unsent when consent is declined", async () => {
+		const device = await createSignedInDevice(server);
+		await askInNewTopic(device, "Hello");
+		await pressButton("Not now");
+		expect(await screen.findByDisplayValue("Hello")).toBeOnTheScreen();
+		expect((await device.client.api.get("/assistant/threads")).data).toEqual({ threads: [] });
+	});
+
+	it("offers Open Settings when the microphone is denied", async () => {
+		const device = await createConsentingDevice(server);
+		device.services.speechRecognition.requestPermission = async () => "denied";
+		await renderApp(device, "/juno");
+		await pressButton("Speak to Juno");
+		expect(await screen.findByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
+	});
+});
+
+describe("Ask Juno in a chat with a disappearing timer", () => {
+	async function askAboutChat() {
+		const { ana, ben, conversationId } = await createDirectChat(server);
+		await updateAccount(ana.client, { assistantConsent: true });
+		await ana.client.api.patch(`/conversations/${conversationId}`, { disappearSeconds: 86_400 });
+		await sendTexts(ben, conversationId, ["Gate code 4471"]);
+		await renderApp(ana, `/chat/${conversationId}`);
+		await pressButton("Ask Juno");
+		await waitForCachedBodies(ana, conversationId, [null, "Gate code 4471"]);
+		await fillField("Ask about this chat", "Which gate?");
+		await pressButton("Send");
+		await screen.findByRole("button", { name: "Insert in chat" });
+		return ana;
+	}
+
+	it("shares the messages that it names", async () => {
+		await askAboutChat();
+		expect(screen.getByText("Uses the latest message. Only you see this.")).toBeOnTheScreen();
+		expect(await findPrompt(server, "Which gate?")).toContain('"isFromUser":false,"text":"Gate code 4471"}]');
+	});
+
+	it("saves no thread or summary", async () => {
+		const ana = await askAboutChat();
+		expect((await ana.client.api.get("/assistant/threads")).data).toEqual({ threads: [] });
+	});
+});
