@@ -14,6 +14,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import type { ComposerTarget } from "@/contexts/chat-context";
 import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
+import { useComposerInsertion } from "@/hooks/useComposerInsertion";
 import { useComposerText } from "@/hooks/useComposerText";
 import { editMessage } from "@/src/actions/message-changes";
 import { sendTextMessage } from "@/src/actions/messages";
@@ -42,6 +43,8 @@ export function Composer({ conversation, target, onClearTarget }: ComposerProps)
 	useEffect(() => {
 		if (target) inputRef.current?.focus();
 	}, [target]);
+
+	useComposerInsertion(conversationId, (insertedText) => replaceText(`${text.trimEnd()} ${insertedText}`.trimStart()));
 
 	const edit = useAction(async (messageId: string) => {
 		await editMessage(client, messageId, text);

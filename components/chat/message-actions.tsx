@@ -19,9 +19,11 @@ import Pin from "lucide-react-native/icons/pin";
 import PinOff from "lucide-react-native/icons/pin-off";
 import Reply from "lucide-react-native/icons/reply";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
+import Sparkles from "lucide-react-native/icons/sparkles";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, use, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { AskJunoSheet } from "@/components/assistant/ask-juno-sheet";
 import { ReportSheet } from "@/components/reports/report-sheet";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import type { IconComponent } from "@/components/ui/icon";
@@ -122,6 +124,13 @@ export function useMessageActions(conversation: Conversation, message: Message):
 			...createConfirmation("closePoll", () => closePoll(client, message.id)),
 			icon: CircleStop,
 			isAvailable: isActionable && message.poll?.closed === false && canClosePoll(actor, message),
+		},
+		{
+			label: t("assistant.ask.title"),
+			icon: Sparkles,
+			color: "accent",
+			isAvailable: isActionable && Boolean(message.body || message.poll),
+			renderOverlay: (onClose) => <AskJunoSheet conversation={conversation} messageId={message.id} onClose={onClose} />,
 		},
 		{
 			label: t("chat.info.label"),

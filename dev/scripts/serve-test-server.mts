@@ -4,7 +4,7 @@ import { startTestServer } from "../server/test-server";
 
 // Jest cannot load the server's ES modules, so the app's tests fork this process and call into it over IPC.
 
-const server = await startTestServer();
+const server = await startTestServer(JSON.parse(process.argv[2] ?? "{}"));
 await seedAccounts(server.context);
 
 process.on("message", async ({ methodPath, parameters }: { methodPath: string; parameters: unknown[] }) => {
