@@ -1,6 +1,7 @@
 import type { UserProfile } from "@tern/protocol/users";
 import type { ReactNode } from "react";
 import { Avatar } from "@/components/ui/avatar";
+import { useAvatarUri } from "@/hooks/useMediaFile";
 import { getDisplayName } from "@/src/utils/names";
 
 interface UserAvatarProps {
@@ -10,5 +11,6 @@ interface UserAvatarProps {
 }
 
 export function UserAvatar({ user, ...props }: UserAvatarProps): ReactNode {
-	return <Avatar id={user.id} name={getDisplayName(user)} {...props} />;
+	const imageUri = useAvatarUri(user.avatarUrl);
+	return <Avatar id={user.id} imageUri={imageUri} name={getDisplayName(user)} {...props} />;
 }

@@ -5,13 +5,16 @@ import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { AvatarPicker } from "@/components/media/avatar-picker";
 import { Avatar } from "@/components/ui/avatar";
 import { FormField } from "@/components/ui/form-field";
 import { FormScreen } from "@/components/ui/form-screen";
 import { useClient } from "@/contexts/session-context";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useAvatarUri } from "@/hooks/useMediaFile";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { updateAccount } from "@/src/actions/account";
+import { setUserAvatar } from "@/src/actions/avatars";
 
 interface ProfileFormProps {
 	header: ReactNode;
@@ -24,6 +27,7 @@ export function ProfileForm({ onSaved, ...screenProps }: ProfileFormProps): Reac
 	const { t } = useTranslation();
 	const client = useClient();
 	const user = useCurrentUser();
+	const imageUri = useAvatarUri(user.avatarUrl);
 	const form = useValidatedForm({
 		schema: profileSchema,
 		// Until profile setup, the username is a generated one that the user never chose.
@@ -38,7 +42,17 @@ export function ProfileForm({ onSaved, ...screenProps }: ProfileFormProps): Reac
 	return (
 		<FormScreen
 			{...screenProps}
-			illustration={<Avatar id={user.id} name={displayName} icon={displayName ? undefined : UserRound} size={72} />}
+			illustration={
+				<AvatarPicker hasPhoto={user.avatarUrl !== null} onChange={(photo) => setUserAvatar(client, photo)}>
+					<Avatar
+						id={user.id}
+						name={displayName}
+						icon={displayName ? undefined : UserRound}
+						imageUri={imageUri}
+						size={72}
+					/>
+				</AvatarPicker>
+			}
 			subtitle={t("auth.profile.subtitle")}
 			form={form}
 		>

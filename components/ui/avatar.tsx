@@ -5,6 +5,7 @@ import { AVATAR_COLORS } from "@/theme/colors";
 import { RADIUS } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 import { Icon, type IconComponent } from "./icon";
+import { LocalImage } from "./local-image";
 import { Text } from "./text";
 
 interface AvatarProps {
@@ -14,6 +15,8 @@ interface AvatarProps {
 	size: number;
 	/** Replaces the initials. */
 	icon?: IconComponent;
+	/** A local photo, drawn over the initials or icon. */
+	imageUri?: string;
 	isOnline?: boolean;
 }
 
@@ -22,7 +25,7 @@ function getAvatarColor(id: string): string | undefined {
 	return AVATAR_COLORS[hash % AVATAR_COLORS.length];
 }
 
-export function Avatar({ id, name, size, icon, isOnline }: AvatarProps): ReactNode {
+export function Avatar({ id, name, size, icon, imageUri, isOnline }: AvatarProps): ReactNode {
 	const styles = useStyles();
 	return (
 		<View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: getAvatarColor(id) }]}>
@@ -38,6 +41,7 @@ export function Avatar({ id, name, size, icon, isOnline }: AvatarProps): ReactNo
 					{getInitials(name)}
 				</Text>
 			)}
+			<LocalImage uri={imageUri} recyclingKey={id} style={styles.photo} />
 			{isOnline && <View style={styles.onlineDot} />}
 		</View>
 	);
@@ -45,6 +49,7 @@ export function Avatar({ id, name, size, icon, isOnline }: AvatarProps): ReactNo
 
 const useStyles = createStylesHook((colors) => ({
 	circle: { borderRadius: RADIUS.full, alignItems: "center", justifyContent: "center" },
+	photo: { position: "absolute", width: "100%", height: "100%", borderRadius: RADIUS.full },
 	onlineDot: {
 		position: "absolute",
 		right: -2,

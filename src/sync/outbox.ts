@@ -1,11 +1,14 @@
 import { ApiError, hasErrorCode, isTransientErrorCode } from "@tern/protocol/errors";
-import type { SendMessageInput } from "@tern/protocol/messages";
+import type { Media } from "@tern/protocol/media";
+import type { Message, SendMessageInput } from "@tern/protocol/messages";
 import { maxBy, minBy, partition, sortBy, uniqBy } from "es-toolkit";
 import { sendRequest } from "@/src/api/socket";
 import type { AppClient } from "@/src/client";
 import type { OutboxItem } from "@/src/stores/schema";
 import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";
 import { applyMessage } from "./apply-message";
+import { uploadAttachment } from "./attachment-upload";
+import { cacheSentFile, getQueuedMedia } from "./queued-files";
 
 const MAX_SEND_ATTEMPTS = 10;
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -15,10 +18,12 @@ export function getRetryDelayMs(attemptCount: number): number {
 	return Math.min(2 ** attemptCount * 1000, MAX_RETRY_DELAY_MS);
 }
 
-/** Puts `payload` at the end of the queue with a full set of attempts. */
-export function addToOutbox({ stores }: AppClient, payload: SendMessageInput): void {
+/** Puts `payload` at the end of the queue with a full set of attempts. A retried item keeps its upload. */
+export function addToOutbox({ stores }: AppClient, payload: SendMessageInput, media?: Media): void {
 	const lastItem = maxBy(stores.outbox.getAll(), (item) => item.queueIndex);
 	stores.outbox.set(payload.clientId, {
+		media,
+		...stores.outbox.get(payload.clientId),
 		clientId: payload.clientId,
 		payload,
 		queueIndex: (lastItem?.queueIndex ?? 0) + 1,
@@ -49,13 +54,23 @@ export function startOutbox(client: AppClient): Unsubscribe {
 	const busyConversationIds = new Set<string>();
 	/** These stay in the outbox, and on screen, until the sync queue stores their messages. */
 	const acknowledgedClientIds = new Set<string>();
+	const stopController = new AbortController();
 	let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+	async function sendPayload(item: OutboxItem): Promise<Message> {
+		const queuedMedia = getQueuedMedia(item);
+		if (!queuedMedia) return sendRequest(socket, "message:send", item.payload);
+		const { id: mediaId, kind } = await uploadAttachment(client, queuedMedia, stopController.signal);
+		const message = await sendRequest(socket, "message:send", { ...item.payload, kind, mediaId });
+		await cacheSentFile(client, queuedMedia, message);
+		return message;
+	}
 
 	async function sendItem(item: OutboxItem): Promise<void> {
 		busyConversationIds.add(item.payload.conversationId);
 		try {
 			await stores.saveOutbox();
-			const message = await sendRequest(socket, "message:send", item.payload);
+			const message = await sendPayload(item);
 			acknowledgedClientIds.add(item.clientId);
 			syncQueue.enqueueTask(() =>
 				applyMessage(client, message).finally(() => acknowledgedClientIds.delete(item.clientId)),
@@ -92,5 +107,9 @@ export function startOutbox(client: AppClient): Unsubscribe {
 		});
 		flushOutbox();
 	});
-	return combineSubscriptions(stores.outbox.subscribe(flushOutbox), () => clearTimeout(retryTimer));
+	return combineSubscriptions(
+		stores.outbox.subscribe(flushOutbox),
+		() => clearTimeout(retryTimer),
+		() => stopController.abort(),
+	);
 }

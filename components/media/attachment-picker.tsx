@@ -1,0 +1,53 @@
+import Camera from "lucide-react-native/icons/camera";
+import FileText from "lucide-react-native/icons/file-text";
+import Images from "lucide-react-native/icons/images";
+import Video from "lucide-react-native/icons/video";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { MenuAction } from "@/components/ui/action-sheet";
+import { useClient } from "@/contexts/session-context";
+import { useAction } from "@/hooks/useAction";
+import { type AttachmentSelection, pickAttachments } from "@/src/actions/attachments";
+import type { PickerSource } from "@/src/services/media-picker/types";
+import { AttachmentSheet } from "./attachment-sheet";
+import { type PermissionName, usePermissionGate } from "./permission-gate";
+
+interface AttachmentPicker {
+	actions: MenuAction[];
+	/** The sheet or dialog that follows an action. */
+	overlay: ReactNode;
+}
+
+export function useAttachmentPicker(
+	conversationId: string,
+	consumeReplyToId: () => string | undefined,
+): AttachmentPicker {
+	const { t } = useTranslation();
+	const client = useClient();
+	const { requestPermissions, permissionDialog } = usePermissionGate();
+	const [selection, setSelection] = useState<AttachmentSelection>();
+	const pick = useAction(async (source: PickerSource, ...permissions: PermissionName[]) => {
+		if (!(await requestPermissions(...permissions))) return;
+		const result = await pickAttachments(client, source);
+		if (result.files.length + result.refusals.length > 0) setSelection(result);
+	});
+
+	return {
+		actions: [
+			{ label: t("media.attach.library"), icon: Images, onPress: () => pick.run("library") },
+			{ label: t("media.attach.camera"), icon: Camera, onPress: () => pick.run("cameraPhoto", "camera") },
+			{ label: t("media.attach.video"), icon: Video, onPress: () => pick.run("cameraVideo", "camera", "microphone") },
+			{ label: t("media.attach.file"), icon: FileText, onPress: () => pick.run("documents") },
+		],
+		overlay: selection ? (
+			<AttachmentSheet
+				conversationId={conversationId}
+				selection={selection}
+				consumeReplyToId={consumeReplyToId}
+				onClose={() => setSelection(undefined)}
+			/>
+		) : (
+			permissionDialog
+		),
+	};
+}

@@ -1,0 +1,54 @@
+import { clamp } from "es-toolkit";
+import * as Audio from "expo-audio";
+import { File } from "expo-file-system";
+import { Platform } from "react-native";
+import type { VoiceRecorderService } from "./types";
+
+const SILENCE_DECIBELS = -50;
+
+function createRecorder(): Audio.AudioRecorder {
+	const { ios, android, extension, sampleRate } = Audio.RecordingPresets.HIGH_QUALITY;
+	// Unlike the library's hook, the constructor takes the platform's options at the top level.
+	return new Audio.AudioModule.AudioRecorder({
+		...(Platform.OS === "ios" ? ios : android),
+		extension,
+		sampleRate,
+		numberOfChannels: 1,
+		bitRate: 64_000,
+		isMeteringEnabled: true,
+	});
+}
+
+export const nativeVoiceRecorderService: VoiceRecorderService = {
+	getPermission: async () => (await Audio.getRecordingPermissionsAsync()).status,
+	requestPermission: async () => (await Audio.requestRecordingPermissionsAsync()).status,
+	async startRecorder() {
+		await Audio.setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: "doNotMix" });
+		const recorder = createRecorder();
+
+		async function releaseMicrophone(): Promise<void> {
+			recorder.release();
+			await Audio.setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+		}
+
+		try {
+			await recorder.prepareToRecordAsync();
+			recorder.record();
+		} catch (error) {
+			await releaseMicrophone();
+			throw error;
+		}
+		return {
+			getStatus() {
+				const { isRecording, durationMillis, metering = SILENCE_DECIBELS } = recorder.getStatus();
+				return { isRecording, durationMs: durationMillis, level: clamp(1 - metering / SILENCE_DECIBELS, 0, 1) };
+			},
+			async stop() {
+				const { uri } = recorder;
+				await recorder.stop().finally(releaseMicrophone);
+				if (!uri) throw new Error("The recorder has uri=null");
+				return { uri, bytes: new File(uri).size, mime: "audio/mp4", fileName: "voice.m4a" };
+			},
+		};
+	},
+};
