@@ -1,5 +1,5 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import CircleStop from "lucide-react-native/icons/circle-stop";
+import Square from "lucide-react-native/icons/square";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -46,7 +46,7 @@ export function RecordingStatus({ isHeld }: RecordingStatusProps): ReactNode {
 						<Waveform levels={recording.waveform} progress={1} color="danger" />
 					</View>
 					<IconButton
-						icon={CircleStop}
+						icon={Square}
 						label={t("media.voice.stop")}
 						variant="plain"
 						onPress={() => stopVoiceRecording(client).catch(showErrorToast)}

@@ -10,12 +10,12 @@ import { cancelDownload } from "@/src/actions/attachments";
 import { deleteUnsentMessage } from "@/src/actions/messages";
 import { getMessageSource, type MediaMessage } from "@/src/utils/media-sources";
 import { isUnsentMessage } from "@/src/utils/messages";
-import { SIZE } from "@/theme/metrics";
+import { DISABLED_OPACITY, SIZE } from "@/theme/metrics";
 import { useThemeColors } from "@/theme/theme-context";
 
 const CENTER = SIZE.touchTarget / 2;
-const RING_RADIUS = CENTER - 4;
-const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+const RING = { cx: CENTER, cy: CENTER, r: CENTER - 4, fill: "none", strokeWidth: 2.5 };
+const RING_LENGTH = 2 * Math.PI * RING.r;
 
 interface TransferButtonProps {
 	message: MediaMessage;
@@ -39,16 +39,8 @@ export function TransferButton({ message }: TransferButtonProps): ReactNode {
 			/>
 			<View aria-hidden pointerEvents="none" style={styles.ring}>
 				<Svg width={SIZE.touchTarget} height={SIZE.touchTarget}>
-					<Circle
-						cx={CENTER}
-						cy={CENTER}
-						r={RING_RADIUS}
-						fill="none"
-						stroke={colors.white}
-						strokeWidth={2.5}
-						strokeLinecap="round"
-						strokeDasharray={[RING_LENGTH * fraction, RING_LENGTH]}
-					/>
+					<Circle {...RING} stroke={colors.white} opacity={DISABLED_OPACITY} />
+					<Circle {...RING} stroke={colors.white} strokeDasharray={[RING_LENGTH * fraction, RING_LENGTH]} />
 				</Svg>
 			</View>
 		</View>

@@ -76,7 +76,10 @@ export function VoiceComposer({
 
 	function handleHoldStart(): void {
 		setIsHeld(true);
-		holdStartRef.current = startRecording();
+		holdStartRef.current = startRecording().catch((error) => {
+			showErrorToast(error);
+			return false;
+		});
 	}
 
 	async function handleHoldEnd(result: HoldResult): Promise<void> {

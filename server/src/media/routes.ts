@@ -48,6 +48,8 @@ export function createPlaybackRoutes(context: ServerContext): Router {
 		const mediaId = parseIdParameter(request);
 		const userId = await authenticatePlaybackToken(context, String(request.query.token), mediaId);
 		await context.rateLimiter.consumePoints("requestsPerUser", userId);
+		// The link itself is the credential, so a player on any origin may load it.
+		response.set("Cross-Origin-Resource-Policy", "cross-origin");
 		await streamOriginal(context, await requireReadableMedia(context, userId, mediaId), request, response);
 	});
 }
