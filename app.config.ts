@@ -34,6 +34,25 @@ const config: ExpoConfig = {
 		["expo-pip", {}],
 		"expo-font",
 		"expo-localization",
+		"expo-video",
+		[
+			"expo-audio",
+			{
+				microphonePermission: "Tern uses the microphone for voice messages, videos, calls and talking to Juno.",
+				enableBackgroundPlayback: false,
+			},
+		],
+		[
+			"expo-image-picker",
+			{
+				cameraPermission: "Tern uses the camera for photos, videos and video calls.",
+				photosPermission: "Tern sends only the photos and videos you choose.",
+			},
+		],
+		[
+			"expo-media-library",
+			{ savePhotosPermission: "Tern adds the photos and videos you choose to save.", granularPermissions: [] },
+		],
 		["expo-speech-recognition", { speechRecognitionPermission: "Tern turns what you say to Juno into text." }],
 		[
 			"expo-notifications",

@@ -12,6 +12,8 @@ export const SIZE = {
 	tabBarClearance: 96,
 } as const;
 
+export const BUBBLE_PADDING = { horizontal: 13, vertical: 8 } as const;
+
 export const FLOATING_SHADOW = "0 6px 20px rgba(0, 0, 0, 0.08)";
 export const DISABLED_OPACITY = 0.4;
 

@@ -4,6 +4,7 @@ import Link from "lucide-react-native/icons/link";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ConversationProps } from "@/components/groups/conversation-props";
+import { GalleryRow } from "@/components/media/gallery-row";
 import { PinnedMessagesRow } from "@/components/pins/pinned-messages-row";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
@@ -24,6 +25,7 @@ export function InfoRows({ conversation }: ConversationProps): ReactNode {
 			)}
 			<TimerRow conversation={conversation} />
 			<PinnedMessagesRow conversationId={conversation.id} />
+			<GalleryRow conversationId={conversation.id} />
 		</Card>
 	);
 }

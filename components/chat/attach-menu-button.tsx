@@ -3,6 +3,7 @@ import ChartBar from "lucide-react-native/icons/chart-bar";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useAttachmentPicker } from "@/components/media/attachment-picker";
 import { ActionSheet, type MenuAction } from "@/components/ui/action-sheet";
 import { IconButton } from "@/components/ui/icon-button";
 
@@ -15,7 +16,9 @@ interface AttachMenuButtonProps {
 export function AttachMenuButton({ conversationId, consumeReplyToId }: AttachMenuButtonProps): ReactNode {
 	const { t } = useTranslation();
 	const [isOpen, setIsOpen] = useState(false);
+	const attachmentPicker = useAttachmentPicker(conversationId, consumeReplyToId);
 	const actions: MenuAction[] = [
+		...attachmentPicker.actions,
 		{
 			label: t("chat.poll.title"),
 			icon: ChartBar,
@@ -28,6 +31,7 @@ export function AttachMenuButton({ conversationId, consumeReplyToId }: AttachMen
 		<>
 			<IconButton icon={Plus} label={t("chat.attach")} onPress={() => setIsOpen(true)} />
 			{isOpen && <ActionSheet actions={actions} onClose={() => setIsOpen(false)} />}
+			{attachmentPicker.overlay}
 		</>
 	);
 }

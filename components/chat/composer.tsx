@@ -8,6 +8,7 @@ import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput, View } from "react-native";
 import { MentionSuggestions } from "@/components/groups/mention-suggestions";
+import { VoiceComposer } from "@/components/media/voice-composer";
 import { Banner } from "@/components/ui/banner";
 import { ComposerInput } from "@/components/ui/composer-input";
 import { IconButton } from "@/components/ui/icon-button";
@@ -76,7 +77,21 @@ export function Composer({ conversation, target, onClearTarget }: ComposerProps)
 			)}
 			<MentionSuggestions conversation={conversation} text={text} cursorIndex={cursorIndex} onChangeText={changeText} />
 			{target && <ComposerTargetBar conversationId={conversationId} target={target} onCancel={onClearTarget} />}
-			<View style={styles.controls}>
+			<VoiceComposer
+				conversationId={conversationId}
+				consumeReplyToId={consumeReplyToId}
+				sendButton={
+					(isEditing || hasVisibleCharacter(text)) && (
+						<IconButton
+							icon={isEditing ? Check : ArrowUp}
+							label={t(isEditing ? "common.save" : "chat.send")}
+							variant="primary"
+							disabled={!hasVisibleCharacter(text) || excessLength > 0}
+							onPress={isEditing ? () => edit.run(target.messageId) : handleSend}
+						/>
+					)
+				}
+			>
 				<AttachMenuButton conversationId={conversationId} consumeReplyToId={consumeReplyToId} />
 				<ComposerInput
 					ref={inputRef}
@@ -85,19 +100,11 @@ export function Composer({ conversation, target, onClearTarget }: ComposerProps)
 					onChangeText={changeText}
 					onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
 				/>
-				<IconButton
-					icon={isEditing ? Check : ArrowUp}
-					label={t(isEditing ? "common.save" : "chat.send")}
-					variant="primary"
-					disabled={!hasVisibleCharacter(text) || excessLength > 0}
-					onPress={isEditing ? () => edit.run(target.messageId) : handleSend}
-				/>
-			</View>
+			</VoiceComposer>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
 	composer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-	controls: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.md },
 });

@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { MessageRow } from "@/src/utils/chat-rows";
 import { formatTime } from "@/src/utils/dates";
-import { RADIUS, SPACING } from "@/theme/metrics";
+import { BUBBLE_PADDING, RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 import { MessageContent } from "./message-content";
 import { MessageQuote } from "./message-quote";
@@ -45,13 +45,23 @@ export function MessageBubble({ message, status, isRunStart, showsSender, readCo
 					<MessageQuote conversationId={message.conversationId} messageId={message.replyToId} isOnPrimary={isOwn} />
 				</View>
 			)}
-			<MessageContent message={message} isOwn={isOwn} footer={{ label, status }} />
+			<MessageContent
+				message={message}
+				isOwn={isOwn}
+				hasHeader={Boolean(message.forwardedFromId || message.replyToId)}
+				footer={{ label, status }}
+			/>
 		</View>
 	);
 }
 
 const useStyles = createStylesHook((colors) => ({
-	bubble: { paddingHorizontal: 13, paddingVertical: SPACING.md, borderRadius: RADIUS.lg, overflow: "hidden" },
+	bubble: {
+		paddingHorizontal: BUBBLE_PADDING.horizontal,
+		paddingVertical: BUBBLE_PADDING.vertical,
+		borderRadius: RADIUS.lg,
+		overflow: "hidden",
+	},
 	ownBubble: { borderBottomRightRadius: RADIUS.xs, backgroundColor: colors.primary },
 	incomingBubble: { borderBottomLeftRadius: RADIUS.xs, backgroundColor: colors.surface },
 	continuedOwnBubble: { borderTopRightRadius: RADIUS.xs },

@@ -8,6 +8,8 @@ import { MessageText } from "./message-text";
 export interface MessageContentProps {
 	message: Message;
 	isOwn: boolean;
+	/** Whether the bubble draws a name, label or quote above the content. */
+	hasHeader?: boolean;
 	footer: FooterContent;
 }
 

@@ -3,12 +3,15 @@ import type { ReactNode } from "react";
 import { useEffect } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { ConversationAvatar } from "@/components/conversation-avatar";
+import { AvatarPicker } from "@/components/media/avatar-picker";
 import { navigateBack } from "@/components/ui/back-button";
 import { DiscardGuard } from "@/components/ui/discard-guard";
 import { FormScreen } from "@/components/ui/form-screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useClient } from "@/contexts/session-context";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
+import { setConversationAvatar } from "@/src/actions/avatars";
 import { updateConversation } from "@/src/actions/conversations";
 import { getGroupType } from "@/src/utils/conversation-text";
 import { getConversationTitle } from "@/src/utils/names";
@@ -33,6 +36,14 @@ export function EditGroupScreen({ conversation }: ConversationProps): ReactNode 
 	return (
 		<FormScreen
 			header={<ScreenHeader />}
+			illustration={
+				<AvatarPicker
+					hasPhoto={conversation.avatarUrl !== null}
+					onChange={(photo) => setConversationAvatar(client, conversation.id, photo)}
+				>
+					<ConversationAvatar conversation={conversation} size={72} />
+				</AvatarPicker>
+			}
 			title={t(`groups.${type}.edit`)}
 			subtitle={t("groups.editHint")}
 			form={form}

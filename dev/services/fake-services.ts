@@ -5,6 +5,7 @@ import { createFakeCallServices } from "./fake-call-services";
 import { createFakeContactsService } from "./fake-contacts";
 import { fakeDateTimePickerService } from "./fake-date-time-picker";
 import type { FakeDevice } from "./fake-device";
+import { createFakeMediaServices } from "./fake-media";
 import { createFakePushService } from "./fake-push";
 import { createFakeSpeechRecognitionService, fakeSpeechSynthesisService } from "./fake-speech";
 import { createFakeSystemService } from "./fake-system";
@@ -14,6 +15,7 @@ import { createSeededKeychain } from "./seeded-keychain";
 export function createFakeServices(apiUrl: string, device: FakeDevice): Services {
 	return {
 		...createFakeCallServices(device),
+		...createFakeMediaServices(device),
 		apiUrl,
 		appState: nativeAppStateService,
 		contacts: createFakeContactsService(device),

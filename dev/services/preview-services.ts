@@ -5,6 +5,7 @@ import { createBrowserCallServices } from "./browser-calls/browser-call-services
 import type { FakeDevice } from "./fake-device";
 import { createFakeServices } from "./fake-services";
 import { createFakeStorage } from "./fake-storage";
+import { createPreviewMediaServices } from "./preview-media";
 import { createPreviewPushService } from "./preview-push";
 
 /** Session storage makes each tab a separate device. */
@@ -30,6 +31,7 @@ export function createPreviewServices(apiUrl: string): Services {
 	return {
 		...createFakeServices(apiUrl, device),
 		...(Platform.OS === "web" && createBrowserCallServices(device)),
+		...createPreviewMediaServices(device),
 		push: createPreviewPushService(apiUrl, device),
 	};
 }

@@ -6,10 +6,13 @@ import { startCatchUp } from "@/src/sync/catch-up";
 import { startConnection } from "@/src/sync/connection";
 import { startExpiry } from "@/src/sync/expiry";
 import { registerLiveEvents } from "@/src/sync/live-events";
+import { startMediaCache } from "@/src/sync/media-cache";
 import { startOutbox } from "@/src/sync/outbox";
 import { startPresence } from "@/src/sync/presence";
+import { startQueuedFileCleanup } from "@/src/sync/queued-files";
 import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";
 import { startNotifications } from "./notifications";
+import { startVoiceInterruptions } from "./voice-recording";
 
 const logger = getModuleLogger("background-work");
 
@@ -30,6 +33,9 @@ export function startBackgroundWork(client: AppClient): Unsubscribe {
 		startOutbox(client),
 		startCatchUp(client),
 		startExpiry(client),
+		startMediaCache(client),
+		startQueuedFileCleanup(client),
+		startVoiceInterruptions(client),
 		startNotifications(client),
 		startPresence(client),
 		saveOnAppStateChange(client),

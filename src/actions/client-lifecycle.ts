@@ -13,6 +13,7 @@ import { createPersister } from "@/src/stores/persister";
 import type { SessionEndReason } from "@/src/stores/schema";
 import { createSyncQueue } from "@/src/sync/sync-queue";
 import { importKey } from "@/src/utils/cipher";
+import { eraseMediaFiles } from "./attachments";
 import { startBackgroundWork } from "./background-work";
 import { resetNotifications } from "./notifications";
 import { getClientSlot } from "./running-client";
@@ -72,6 +73,7 @@ export function startClient(services: Services, credentials: Credentials, stores
 export async function eraseAccountData(services: Services): Promise<void> {
 	await eraseCredentials(services.secureStorage);
 	await eraseEncryptedStorage(services.storage);
+	await eraseMediaFiles(services);
 }
 
 /** Stops the client and erases its data from the device. */

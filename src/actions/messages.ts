@@ -1,4 +1,5 @@
 import { ApiError } from "@tern/protocol/errors";
+import type { Media } from "@tern/protocol/media";
 import { type Message, type SendMessageInput, sendMessageSchema } from "@tern/protocol/messages";
 import type { CreatePollInput } from "@tern/protocol/polls";
 import { hasVisibleCharacter } from "@tern/protocol/text";
@@ -11,8 +12,8 @@ import { addToOutbox } from "@/src/sync/outbox";
 import { createId } from "@/src/utils/ids";
 
 /** Resolves once the message is on disk. Rejects, with nothing queued, when it is invalid or cannot be saved. */
-export async function queueMessage(client: AppClient, input: SendMessageInput): Promise<void> {
-	addToOutbox(client, sendMessageSchema.parse(input));
+export async function queueMessage(client: AppClient, input: SendMessageInput, media?: Media): Promise<void> {
+	addToOutbox(client, sendMessageSchema.parse(input), media);
 	try {
 		await client.stores.saveOutbox();
 	} catch (error) {
@@ -50,7 +51,7 @@ export function forwardMessage(client: AppClient, conversationId: string, origin
 		mediaId: original.mediaId,
 		poll: original.poll,
 	});
-	return queueMessage(client, input);
+	return queueMessage(client, input, original.media ?? undefined);
 }
 
 export function retryUnsentMessage(client: AppClient, clientId: string): void {

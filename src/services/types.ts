@@ -1,25 +1,35 @@
 import type { AppStateService } from "./app-state/types";
+import type { AudioPlayerService } from "./audio-player/types";
 import type { CallServices } from "./call-services/types";
 import type { ContactsService } from "./contacts/types";
 import type { DateTimePickerService } from "./date-time-picker/types";
+import type { FileService } from "./files/types";
+import type { MediaPickerService } from "./media-picker/types";
 import type { NetworkService } from "./network/types";
+import type { PhotoLibraryService } from "./photo-library/types";
 import type { PushService } from "./push/types";
 import type { SpeechRecognitionService } from "./speech-recognition/types";
 import type { SpeechSynthesisService } from "./speech-synthesis/types";
 import type { KeyValueStorage, SecureStorage } from "./storage/types";
 import type { SystemService } from "./system/types";
+import type { VoiceRecorderService } from "./voice-recorder/types";
 
 /** Everything that the app needs from its environment. An entry point supplies it. */
 export interface Services extends CallServices {
 	apiUrl: string;
 	appState: AppStateService;
+	audioPlayer: AudioPlayerService;
 	contacts: ContactsService;
 	dateTimePicker: DateTimePickerService;
+	files: FileService;
+	mediaPicker: MediaPickerService;
 	network: NetworkService;
+	photoLibrary: PhotoLibraryService;
 	push: PushService;
 	secureStorage: SecureStorage;
 	speechRecognition: SpeechRecognitionService;
 	speechSynthesis: SpeechSynthesisService;
 	storage: KeyValueStorage;
 	system: SystemService;
+	voiceRecorder: VoiceRecorderService;
 }

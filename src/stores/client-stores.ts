@@ -5,6 +5,7 @@ import { createStore } from "tinybase";
 import { type AssistantStores, createAssistantStores } from "./assistant-stores";
 import { type CallStores, createCallStores } from "./call-stores";
 import { createMediaRoomStores, type MediaRoomStores } from "./media-room-stores";
+import { type MediaStores, openMediaStores } from "./media-stores";
 import { type MessageCache, openMessageCache } from "./message-cache";
 import type { Persister } from "./persister";
 import { createRecordTable, createRecordValue, type RecordTable, type RecordValue } from "./records";
@@ -27,6 +28,7 @@ export interface ClientStores {
 	pendingReads: RecordTable<PendingRead>;
 	profiles: RecordTable<UserProfile | "deleted">;
 	messageCache: MessageCache;
+	media: MediaStores;
 
 	outbox: RecordTable<OutboxItem>;
 	cancelledSends: RecordTable<CancelledSend>;
@@ -75,6 +77,7 @@ export async function openClientStores(persister: Persister, signedInUser?: User
 		pendingReads: createRecordTable(chatList.store, "pendingReads"),
 		profiles: createRecordTable(chatList.store, "profiles"),
 		messageCache: await openMessageCache(persister, createRecordTable(chatList.store, "shardIndex")),
+		media: await openMediaStores(persister, outbox.store),
 
 		outbox: createRecordTable(outbox.store, "items"),
 		cancelledSends: createRecordTable(outbox.store, "cancelledSends"),

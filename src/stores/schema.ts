@@ -1,4 +1,5 @@
 import type { ErrorCode } from "@tern/protocol/errors";
+import type { Media } from "@tern/protocol/media";
 import type { SendMessageInput } from "@tern/protocol/messages";
 
 export type Appearance = "system" | "light" | "dark";
@@ -8,6 +9,10 @@ export type SessionEndReason = "signed_out" | "revoked";
 export interface OutboxItem {
 	clientId: string;
 	payload: SendMessageInput;
+	/** The attachment. Unless it is forwarded, its id is `clientId` and its file is in the queue directory. */
+	media?: Media;
+	/** The resumable upload of `media`, once one has started. */
+	uploadPath?: string;
 	/** Send order, independent of the device clock. */
 	queueIndex: number;
 	status: "pending" | "failed";

@@ -4,6 +4,7 @@ import { sendRequest } from "@/src/api/socket";
 import type { AppClient } from "@/src/client";
 import { MAX_SHARD_MESSAGES, type MessageShard, type SyncCursor } from "@/src/stores/message-shard";
 import { repeatCancellations } from "./cancelled-sends";
+import { eraseUnconfirmedMedia, updateCachedMedia } from "./media-cache";
 import { refreshMessageQueries, updateMessageCopies } from "./message-copies";
 import { requestMessageProfiles } from "./profiles";
 
@@ -32,6 +33,7 @@ export function storeMessages(
 	requestMessageProfiles(client, messages);
 	for (const message of messages) if (message.senderId === client.userId) client.stores.outbox.delete(message.clientId);
 	updateMessageCopies(client, messages);
+	updateCachedMedia(client, messages);
 	repeatCancellations(client, messages);
 }
 
@@ -67,6 +69,7 @@ async function reloadNewestPage(client: AppClient, shard: MessageShard, conversa
 	const replacedCount = isInvalidated ? shard.messages.getAll().length : 0;
 	const page = await fetchNewestPages(client, conversation, Math.max(unreadCount, replacedCount));
 	if (shard.cursor.get()) refreshMessageQueries(client);
+	eraseUnconfirmedMedia(client, conversation.id, page.messages);
 	shard.messages.runTransaction(() => {
 		for (const message of shard.messages.getAll()) shard.messages.delete(message.id);
 		storeMessages(client, shard, page.messages, {

@@ -54,7 +54,7 @@ export function getUnsentMessage(item: OutboxItem, senderId: string): Message {
 		body: null,
 		systemEvent: null,
 		mediaId: null,
-		media: null,
+		media: item.media ?? null,
 		replyToId: null,
 		forwardedFromId: null,
 		pinned: false,

@@ -3,8 +3,15 @@ import type { ServerContext } from "@tern/server/context";
 import { upsertDirectConversation } from "@tern/server/conversations/queries";
 import type { Database } from "@tern/server/core/database";
 import { updateMembership } from "@tern/server/memberships/queries";
-import { insertMessages } from "@tern/server/messages/insert-messages";
+import { insertMessages, type NewMessage } from "@tern/server/messages/insert-messages";
 import { SEED_ACCOUNTS, type SeedAccount } from "./accounts";
+import {
+	createSeedDocument,
+	createSeedPhoto,
+	createSeedVoice,
+	type SeedAttachment,
+	storeSeedAttachment,
+} from "./attachments";
 
 export const HOUR = 60;
 export const DAY = 24 * HOUR;
@@ -16,7 +23,7 @@ interface SeedChat {
 	unreadCount?: number;
 	/** For the first member. */
 	settings?: { pinned?: boolean; muted?: boolean };
-	messages: [minutesAgo: number, sender: SeedAccount, body: string][];
+	messages: [minutesAgo: number, sender: SeedAccount, content: string | SeedAttachment][];
 }
 
 const DIRECT_CHATS: SeedChat[] = [
@@ -27,10 +34,12 @@ const DIRECT_CHATS: SeedChat[] = [
 			[DAY + 95, maya, "Are you around this weekend?"],
 			[DAY + 90, alex, "Saturday is wide open. What are you plotting?"],
 			[DAY + 88, maya, "Tell you tomorrow 🙂"],
+			[16, maya, createSeedPhoto("lighthouse")],
 			[16, maya, "Lighthouse on Saturday?"],
 			[14, alex, "Yes! That light is unreal"],
 			[14, alex, "Who's getting tickets?"],
 			[11, maya, "Ferry leaves Pier 4 on Saturday at 8:15. Times are at example.com/ferry"],
+			[10, maya, createSeedVoice(24)],
 			[10, maya, "Can you book by tomorrow? I'll bring lunch 🥪"],
 			[6, alex, "Deal, leave it with me"],
 			[5, alex, "See you at the pier"],
@@ -51,6 +60,7 @@ const DIRECT_CHATS: SeedChat[] = [
 		members: [alex, kenji],
 		messages: [
 			[5 * HOUR, kenji, "I've read the proposal. Two small questions about the budget."],
+			[5 * HOUR, kenji, createSeedDocument("Launch budget.csv", "Item,Cost\nVenue,1200\nCatering,850\nPrint,240\n")],
 			[4 * HOUR, alex, "Happy to go through them. Thursday?"],
 			[2 * HOUR, kenji, "Thursday works for me"],
 		],
@@ -60,6 +70,8 @@ const DIRECT_CHATS: SeedChat[] = [
 		unreadCount: 1,
 		settings: { muted: true },
 		messages: [
+			[3 * DAY + 9, ines, createSeedPhoto("morningRidges")],
+			[3 * DAY + 4, alex, createSeedPhoto("eveningRidges")],
 			[3 * DAY, alex, "How do I say “see you soon” in Portuguese?"],
 			[2 * DAY, ines, "Até já! You're getting good at this"],
 		],
@@ -97,7 +109,18 @@ export async function markSeedMessagesRead(
 	);
 }
 
-export async function seedDirectChats({ database }: ServerContext): Promise<void> {
+async function createContentFields(
+	context: ServerContext,
+	senderId: string,
+	content: string | SeedAttachment,
+): Promise<Pick<NewMessage, "kind" | "body" | "mediaId">> {
+	if (typeof content === "string") return { kind: "text", body: content };
+	const { id, kind } = await storeSeedAttachment(context, senderId, content);
+	return { kind, mediaId: id };
+}
+
+export async function seedDirectChats(context: ServerContext): Promise<void> {
+	const { database } = context;
 	for (const { members, messages, unreadCount = 0, settings = {} } of DIRECT_CHATS) {
 		const conversationId = await upsertDirectConversation(
 			database,
@@ -105,10 +128,11 @@ export async function seedDirectChats({ database }: ServerContext): Promise<void
 			members[1].id,
 			getPastTime(30 * DAY),
 		);
-		for (const [minutesAgo, sender, body] of messages) {
+		for (const [minutesAgo, sender, content] of messages) {
+			const fields = await createContentFields(context, sender.id, content);
 			await insertMessages(
 				database,
-				[{ conversationId, senderId: sender.id, clientId: randomUUID(), kind: "text", body }],
+				[{ conversationId, senderId: sender.id, clientId: randomUUID(), ...fields }],
 				getPastTime(minutesAgo),
 			);
 		}

@@ -19,6 +19,8 @@ jest.mock("expo-crypto/build/aes/ExpoCryptoAES", () => jest.requireActual("expo-
 jest.mock("expo-crypto/build/ExpoCrypto", () => jest.requireActual("expo-crypto/build/ExpoCrypto.web"));
 // jest-expo stubs the native module behind expo/fetch. Node's own fetch streams in the same way.
 jest.mock("expo/fetch", () => ({ fetch: require("node:vm").runInThisContext("fetch") }));
+// jest-expo has no mock for the native video player.
+jest.mock("expo-video", () => ({}));
 jest.mock("expo-localization", () => ({
 	getLocales: () => [{ languageTag: "en-US", languageCode: "en", regionCode: "US" }],
 	getCalendars: () => [{ timeZone: "UTC", uses24hourClock: true, firstWeekday: 2 }],
