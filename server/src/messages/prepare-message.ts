@@ -40,7 +40,7 @@ async function copyForwardedContent(
 ): Promise<NewMessage> {
 	const original = await findVisibleMessage(database, senderId, clock.now(), forwardedFromId);
 	if (!original || original.deleted)
-		throw new ApiError("not_found", `forwardedFromId=${forwardedFromId} does not exist`);
+		throw new ApiError("message_gone", `forwardedFromId=${forwardedFromId} is deleted or not visible`);
 	if (!canForwardMessage(original))
 		throw new ApiError("forbidden", `forwardedFromId=${forwardedFromId} is a disappearing or system message`);
 	const { poll } = original;
