@@ -101,12 +101,12 @@ async function runStep(name, parameters) {
 	}
 }
 
-/** Leaves out a message's `status`, which a device derives from receipts. */
+/** Leaves out `status`, which a device derives from receipts. An absent own reaction or vote means none. */
 function selectChatState(conversation, messages) {
 	return {
 		...pick(conversation, ["role", "memberCount", "unreadCount"]),
 		lastMessage: conversation.lastMessage && pick(conversation.lastMessage, ["id", "body", "deleted"]),
-		messages: messages.map((message) => omit(message, ["status"])),
+		messages: messages.map((message) => ({ ownReaction: null, ownOptionIndexes: [], ...omit(message, ["status"]) })),
 	};
 }
 
