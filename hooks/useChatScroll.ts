@@ -20,9 +20,11 @@ interface ChatScroll {
 export function useChatScroll(
 	listRef: RefObject<FlashListRef<ChatRow> | null>,
 	rows: ChatRow[],
-	jump?: ChatJump,
+	jump: ChatJump | undefined,
+	isDetached: boolean,
 ): ChatScroll {
-	const [isAtLatest, setIsAtLatest] = useState(true);
+	const [isAtEnd, setIsAtEnd] = useState(true);
+	const isAtLatest = isAtEnd && !isDetached;
 	const [initialIndex] = useState(() =>
 		jump ? findMessageRowIndex(rows, jump.messageId) : rows.findIndex((row) => row.type === "unread"),
 	);
@@ -39,7 +41,7 @@ export function useChatScroll(
 		isAtLatest,
 		initialScrollIndex: initialIndex >= 0 ? initialIndex : undefined,
 		handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-			setIsAtLatest(contentSize.height - layoutMeasurement.height - contentOffset.y < LATEST_DISTANCE);
+			setIsAtEnd(contentSize.height - layoutMeasurement.height - contentOffset.y < LATEST_DISTANCE);
 		},
 		handleLayout({ nativeEvent: { layout } }) {
 			if (isAtLatest && layout.height < listHeightRef.current) listRef.current?.scrollToEnd({ animated: false });

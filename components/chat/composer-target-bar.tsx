@@ -2,6 +2,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { DiscardGuard } from "@/components/ui/discard-guard";
 import { IconButton } from "@/components/ui/icon-button";
 import type { ComposerTarget } from "@/contexts/chat-context";
 import { SPACING } from "@/theme/metrics";
@@ -32,6 +33,7 @@ export function ComposerTargetBar({ conversationId, target, onCancel }: Composer
 				variant="plain"
 				onPress={onCancel}
 			/>
+			<DiscardGuard hasChanges={isEditing} />
 		</View>
 	);
 }

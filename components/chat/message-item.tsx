@@ -1,4 +1,4 @@
-import { memo, type ReactNode, type RefObject, use, useLayoutEffect, useRef } from "react";
+import { memo, type ReactNode, type RefObject, use, useLayoutEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import Animated, { FadeIn, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { SENDER_COLUMN_WIDTH, SenderAvatar } from "@/components/groups/message-sender";
@@ -19,6 +19,8 @@ const ARRIVAL_DISTANCE = 12;
 export interface MenuTarget {
 	rowKey: string;
 	bubbleRef: RefObject<View | null>;
+	/** Hides the row while the menu draws a copy of its bubble. */
+	setIsLifted(isLifted: boolean): void;
 }
 
 interface MessageItemProps extends MessageBubbleProps {
@@ -42,6 +44,7 @@ export const MessageItem = memo(function MessageItem({
 	const { message, status, isRunStart, showsSender, showsAvatar } = bubbleProps;
 	const isOwn = status !== undefined;
 	const bubbleRef = useRef<View>(null);
+	const [isLifted, setIsLifted] = useState(false);
 	const setComposerTarget = use(SetComposerTargetContext);
 	const handleReply =
 		canReply && isActionableMessage(message)
@@ -61,7 +64,7 @@ export const MessageItem = memo(function MessageItem({
 
 	return (
 		<Animated.View role="listitem" style={[isRunStart ? styles.runStartRow : styles.row, arrivalStyle]}>
-			<View>
+			<View style={isLifted && styles.liftedRow}>
 				{isHighlighted && <Animated.View entering={FadeIn.duration(MOTION.fadeMs)} style={styles.highlight} />}
 				<SwipeToReply
 					onReply={handleReply}
@@ -70,7 +73,7 @@ export const MessageItem = memo(function MessageItem({
 					<MessageMenuTrigger
 						ref={bubbleRef}
 						hasControls={message.kind !== "text" || message.replyToId !== null}
-						onOpenMenu={() => onOpenMenu({ rowKey, bubbleRef })}
+						onOpenMenu={() => onOpenMenu({ rowKey, bubbleRef, setIsLifted })}
 						onReply={handleReply}
 					>
 						<MessageBubble {...bubbleProps} />
@@ -87,6 +90,7 @@ export const MessageItem = memo(function MessageItem({
 const useStyles = createStylesHook((colors) => ({
 	row: { paddingTop: SPACING.xxs },
 	runStartRow: { paddingTop: SPACING.md },
+	liftedRow: { opacity: 0 },
 	content: { alignItems: "flex-start", paddingHorizontal: SPACING.lg },
 	indentedContent: { paddingLeft: SPACING.lg + SENDER_COLUMN_WIDTH },
 	ownContent: { alignItems: "flex-end" },

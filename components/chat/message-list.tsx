@@ -3,6 +3,7 @@ import type { Conversation } from "@tern/protocol/conversations";
 import { type ReactElement, type ReactNode, useCallback, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { SystemMessage } from "@/components/groups/system-message";
+import { OverlayModal } from "@/components/ui/overlay";
 import { Spinner } from "@/components/ui/spinner";
 import { useChatArrivals } from "@/hooks/useChatArrivals";
 import { useChatHighlight } from "@/hooks/useChatHighlight";
@@ -31,19 +32,22 @@ interface MessageListProps {
 
 export function MessageList({ conversation, shard, rows, history, jump, onJumpToLatest }: MessageListProps): ReactNode {
 	const listRef = useRef<FlashListRef<ChatRow>>(null);
-	const scroll = useChatScroll(listRef, rows, jump);
+	const scroll = useChatScroll(listRef, rows, jump, history.isDetached);
 	const highlight = useChatHighlight(listRef, rows, jump);
 	const consumeArrival = useChatArrivals(conversation.lastChangeId);
 	const [menuTarget, setMenuTarget] = useState<MenuTarget>();
 	const menuRow = rows.find((row) => row.key === menuTarget?.rowKey);
-	const isAtLatest = scroll.isAtLatest && !history.isDetached;
-	useMarkRead(conversation, shard, isAtLatest);
+	useMarkRead(conversation, shard, scroll.isAtLatest);
 
 	const handleOpenMenu = useCallback((target: MenuTarget) => {
 		playHaptic("medium");
 		Keyboard.dismiss();
 		setMenuTarget(target);
 	}, []);
+
+	function handleCloseMenu(): void {
+		setMenuTarget(undefined);
+	}
 
 	function renderRow(row: ChatRow): ReactElement {
 		switch (row.type) {
@@ -92,19 +96,16 @@ export function MessageList({ conversation, shard, rows, history, jump, onJumpTo
 				contentContainerStyle={styles.content}
 			/>
 			{history.isLoading && <Spinner style={styles.spinner} />}
-			{!isAtLatest && (
+			{!scroll.isAtLatest && (
 				<ScrollToLatestButton
 					unreadCount={conversation.unreadCount}
 					onPress={history.isDetached ? onJumpToLatest : scroll.scrollToLatest}
 				/>
 			)}
 			{menuTarget && menuRow?.type === "message" && (
-				<MessageMenu
-					conversation={conversation}
-					row={menuRow}
-					bubbleRef={menuTarget.bubbleRef}
-					onClose={() => setMenuTarget(undefined)}
-				/>
+				<OverlayModal onClose={handleCloseMenu}>
+					<MessageMenu conversation={conversation} row={menuRow} target={menuTarget} onClose={handleCloseMenu} />
+				</OverlayModal>
 			)}
 		</View>
 	);

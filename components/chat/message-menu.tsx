@@ -1,15 +1,16 @@
 import type { Conversation } from "@tern/protocol/conversations";
-import { type ReactNode, type RefObject, useLayoutEffect, useState } from "react";
+import { type ReactNode, useLayoutEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Overlay } from "@/components/ui/overlay";
 import type { MessageRow } from "@/src/utils/chat-rows";
 import { isActionableMessage } from "@/src/utils/messages";
-import { MOTION, RADIUS, SPACING } from "@/theme/metrics";
+import { MOTION, SPACING } from "@/theme/metrics";
+import { LiftedBubble } from "./lifted-bubble";
 import { MessageActionList } from "./message-action-list";
 import { type MessageAction, useMessageActions } from "./message-actions";
-import { MessageBubble } from "./message-bubble";
+import type { MenuTarget } from "./message-item";
 import { useToggleReaction } from "./message-reactions";
 import { ReactionBar } from "./reaction-bar";
 
@@ -20,12 +21,16 @@ interface MessageMenuProps {
 	conversation: Conversation;
 	row: MessageRow;
 	/** The bubble in the list. Its lifted copy is drawn over it, or higher when the menu needs the room. */
-	bubbleRef: RefObject<View | null>;
+	target: MenuTarget;
 	onClose(): void;
 }
 
-export function MessageMenu({ conversation, row, bubbleRef, onClose }: MessageMenuProps): ReactNode {
-	const { key, type, ...bubbleProps } = row;
+export function MessageMenu({
+	conversation,
+	row,
+	target: { bubbleRef, setIsLifted },
+	onClose,
+}: MessageMenuProps): ReactNode {
 	const { message, status } = row;
 	const insets = useSafeAreaInsets();
 	const actions = useMessageActions(conversation, message);
@@ -69,9 +74,7 @@ export function MessageMenu({ conversation, row, bubbleRef, onClose }: MessageMe
 				style={[styles.column, status && styles.ownColumn, { marginBottom: insets.bottom + SPACING.lg }, animatedStyle]}
 			>
 				{canReact && <ReactionBar selectedCode={message.ownReaction} onSelect={handleReaction} />}
-				<View aria-hidden style={[styles.bubble, { width: bubbleFrame?.width }]}>
-					<MessageBubble {...bubbleProps} />
-				</View>
+				<LiftedBubble row={row} width={bubbleFrame?.width} setIsLifted={setIsLifted} />
 				<MessageActionList actions={actions} onSelect={handleAction} />
 			</Animated.View>
 		</Overlay>
@@ -82,6 +85,4 @@ const styles = StyleSheet.create({
 	spacer: { flexGrow: 1, pointerEvents: "none" },
 	column: { flexShrink: 1, alignItems: "flex-start", gap: SPACING.md, paddingHorizontal: SPACING.lg },
 	ownColumn: { alignItems: "flex-end" },
-	// A tall bubble is cut off before the menu has to scroll.
-	bubble: { flexShrink: 1_000, minHeight: 36, overflow: "hidden", borderRadius: RADIUS.xs, pointerEvents: "none" },
 });

@@ -1,5 +1,6 @@
 import type { InfiniteData, QueryFilters } from "@tanstack/react-query";
 import type { Message } from "@tern/protocol/messages";
+import { isEqual } from "es-toolkit";
 import { getPinnedMessagesQuery, type MessageList } from "@/src/api/message-queries";
 import type { AppClient } from "@/src/client";
 
@@ -19,7 +20,10 @@ function transformQueriedMessages({ queryClient }: AppClient, transform: (messag
 	function transformQueries(): void {
 		queryClient.setQueriesData<MessageQueryData>(MESSAGE_QUERIES, (data) => {
 			if (!data) return undefined;
-			return "pages" in data ? { ...data, pages: data.pages.map(transformList) } : transformList(data);
+			const nextData: MessageQueryData =
+				"pages" in data ? { ...data, pages: data.pages.map(transformList) } : transformList(data);
+			// Writing equal data would mark an invalidated query as fresh.
+			return isEqual(nextData, data) ? undefined : nextData;
 		});
 	}
 

@@ -1,0 +1,33 @@
+import { type ReactNode, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import type { MessageRow } from "@/src/utils/chat-rows";
+import { RADIUS } from "@/theme/metrics";
+import { MessageBubble } from "./message-bubble";
+
+interface LiftedBubbleProps {
+	row: MessageRow;
+	/** The width of the bubble in the list. */
+	width?: number;
+	setIsLifted(isLifted: boolean): void;
+}
+
+/** The menu's copy of a bubble. The original is hidden for as long as this is mounted. */
+export function LiftedBubble({ row, width, setIsLifted }: LiftedBubbleProps): ReactNode {
+	const { key, type, ...bubbleProps } = row;
+
+	useEffect(() => {
+		setIsLifted(true);
+		return () => setIsLifted(false);
+	}, [setIsLifted]);
+
+	return (
+		<View aria-hidden style={[styles.bubble, { width }]}>
+			<MessageBubble {...bubbleProps} />
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	// A tall bubble is cut off before the menu has to scroll.
+	bubble: { flexShrink: 1_000, minHeight: 36, overflow: "hidden", borderRadius: RADIUS.xs, pointerEvents: "none" },
+});
