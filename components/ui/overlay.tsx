@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { createContext, type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -15,12 +15,24 @@ interface OverlayProps {
 	children: ReactNode;
 }
 
+const IsInOverlayModalContext = createContext(false);
+
+/** One native modal for overlays that replace each other. iOS cannot present a modal while it dismisses another. */
+export function OverlayModal({ onClose, children }: Omit<OverlayProps, "style">): ReactNode {
+	return (
+		<Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+			<IsInOverlayModalContext value>{children}</IsInOverlayModalContext>
+		</Modal>
+	);
+}
+
 /** The base of every sheet, dialog and menu. It is open for as long as it is mounted. */
 export function Overlay({ onClose, style, children }: OverlayProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
-	return (
-		<Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+	const isInModal = use(IsInOverlayModalContext);
+	const content = (
+		<IsInOverlayModalContext value={false}>
 			<GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
 				<Animated.View entering={FadeIn.duration(MOTION.fadeMs)} style={[StyleSheet.absoluteFill, styles.backdrop]}>
 					<Pressable role="button" aria-label={t("common.dismiss")} onPress={onClose} style={styles.fill} />
@@ -31,8 +43,9 @@ export function Overlay({ onClose, style, children }: OverlayProps): ReactNode {
 				{/* A native modal covers the root's toasts. */}
 				<ToastHost />
 			</GestureHandlerRootView>
-		</Modal>
+		</IsInOverlayModalContext>
 	);
+	return isInModal ? content : <OverlayModal onClose={onClose}>{content}</OverlayModal>;
 }
 
 const useStyles = createStylesHook((colors) => ({

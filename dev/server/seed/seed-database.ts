@@ -4,6 +4,7 @@ import { seedAssistantThreads } from "./assistant-threads";
 import { seedCalls } from "./calls";
 import { seedDirectChats } from "./direct-chats";
 import { seedGroupChats } from "./group-chats";
+import { seedMessageActions } from "./message-actions";
 
 /** Does nothing to a database that has any user. */
 export async function seedDatabase(server: DevServer): Promise<void> {
@@ -15,4 +16,5 @@ export async function seedDatabase(server: DevServer): Promise<void> {
 	await seedDirectChats(context);
 	await seedGroupChats(context);
 	await seedCalls(context);
+	await seedMessageActions(context);
 }
