@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from "node:crypto";
 import type { AuthorizationSettings } from "@tern/protocol/calendars";
-import { readConsentLink } from "../../../consent-link";
+import { readConsentLink } from "./consent-link";
 
 /** Acts as the app and its user: opens a fake provider's consent page as `email` and chooses Allow. */
 export async function grantConsent(

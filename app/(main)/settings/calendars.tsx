@@ -1,0 +1,51 @@
+import { HOSTED_PROVIDERS } from "@tern/protocol/calendars";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ConnectionBanner } from "@/components/connection-banner";
+import { CalendarLinkCard } from "@/components/planner/calendar-link-card";
+import { IconButton } from "@/components/ui/icon-button";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { Text } from "@/components/ui/text";
+import { useClient } from "@/contexts/session-context";
+import { useAction } from "@/hooks/useAction";
+import { useCalendarLinks } from "@/hooks/useCalendarLinks";
+import { syncAllCalendars } from "@/src/actions/calendar-links";
+import { showToast } from "@/src/utils/toast";
+
+export default function CalendarsRoute(): ReactNode {
+	const { t } = useTranslation();
+	const client = useClient();
+	const hasActiveLink = useCalendarLinks().some(({ state }) => state === "active");
+	const sync = useAction(async () => {
+		await syncAllCalendars(client);
+		showToast(t("planner.links.syncStarted"));
+	});
+
+	return (
+		<Screen>
+			<ScreenHeader title={t("planner.links.title")}>
+				{hasActiveLink && (
+					<IconButton
+						icon={RefreshCw}
+						label={t("planner.links.syncNow")}
+						disabled={sync.isPending}
+						onPress={sync.run}
+					/>
+				)}
+			</ScreenHeader>
+			<ConnectionBanner message={t("planner.offlineMessage")} />
+			<ScrollContent>
+				{HOSTED_PROVIDERS.map((provider) => (
+					<CalendarLinkCard key={provider} provider={provider} />
+				))}
+				<CalendarLinkCard provider="device" />
+				<Text variant="caption" color="textSecondary" isCentered>
+					{t("planner.links.explanation")}
+				</Text>
+			</ScrollContent>
+		</Screen>
+	);
+}

@@ -1,0 +1,131 @@
+import { MAX_TASK_NOTES_LENGTH, MAX_TASK_TITLE_LENGTH, type Task, taskFieldsSchema } from "@tern/protocol/tasks";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Trash from "lucide-react-native/icons/trash";
+import { type ReactNode, useEffect, useState } from "react";
+import { Controller, useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { navigateBack } from "@/components/ui/back-button";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { DiscardGuard } from "@/components/ui/discard-guard";
+import { FormField } from "@/components/ui/form-field";
+import { IconButton } from "@/components/ui/icon-button";
+import { Screen } from "@/components/ui/screen";
+import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { useClient } from "@/contexts/session-context";
+import { useValidatedForm } from "@/hooks/useValidatedForm";
+import { createTask, deleteTask, saveEditedTask } from "@/src/actions/tasks";
+import { playHaptic } from "@/src/utils/haptics";
+import { convertToLocalDateTime, localDateTimeSchema } from "@/src/utils/local-date-time";
+import { SPACING } from "@/theme/metrics";
+import { DeadlineField, getDefaultDeadline } from "./deadline-field";
+import { ProgressField } from "./progress-field";
+
+const formSchema = taskFieldsSchema.pick({ title: true, notes: true }).extend({
+	deadline: localDateTimeSchema.nullable(),
+	completion: taskFieldsSchema.pick({ progress: true, status: true }),
+});
+
+interface TaskEditorProps {
+	/** As it was when the editor opened. Omitted for a new task. */
+	task?: Task;
+	/** The day on which a new task is due at first. */
+	date?: string;
+}
+
+export function TaskEditor({ task, date }: TaskEditorProps): ReactNode {
+	const { t } = useTranslation();
+	const client = useClient();
+	const [isFinished, setIsFinished] = useState(false);
+	const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+	const defaultDeadline = date ? getDefaultDeadline(date) : null;
+
+	const { control, ...form } = useValidatedForm({
+		schema: formSchema,
+		defaultValues: {
+			title: task?.title ?? "",
+			notes: task?.notes ?? "",
+			deadline: task?.deadline ? convertToLocalDateTime(task.deadline) : defaultDeadline,
+			completion: { progress: task?.progress ?? 0, status: task?.status ?? "open" },
+		},
+		async onSubmit({ completion, ...fields }) {
+			if (task) await saveEditedTask(client, task, { ...fields, ...completion });
+			else await createTask(client, { ...fields, ...completion });
+			playHaptic("success");
+			setIsFinished(true);
+		},
+	});
+	const { isDirty } = useFormState({ control });
+
+	// Leaves after the render that switches the discard guard off.
+	useEffect(() => {
+		if (isFinished) navigateBack();
+	}, [isFinished]);
+
+	return (
+		<Screen>
+			<ScreenHeader title={t(task ? "planner.editor.editTitle" : "planner.newTask")}>
+				{task && (
+					<IconButton icon={Trash} label={t("planner.editor.delete")} onPress={() => setIsConfirmingDeletion(true)} />
+				)}
+			</ScreenHeader>
+			<ScrollContent>
+				<View style={styles.fields}>
+					<FormField
+						control={control}
+						name="title"
+						label={t("planner.editor.title")}
+						placeholder={t("planner.editor.titlePlaceholder")}
+						invalidText={t("planner.editor.invalidTitle", { maxLength: MAX_TASK_TITLE_LENGTH })}
+						autoFocus={!task}
+						returnKeyType="done"
+					/>
+					<FormField
+						control={control}
+						name="notes"
+						label={t("planner.editor.notes")}
+						placeholder={t("planner.editor.notesPlaceholder")}
+						invalidText={t("planner.editor.invalidNotes", { maxLength: MAX_TASK_NOTES_LENGTH })}
+						multiline
+						style={styles.notes}
+					/>
+					<Controller
+						control={control}
+						name="deadline"
+						render={({ field }) => <DeadlineField value={field.value} onChange={field.onChange} />}
+					/>
+					<Controller
+						control={control}
+						name="completion"
+						render={({ field }) => <ProgressField value={field.value} onChange={field.onChange} />}
+					/>
+				</View>
+				{form.errorText !== undefined && (
+					<Banner variant="danger" icon={CircleAlert}>
+						{form.errorText}
+					</Banner>
+				)}
+				<Button label={t("common.save")} isBusy={form.isSubmitting} disabled={isFinished} onPress={form.submitForm} />
+			</ScrollContent>
+			<DiscardGuard hasChanges={isDirty && !isFinished} />
+			{task && isConfirmingDeletion && (
+				<ConfirmDialog
+					title={t("planner.editor.deleteTitle")}
+					message={t("planner.editor.deleteMessage")}
+					confirmLabel={t("common.delete")}
+					isDestructive
+					onConfirm={() => deleteTask(client, task.id).then(() => setIsFinished(true))}
+					onClose={() => setIsConfirmingDeletion(false)}
+				/>
+			)}
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	fields: { flexGrow: 1, gap: SPACING.xl },
+	notes: { minHeight: 104, maxHeight: 240, textAlignVertical: "top" },
+});
