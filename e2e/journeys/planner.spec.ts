@@ -1,3 +1,5 @@
+import { createTask } from "@tern/server/planner/tasks";
+import { SEED_ACCOUNTS } from "../../dev/server/seed/accounts";
 import { getButton } from "../support/chat";
 import { expect, test } from "../support/fixtures";
 import {
@@ -72,5 +74,19 @@ test.describe("in Berlin", () => {
 
 		await expect(page.getByText(/^[1-4]:00( AM)?$/)).toContainText(["1:00", "3:00", "4:00"]);
 		await expect(page.getByText(/^2:00( AM)?$/)).toHaveCount(0);
+	});
+});
+
+test.describe("in New York", () => {
+	test.use({ timezoneId: "America/New_York" });
+
+	test("a deadline set in Berlin shows in local time", async ({ openSignedInDevice, server }) => {
+		await createTask(server.context, SEED_ACCOUNTS.alex.id, {
+			title: "Stand-up",
+			deadline: "2027-03-29T07:00:00.000Z",
+		});
+		const page = await openSignedInDevice("alex");
+		await openTab(page, "Planner");
+		await expect(getTaskRow(page, "Stand-up")).toContainText("3:00");
 	});
 });

@@ -9,7 +9,7 @@ import {
 import { parseTaskId } from "@tern/protocol/task-events";
 import type { Task } from "@tern/protocol/tasks";
 import { differenceBy } from "es-toolkit";
-import type { DeviceEvent } from "@/src/services/device-calendar/types";
+import type { DeviceEvent } from "../services/device-calendar/types";
 
 interface AgendaSources {
 	tasks: readonly Task[];

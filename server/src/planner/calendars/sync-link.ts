@@ -43,7 +43,7 @@ export async function syncCalendarLink(context: ServerContext, linkId: string): 
 	try {
 		const session = await openLinkSession(context, link);
 		hasEventChanges = await pullEvents(context, session);
-		await syncTasks(context, session);
+		if (await syncTasks(context, session)) hasEventChanges = true;
 		await recordSyncSuccess(database, linkId, clock.now());
 	} catch (error) {
 		if (hasFailureCode(error, "invalid_grant")) await expireLink(database, linkId);

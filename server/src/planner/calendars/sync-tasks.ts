@@ -49,11 +49,11 @@ async function syncTask(
 	await deleteMapping(database, link.id, taskId);
 }
 
-/** Merges every changed task with its event in one linked calendar. */
-export async function syncTasks(context: ServerContext, session: LinkSession): Promise<void> {
+/** Merges every changed task with its event in one linked calendar. Returns whether it merged any. */
+export async function syncTasks(context: ServerContext, session: LinkSession): Promise<boolean> {
 	const { link } = session;
 	const unsyncedTasks = await listUnsyncedTasks(context.database, link, MAX_TASKS_PER_SYNC);
-	if (unsyncedTasks.length === 0) return;
+	if (unsyncedTasks.length === 0) return false;
 	const { timeZone } = await getUser(context.database, link.userId);
 	let syncedCount = 0;
 	for (const unsyncedTask of unsyncedTasks) {
@@ -67,4 +67,5 @@ export async function syncTasks(context: ServerContext, session: LinkSession): P
 		}
 	}
 	if (unsyncedTasks.length === MAX_TASKS_PER_SYNC && syncedCount > 0) await enqueueLinkSync(context, link.id);
+	return syncedCount > 0;
 }
