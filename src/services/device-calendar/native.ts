@@ -108,7 +108,7 @@ export const nativeDeviceCalendarService: DeviceCalendarService = {
 	async updateEvent(eventId, { title, deadline }) {
 		const event = await Calendar.getEventAsync(eventId);
 		// iOS resets each of these fields when an update omits it.
-		const keptFields = Platform.OS === "ios" && {
+		const preservedFields = Platform.OS === "ios" && {
 			notes: event.notes ?? "",
 			location: event.location ?? "",
 			alarms: event.alarms ?? [],
@@ -116,7 +116,7 @@ export const nativeDeviceCalendarService: DeviceCalendarService = {
 			availability: event.availability,
 		};
 		const times = deadline ? buildEventTimes(deadline) : {};
-		await Calendar.updateEventAsync(eventId, { ...keptFields, title: title ?? event.title, ...times });
+		await Calendar.updateEventAsync(eventId, { ...preservedFields, title: title ?? event.title, ...times });
 		return convertEvent(await Calendar.getEventAsync(eventId));
 	},
 
