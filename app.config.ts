@@ -55,6 +55,10 @@ const config: ExpoConfig = {
 		],
 		["expo-speech-recognition", { speechRecognitionPermission: "Tern turns what you say to Juno into text." }],
 		[
+			"expo-calendar",
+			{ calendarPermission: "Tern shows your events in the planner and adds your tasks to your calendar." },
+		],
+		[
 			"expo-notifications",
 			{ icon: "./assets/splash.png", color: "#07707F", enableBackgroundRemoteNotifications: true },
 		],

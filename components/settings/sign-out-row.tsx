@@ -4,13 +4,18 @@ import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { ListRow } from "@/components/ui/list-row";
 import { useClient } from "@/contexts/session-context";
-import { useRecords } from "@/hooks/useStore";
+import { useRecords, useStoreValue } from "@/hooks/useStore";
 import { signOut } from "@/src/actions/session";
 
 export function SignOutRow(): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
 	const unsentCount = useRecords(client.stores.outbox).length;
+	const hasUnsentTasks = useStoreValue(client.stores.planner.pendingMutations).length > 0;
+	const warnings = [
+		unsentCount > 0 && t("settings.signOut.unsentMessage", { count: unsentCount }),
+		hasUnsentTasks && t("planner.signOutWarning"),
+	].filter(Boolean);
 	const [isConfirming, setIsConfirming] = useState(false);
 	return (
 		<>
@@ -18,13 +23,9 @@ export function SignOutRow(): ReactNode {
 			{isConfirming && (
 				<ConfirmDialog
 					title={t("settings.signOut.title")}
-					message={
-						unsentCount > 0
-							? t("settings.signOut.unsentMessage", { count: unsentCount })
-							: t("settings.signOut.message")
-					}
+					message={warnings.join(" ") || t("settings.signOut.message")}
 					confirmLabel={t("settings.signOut.label")}
-					isDestructive={unsentCount > 0}
+					isDestructive={warnings.length > 0}
 					onConfirm={() => signOut(client)}
 					onClose={() => setIsConfirming(false)}
 				/>

@@ -9,11 +9,12 @@ import { Text } from "./text";
 interface ChipProps {
 	label: string;
 	count?: number;
+	countColor?: "accent" | "danger";
 	isSelected: boolean;
 	onPress(): void;
 }
 
-export function Chip({ label, count = 0, isSelected, onPress }: ChipProps): ReactNode {
+export function Chip({ label, count = 0, countColor = "accent", isSelected, onPress }: ChipProps): ReactNode {
 	const styles = useStyles();
 
 	function handlePress(): void {
@@ -33,7 +34,7 @@ export function Chip({ label, count = 0, isSelected, onPress }: ChipProps): Reac
 				{label}
 			</Text>
 			{count > 0 && (
-				<Text variant="bodySmall" weight="semibold" color={isSelected ? "accentOnPrimary" : "accent"}>
+				<Text variant="bodySmall" weight="semibold" color={isSelected ? "accentOnPrimary" : countColor}>
 					{count}
 				</Text>
 			)}

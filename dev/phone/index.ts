@@ -1,6 +1,7 @@
 import { createNativeServices } from "@/src/services/native-services";
 import { startApp } from "@/start-app";
 import { getDevApiUrl } from "../api-url";
+import { createPhoneAuthBrowserService } from "../services/fake-auth-browser";
 import { createPreviewPushService } from "../services/preview-push";
 import { createPhoneDevice } from "../services/preview-services";
 
@@ -8,5 +9,6 @@ const apiUrl = getDevApiUrl();
 
 startApp({
 	...createNativeServices(apiUrl),
+	authBrowser: createPhoneAuthBrowserService(apiUrl),
 	push: createPreviewPushService(apiUrl, createPhoneDevice()),
 });

@@ -1,10 +1,12 @@
 import { nativeAppStateService } from "@/src/services/app-state/native";
 import { nativeNetworkService } from "@/src/services/network/native";
 import type { Services } from "@/src/services/types";
+import { createPhoneAuthBrowserService } from "./fake-auth-browser";
 import { createFakeCallServices } from "./fake-call-services";
 import { createFakeContactsService } from "./fake-contacts";
 import { fakeDateTimePickerService } from "./fake-date-time-picker";
 import type { FakeDevice } from "./fake-device";
+import { createFakeDeviceCalendarService } from "./fake-device-calendar";
 import { createFakeMediaServices } from "./fake-media";
 import { createFakePushService } from "./fake-push";
 import { createFakeSpeechRecognitionService, fakeSpeechSynthesisService } from "./fake-speech";
@@ -18,8 +20,10 @@ export function createFakeServices(apiUrl: string, device: FakeDevice): Services
 		...createFakeMediaServices(device),
 		apiUrl,
 		appState: nativeAppStateService,
+		authBrowser: createPhoneAuthBrowserService(apiUrl),
 		contacts: createFakeContactsService(device),
 		dateTimePicker: fakeDateTimePickerService,
+		deviceCalendar: createFakeDeviceCalendarService(device),
 		network: nativeNetworkService,
 		push: createFakePushService(apiUrl, device),
 		secureStorage: createSeededKeychain(device.storage),

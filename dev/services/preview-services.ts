@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Alert, Platform } from "react-native";
 import type { Services } from "@/src/services/types";
 import { createBrowserCallServices } from "./browser-calls/browser-call-services";
+import { popupAuthBrowserService } from "./fake-auth-browser";
 import type { FakeDevice } from "./fake-device";
 import { createFakeServices } from "./fake-services";
 import { createFakeStorage } from "./fake-storage";
@@ -32,6 +33,7 @@ export function createPreviewServices(apiUrl: string): Services {
 		...createFakeServices(apiUrl, device),
 		...(Platform.OS === "web" && createBrowserCallServices(device)),
 		...createPreviewMediaServices(device),
+		...(Platform.OS === "web" && { authBrowser: popupAuthBrowserService }),
 		push: createPreviewPushService(apiUrl, device),
 	};
 }

@@ -15,6 +15,7 @@ import media from "./media.json";
 import mediaRoom from "./media-room.json";
 import notifications from "./notifications.json";
 import people from "./people.json";
+import planner from "./planner.json";
 import safety from "./safety.json";
 import search from "./search.json";
 import settings from "./settings.json";
@@ -39,6 +40,7 @@ export const en = {
 	people,
 	safety,
 	search,
+	planner,
 	settings,
 	systemMessages,
 };

@@ -8,9 +8,11 @@ import { startExpiry } from "@/src/sync/expiry";
 import { registerLiveEvents } from "@/src/sync/live-events";
 import { startMediaCache } from "@/src/sync/media-cache";
 import { startOutbox } from "@/src/sync/outbox";
+import { startPlannerSync } from "@/src/sync/planner";
 import { startPresence } from "@/src/sync/presence";
 import { startQueuedFileCleanup } from "@/src/sync/queued-files";
 import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";
+import { startDeviceCalendarSync } from "./device-calendar";
 import { startNotifications } from "./notifications";
 import { startVoiceInterruptions } from "./voice-recording";
 
@@ -37,6 +39,8 @@ export function startBackgroundWork(client: AppClient): Unsubscribe {
 		startQueuedFileCleanup(client),
 		startVoiceInterruptions(client),
 		startNotifications(client),
+		startPlannerSync(client),
+		startDeviceCalendarSync(client),
 		startPresence(client),
 		saveOnAppStateChange(client),
 	);

@@ -1,8 +1,10 @@
 import { nativeAppStateService } from "./app-state/native";
 import { nativeAudioPlayerService } from "./audio-player/native";
+import { nativeAuthBrowserService } from "./auth-browser/native";
 import { createNativeCallServices } from "./call-services/native";
 import { nativeContactsService } from "./contacts/native";
 import { nativeDateTimePickerService } from "./date-time-picker/native";
+import { nativeDeviceCalendarService } from "./device-calendar/native";
 import { nativeFileService } from "./files/native";
 import { nativeMediaPickerService } from "./media-picker/native";
 import { nativeNetworkService } from "./network/native";
@@ -21,8 +23,10 @@ export function createNativeServices(apiUrl: string): Services {
 		apiUrl,
 		appState: nativeAppStateService,
 		audioPlayer: nativeAudioPlayerService,
+		authBrowser: nativeAuthBrowserService,
 		contacts: nativeContactsService,
 		dateTimePicker: nativeDateTimePickerService,
+		deviceCalendar: nativeDeviceCalendarService,
 		files: nativeFileService,
 		mediaPicker: nativeMediaPickerService,
 		network: nativeNetworkService,

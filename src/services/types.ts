@@ -1,8 +1,10 @@
 import type { AppStateService } from "./app-state/types";
 import type { AudioPlayerService } from "./audio-player/types";
+import type { AuthBrowserService } from "./auth-browser/types";
 import type { CallServices } from "./call-services/types";
 import type { ContactsService } from "./contacts/types";
 import type { DateTimePickerService } from "./date-time-picker/types";
+import type { DeviceCalendarService } from "./device-calendar/types";
 import type { FileService } from "./files/types";
 import type { MediaPickerService } from "./media-picker/types";
 import type { NetworkService } from "./network/types";
@@ -19,8 +21,10 @@ export interface Services extends CallServices {
 	apiUrl: string;
 	appState: AppStateService;
 	audioPlayer: AudioPlayerService;
+	authBrowser: AuthBrowserService;
 	contacts: ContactsService;
 	dateTimePicker: DateTimePickerService;
+	deviceCalendar: DeviceCalendarService;
 	files: FileService;
 	mediaPicker: MediaPickerService;
 	network: NetworkService;

@@ -8,6 +8,7 @@ import { createMediaRoomStores, type MediaRoomStores } from "./media-room-stores
 import { type MediaStores, openMediaStores } from "./media-stores";
 import { type MessageCache, openMessageCache } from "./message-cache";
 import type { Persister } from "./persister";
+import { openPlannerStores, type PlannerStores } from "./planner-stores";
 import { createRecordTable, createRecordValue, type RecordTable, type RecordValue } from "./records";
 import type { Appearance, CancelledSend, ConnectionStatus, OutboxItem, PendingRead, SessionEndReason } from "./schema";
 
@@ -38,6 +39,7 @@ export interface ClientStores {
 
 	calls: CallStores;
 	mediaRoom: MediaRoomStores;
+	planner: PlannerStores;
 
 	connectionStatus: RecordValue<ConnectionStatus>;
 	sessionEndReason: RecordValue<SessionEndReason | null>;
@@ -86,6 +88,7 @@ export async function openClientStores(persister: Persister, signedInUser?: User
 
 		calls: createCallStores(account.store),
 		mediaRoom: createMediaRoomStores(),
+		planner: await openPlannerStores(persister),
 
 		connectionStatus: createRecordValue<ConnectionStatus>(memoryStore, "connectionStatus", "connecting"),
 		sessionEndReason: createRecordValue<SessionEndReason | null>(memoryStore, "sessionEndReason", null),

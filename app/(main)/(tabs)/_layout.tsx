@@ -1,4 +1,5 @@
 import { Tabs } from "expo-router/js-tabs";
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Phone from "lucide-react-native/icons/phone";
 import Settings from "lucide-react-native/icons/settings";
@@ -17,6 +18,7 @@ export default function TabsLayout(): ReactNode {
 	const tabs: TabDefinition[] = [
 		{ routeName: "index", label: t("chatList.title"), icon: MessageCircle, badgeCount: unreadChatCount },
 		{ routeName: "calls", label: t("calls.title"), icon: Phone, badgeCount: missedCallCount },
+		{ routeName: "planner", label: t("planner.title"), icon: CalendarCheck },
 		{ routeName: "settings", label: t("settings.title"), icon: Settings },
 	];
 	return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} tabs={tabs} />} />;

@@ -10,6 +10,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { CalendarsRow } from "@/components/planner/calendars-row";
 import { AccountSwitchRow } from "@/components/settings/account-switch-row";
 import { AppearanceRow } from "@/components/settings/appearance-row";
 import { ProfileCard } from "@/components/settings/profile-card";
@@ -70,6 +71,7 @@ export default function SettingsRoute(): ReactNode {
 						hasChevron
 						onPress={() => router.push("/settings/notifications")}
 					/>
+					<CalendarsRow />
 					<AppearanceRow />
 					<ListRow
 						icon={Sparkles}

@@ -5,6 +5,7 @@ import { seedCalls } from "./calls";
 import { seedDirectChats } from "./direct-chats";
 import { seedGroupChats } from "./group-chats";
 import { seedMessageActions } from "./message-actions";
+import { seedPlanner } from "./planner";
 
 /** Does nothing to a database that has any user. */
 export async function seedDatabase(server: DevServer): Promise<void> {
@@ -13,6 +14,7 @@ export async function seedDatabase(server: DevServer): Promise<void> {
 	if (rowCount) return;
 	await seedAccounts(context);
 	await seedAssistantThreads(context);
+	await seedPlanner(server);
 	await seedDirectChats(context);
 	await seedGroupChats(context);
 	await seedCalls(context);
