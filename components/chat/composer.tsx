@@ -4,9 +4,10 @@ import { hasVisibleCharacter } from "@tern/protocol/text";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Check from "lucide-react-native/icons/check";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput, View } from "react-native";
+import { ComposerEmojiButton, ComposerEmojiPanel } from "@/components/emoji/composer-emoji";
 import { MentionSuggestions } from "@/components/groups/mention-suggestions";
 import { VoiceComposer } from "@/components/media/voice-composer";
 import { Banner } from "@/components/ui/banner";
@@ -17,6 +18,7 @@ import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
 import { useComposerInsertion } from "@/hooks/useComposerInsertion";
 import { useComposerText } from "@/hooks/useComposerText";
+import { useEmojiInput } from "@/hooks/useEmojiInput";
 import { editMessage } from "@/src/actions/message-changes";
 import { sendTextMessage } from "@/src/actions/messages";
 import { playHaptic } from "@/src/utils/haptics";
@@ -37,7 +39,7 @@ export function Composer({ conversation, target, onClearTarget }: ComposerProps)
 	const client = useClient();
 	const { text, changeText, replaceText } = useComposerText(conversationId, target);
 	const inputRef = useRef<TextInput>(null);
-	const [cursorIndex, setCursorIndex] = useState(0);
+	const emojiInput = useEmojiInput(inputRef, text, changeText);
 	const isEditing = target?.mode === "edit";
 	const excessLength = text.trim().length - MAX_MESSAGE_LENGTH;
 
@@ -75,7 +77,12 @@ export function Composer({ conversation, target, onClearTarget }: ComposerProps)
 					{t("chat.tooLong", { count: excessLength, maxLength: MAX_MESSAGE_LENGTH })}
 				</Banner>
 			)}
-			<MentionSuggestions conversation={conversation} text={text} cursorIndex={cursorIndex} onChangeText={changeText} />
+			<MentionSuggestions
+				conversation={conversation}
+				text={text}
+				cursorIndex={emojiInput.cursorIndex}
+				onChangeText={changeText}
+			/>
 			{target && <ComposerTargetBar conversationId={conversationId} target={target} onCancel={onClearTarget} />}
 			<VoiceComposer
 				conversationId={conversationId}
@@ -98,9 +105,11 @@ export function Composer({ conversation, target, onClearTarget }: ComposerProps)
 					label={t("chat.messagePlaceholder")}
 					value={text}
 					onChangeText={changeText}
-					onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
+					{...emojiInput.inputProps}
+					trailing={<ComposerEmojiButton emojiInput={emojiInput} />}
 				/>
 			</VoiceComposer>
+			<ComposerEmojiPanel emojiInput={emojiInput} />
 		</View>
 	);
 }

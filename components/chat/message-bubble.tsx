@@ -2,11 +2,13 @@ import Forward from "lucide-react-native/icons/forward";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { LargeEmojiMessage } from "@/components/emoji/large-emoji-message";
 import { SenderName } from "@/components/groups/message-sender";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { MessageRow } from "@/src/utils/chat-rows";
 import { formatTime } from "@/src/utils/dates";
+import { getLargeEmojiCodes } from "@/src/utils/emoji-text";
 import { BUBBLE_PADDING, RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 import { MessageContent } from "./message-content";
@@ -22,6 +24,11 @@ export function MessageBubble({ message, status, isRunStart, showsSender, readCo
 	const time = formatTime(message.createdAt);
 	const timeLabel = message.editedAt ? t("chat.editedAt", { time }) : time;
 	const label = readCount > 0 ? t("groups.readBy", { time: timeLabel, readCount }) : timeLabel;
+	const senderName = showsSender && isRunStart && <SenderName userId={message.senderId} />;
+
+	const isPlainText = message.kind === "text" && !message.replyToId && !message.forwardedFromId;
+	const emojiCodes = isPlainText && getLargeEmojiCodes(message.body ?? "");
+	if (emojiCodes) return <LargeEmojiMessage emojiCodes={emojiCodes} header={senderName} footer={{ label, status }} />;
 
 	return (
 		<View
@@ -31,7 +38,7 @@ export function MessageBubble({ message, status, isRunStart, showsSender, readCo
 				!isRunStart && (isOwn ? styles.continuedOwnBubble : styles.continuedIncomingBubble),
 			]}
 		>
-			{showsSender && isRunStart && <SenderName userId={message.senderId} />}
+			{senderName}
 			{message.forwardedFromId && (
 				<View style={styles.forwardedLabel}>
 					<Icon icon={Forward} color={secondaryColor} size={14} />

@@ -4,6 +4,7 @@ import type { UserProfile } from "@tern/protocol/users";
 import { t } from "i18next";
 import type { ReactElement, ReactNode } from "react";
 import { SectionList, StyleSheet, View } from "react-native";
+import { Emoji } from "@/components/emoji/emoji";
 import { Card } from "@/components/ui/card";
 import { ErrorState } from "@/components/ui/error-state";
 import { ListRow } from "@/components/ui/list-row";
@@ -19,7 +20,6 @@ import { formatDay, formatTime } from "@/src/utils/dates";
 import { getMessagePreview } from "@/src/utils/message-preview";
 import { getDisplayName } from "@/src/utils/names";
 import { SPACING } from "@/theme/metrics";
-import { ReactionEmoji } from "./reaction-emoji";
 
 interface UserEntry {
 	user: UserProfile;
@@ -53,7 +53,7 @@ function renderUser({ user, emojiCode }: UserEntry): ReactElement {
 		<ListRow
 			title={getDisplayName(user)}
 			leading={<UserAvatar user={user} size={36} />}
-			trailing={emojiCode && <ReactionEmoji emojiCode={emojiCode} size={28} />}
+			trailing={emojiCode && <Emoji emojiCode={emojiCode} size={28} />}
 		/>
 	);
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useLayoutEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { EmojiSheet } from "@/components/emoji/emoji-sheet";
 import { Overlay } from "@/components/ui/overlay";
 import type { MessageRow } from "@/src/utils/chat-rows";
 import { isActionableMessage } from "@/src/utils/messages";
@@ -36,6 +37,7 @@ export function MessageMenu({
 	const actions = useMessageActions(conversation, message);
 	const toggleReaction = useToggleReaction(message);
 	const [overlayLabel, setOverlayLabel] = useState<string>();
+	const [isEmojiSheetOpen, setIsEmojiSheetOpen] = useState(false);
 	const [bubbleFrame, setBubbleFrame] = useState<{ y: number; width: number }>();
 	const progress = useSharedValue(0);
 	const animatedStyle = useAnimatedStyle(() => ({
@@ -62,6 +64,7 @@ export function MessageMenu({
 	// Looked up on every render, so that the overlay shows the current message.
 	const overlayAction = actions.find((action) => action.label === overlayLabel);
 	if (overlayAction) return overlayAction.renderOverlay?.(onClose);
+	if (isEmojiSheetOpen) return <EmojiSheet onSelect={handleReaction} onClose={onClose} />;
 
 	const canReact = isActionableMessage(message);
 	const paddingTop = insets.top + SPACING.md;
@@ -73,7 +76,13 @@ export function MessageMenu({
 				pointerEvents="box-none"
 				style={[styles.column, status && styles.ownColumn, { marginBottom: insets.bottom + SPACING.lg }, animatedStyle]}
 			>
-				{canReact && <ReactionBar selectedCode={message.ownReaction} onSelect={handleReaction} />}
+				{canReact && (
+					<ReactionBar
+						selectedCode={message.ownReaction}
+						onSelect={handleReaction}
+						onShowAll={() => setIsEmojiSheetOpen(true)}
+					/>
+				)}
 				<LiftedBubble row={row} width={bubbleFrame?.width} setIsLifted={setIsLifted} />
 				<MessageActionList actions={actions} onSelect={handleAction} />
 			</Animated.View>

@@ -1,19 +1,19 @@
-import { findAnimatedEmoji } from "@tern/protocol/emoji";
 import type { Message } from "@tern/protocol/messages";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
+import { Emoji } from "@/components/emoji/emoji";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
 import { toggleReaction } from "@/src/actions/message-changes";
+import { getEmojiName } from "@/src/utils/emoji-sections";
 import { playHaptic } from "@/src/utils/haptics";
 import { showErrorToast } from "@/src/utils/toast";
 import { MOTION, RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 import { MessageInfoSheet } from "./message-info-sheet";
-import { ReactionEmoji } from "./reaction-emoji";
 
 /** Returns the handler for a tap on a reaction. */
 export function useToggleReaction(message: Message): (emojiCode: string) => void {
@@ -46,7 +46,7 @@ export function MessageReactions({ message, isOwn }: MessageReactionsProps): Rea
 							role="checkbox"
 							aria-checked={isSelected}
 							aria-label={t("chat.reactionCount", {
-								emoji: findAnimatedEmoji(emojiCode)?.unicode ?? emojiCode,
+								emoji: getEmojiName(emojiCode),
 								count: reactionCount,
 							})}
 							accessibilityActions={[{ name: "longpress", label: t("chat.showReactions") }]}
@@ -56,7 +56,7 @@ export function MessageReactions({ message, isOwn }: MessageReactionsProps): Rea
 							onLongPress={() => setIsInfoOpen(true)}
 							style={[styles.chip, isSelected && styles.selectedChip]}
 						>
-							<ReactionEmoji emojiCode={emojiCode} size={20} />
+							<Emoji emojiCode={emojiCode} size={20} playKey={reactionCount} />
 							<Text variant="caption" weight="semibold" color={isSelected ? "accent" : "textPrimary"}>
 								{reactionCount}
 							</Text>

@@ -1,20 +1,23 @@
-import { findAnimatedEmoji } from "@tern/protocol/emoji";
 import { QUICK_REACTION_CODES } from "@tern/protocol/emoji-catalog";
+import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Emoji } from "@/components/emoji/emoji";
+import { IconButton } from "@/components/ui/icon-button";
 import { PressableScale } from "@/components/ui/pressable-scale";
+import { getEmojiName } from "@/src/utils/emoji-sections";
 import { FLOATING_SHADOW, RADIUS, SIZE, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
-import { ReactionEmoji } from "./reaction-emoji";
 
 interface ReactionBarProps {
 	selectedCode?: string | null;
 	onSelect(emojiCode: string): void;
+	onShowAll(): void;
 }
 
 /** The quick reactions above a lifted bubble. */
-export function ReactionBar({ selectedCode, onSelect }: ReactionBarProps): ReactNode {
+export function ReactionBar({ selectedCode, onSelect, onShowAll }: ReactionBarProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	return (
@@ -22,14 +25,15 @@ export function ReactionBar({ selectedCode, onSelect }: ReactionBarProps): React
 			{QUICK_REACTION_CODES.map((emojiCode) => (
 				<PressableScale
 					key={emojiCode}
-					aria-label={t("chat.reactWith", { emoji: findAnimatedEmoji(emojiCode)?.unicode })}
+					aria-label={t("chat.reactWith", { emoji: getEmojiName(emojiCode) })}
 					aria-selected={emojiCode === selectedCode}
 					onPress={() => onSelect(emojiCode)}
 					style={[styles.button, emojiCode === selectedCode && styles.selectedButton]}
 				>
-					<ReactionEmoji emojiCode={emojiCode} size={34} />
+					<Emoji emojiCode={emojiCode} size={34} playKey={emojiCode} />
 				</PressableScale>
 			))}
+			<IconButton icon={Plus} label={t("emoji.moreReactions")} onPress={onShowAll} />
 		</View>
 	);
 }

@@ -8,6 +8,7 @@ import chatList from "./chat-list.json";
 import common from "./common.json";
 import contacts from "./contacts.json";
 import dateTime from "./date-time.json";
+import emoji from "./emoji.json";
 import errors from "./errors.json";
 import groups from "./groups.json";
 import legal from "./legal.json";
@@ -31,6 +32,7 @@ export const en = {
 	common,
 	contacts,
 	dateTime,
+	emoji,
 	errors: errors satisfies Record<ErrorCode, string>,
 	groups,
 	legal,

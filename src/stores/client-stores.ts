@@ -2,6 +2,7 @@ import type { Conversation } from "@tern/protocol/conversations";
 import { DEFAULT_NOTIFICATION_SETTINGS, type NotificationSettings } from "@tern/protocol/push";
 import type { Presence, User, UserProfile } from "@tern/protocol/users";
 import { createStore } from "tinybase";
+import type { SkinTone } from "@/src/utils/skin-tones";
 import { type AssistantStores, createAssistantStores } from "./assistant-stores";
 import { type CallStores, createCallStores } from "./call-stores";
 import { createMediaRoomStores, type MediaRoomStores } from "./media-room-stores";
@@ -22,6 +23,9 @@ export interface ClientStores {
 	clockOffsetMs: RecordValue<number>;
 	appearance: RecordValue<Appearance>;
 	assistant: AssistantStores;
+	/** Newest first. */
+	recentEmojiCodes: RecordValue<string[]>;
+	skinTone: RecordValue<SkinTone>;
 	isContactsPromptPending: RecordValue<boolean>;
 
 	conversations: RecordTable<Conversation>;
@@ -72,6 +76,8 @@ export async function openClientStores(persister: Persister, signedInUser?: User
 		clockOffsetMs: createRecordValue(account.store, "clockOffsetMs", 0),
 		appearance: createRecordValue<Appearance>(account.store, "appearance", "system"),
 		assistant: createAssistantStores(account.store, memoryStore),
+		recentEmojiCodes: createRecordValue<string[]>(account.store, "recentEmojiCodes", []),
+		skinTone: createRecordValue<SkinTone>(account.store, "skinTone", "default"),
 		isContactsPromptPending: createRecordValue(account.store, "isContactsPromptPending", false),
 
 		conversations: createRecordTable(chatList.store, "conversations"),

@@ -1,3 +1,4 @@
+import { convertToUnicodeText } from "@tern/protocol/emoji";
 import type { Message } from "@tern/protocol/messages";
 import { t } from "i18next";
 import { getMediaPreview } from "./media-text";
@@ -5,7 +6,7 @@ import { getMediaPreview } from "./media-text";
 const MAX_PREVIEW_LENGTH = 200;
 
 export function getTextPreview(text: string): string {
-	return text.trim().slice(0, MAX_PREVIEW_LENGTH).replace(/\s+/g, " ");
+	return convertToUnicodeText(text).trim().slice(0, MAX_PREVIEW_LENGTH).replace(/\s+/g, " ");
 }
 
 /** One line that stands for a message in lists and quotes. */

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { getEmojiText } from "@tern/protocol/emoji";
 import type { ServerContext } from "@tern/server/context";
 import { upsertDirectConversation } from "@tern/server/conversations/queries";
 import type { Database } from "@tern/server/core/database";
@@ -70,6 +71,8 @@ const DIRECT_CHATS: SeedChat[] = [
 		unreadCount: 1,
 		settings: { muted: true },
 		messages: [
+			[5 * DAY, ines, `The gallery said yes ${getEmojiText(":heart_eyes:")}`],
+			[5 * DAY - 2, alex, getEmojiText(":party_popper:")],
 			[3 * DAY + 9, ines, createSeedPhoto("morningRidges")],
 			[3 * DAY + 4, alex, createSeedPhoto("eveningRidges")],
 			[3 * DAY, alex, "How do I say “see you soon” in Portuguese?"],
