@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useEvent } from "expo";
 import { useVideoPlayer, VideoView } from "expo-video";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Phone from "lucide-react-native/icons/phone";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,6 +11,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
 import { Spinner } from "@/components/ui/spinner";
 import { useClient } from "@/contexts/session-context";
+import { useStoreValue } from "@/hooks/useStore";
 import { getPlaybackUrlQuery } from "@/src/api/media-queries";
 
 interface VideoPlayerProps {
@@ -18,7 +20,12 @@ interface VideoPlayerProps {
 
 /** Streams stored video with the system's controls, starting at once. It fills its parent. */
 export function VideoPlayer({ mediaId }: VideoPlayerProps): ReactNode {
-	const { data: uri, error, isFetching, refetch } = useQuery(getPlaybackUrlQuery(useClient(), mediaId));
+	const client = useClient();
+	const isAudioReserved = useStoreValue(client.stores.mediaRoom.isAudioReserved);
+	const { t } = useTranslation();
+	const { data: uri, error, isFetching, refetch } = useQuery(getPlaybackUrlQuery(client, mediaId));
+	if (isAudioReserved)
+		return <EmptyState icon={Phone} title={t("media.duringCallTitle")} message={t("media.duringCall")} />;
 	if (isFetching) return <Spinner style={styles.fill} />;
 	return uri && !error ? (
 		<StreamingVideo uri={uri} onRetry={refetch} />

@@ -58,6 +58,10 @@ export function VoiceComposer({
 	});
 
 	async function startRecording(): Promise<boolean> {
+		if (client.stores.mediaRoom.isAudioReserved.get()) {
+			showToast(t("media.duringCall"));
+			return false;
+		}
 		// The system's prompt ends the hold, so recording starts only with the next one.
 		if ((await client.services.voiceRecorder.getPermission()) !== "granted") {
 			if (await requestPermissions("microphone")) showToast(t("media.voice.holdHint"));

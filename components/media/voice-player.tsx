@@ -13,7 +13,7 @@ import { useTransferredBytes } from "@/hooks/useMediaFile";
 import { useRecord, useStoreValue } from "@/hooks/useStore";
 import { cycleVoicePlaybackRate, seekVoicePlayback, toggleVoicePlayback } from "@/src/actions/voice-playback";
 import type { MediaSource } from "@/src/utils/media-sources";
-import { showErrorToast } from "@/src/utils/toast";
+import { showErrorToast, showToast } from "@/src/utils/toast";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 import { VoiceScrubber } from "./voice-scrubber";
@@ -34,12 +34,17 @@ export function VoicePlayer({ media, source, isOnPrimary, style }: VoicePlayerPr
 	const isTransferring = useTransferredBytes(source) !== undefined;
 	const iconColor = isOnPrimary ? "primary" : "onPrimary";
 
+	function controlPlayback(runCommand: () => Promise<void>): void {
+		if (client.stores.mediaRoom.isAudioReserved.get()) showToast(t("media.duringCall"));
+		else runCommand().catch(showErrorToast);
+	}
+
 	return (
 		<View style={[styles.player, style]}>
 			<PressableScale
 				aria-label={t(playback?.isPlaying ? "media.voice.pause" : "media.voice.play")}
 				hitSlop={SPACING.xs}
-				onPress={() => toggleVoicePlayback(client, source).catch(showErrorToast)}
+				onPress={() => controlPlayback(() => toggleVoicePlayback(client, source))}
 				style={[styles.playButton, isOnPrimary && styles.playButtonOnPrimary]}
 			>
 				{isTransferring ? (
@@ -53,7 +58,7 @@ export function VoicePlayer({ media, source, isOnPrimary, style }: VoicePlayerPr
 				durationMs={media.durationMs ?? 0}
 				positionMs={playback?.positionMs}
 				isOnPrimary={isOnPrimary}
-				onSeek={(positionMs) => seekVoicePlayback(client, source, positionMs).catch(showErrorToast)}
+				onSeek={(positionMs) => controlPlayback(() => seekVoicePlayback(client, source, positionMs))}
 			/>
 			<PressableScale
 				aria-label={t("media.voice.speed", { rate })}

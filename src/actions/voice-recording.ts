@@ -124,7 +124,11 @@ export function interruptVoice(client: AppClient): void {
 /** Interrupts recording and playback when a call rings or the app leaves the foreground. */
 export function startVoiceInterruptions(client: AppClient): Unsubscribe {
 	const { appState } = client.services;
+	const { isAudioReserved } = client.stores.mediaRoom;
 	return combineSubscriptions(
+		isAudioReserved.subscribe(() => {
+			if (isAudioReserved.get()) interruptVoice(client);
+		}),
 		appState.onChange(() => {
 			if (!appState.isForeground()) interruptVoice(client);
 		}),

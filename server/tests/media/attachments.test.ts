@@ -128,6 +128,15 @@ describe("deletion", () => {
 		expect(await listObjectsAfterCleanup(mediaId)).toEqual([]);
 	});
 
+	test("a direct chat's media is deleted once both members have deleted the chat", async () => {
+		const { ana, ben, conversationId } = await createDirectChat(server);
+		const { mediaId } = await sendPhoto(ana, conversationId);
+		await ana.api.delete(`/conversations/${conversationId}`);
+		expect(await listObjectsAfterCleanup(mediaId)).toEqual(["original", "thumbnail"]);
+		await ben.api.delete(`/conversations/${conversationId}`);
+		expect(await listObjectsAfterCleanup(mediaId)).toEqual([]);
+	});
+
 	test("after a day, an unsent upload is deleted and a sent one is kept", async () => {
 		const { ana, conversationId } = await createDirectChat(server);
 		const unsentMedia = await uploadPhoto(server, ana);

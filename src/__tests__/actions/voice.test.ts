@@ -23,6 +23,7 @@ async function createRecordingChat() {
 }
 
 test.each([
+	["a call rings", ({ ana }) => ana.client.stores.mediaRoom.isAudioReserved.set(true), 190_000],
 	["the app goes to the background", ({ ana }) => ana.setForeground(false), 190_000],
 	[
 		"the system takes the microphone",

@@ -17,7 +17,7 @@ export const nativeAudioPlayerService: AudioPlayerService = {
 			setRate: (rate) => player.setPlaybackRate(rate, "high"),
 			release() {
 				subscription.remove();
-				player.pause();
+				// No pause(): on iOS it deactivates the audio session, which a starting call may need.
 				player.remove();
 				player.release();
 			},

@@ -23,19 +23,14 @@ export const nativeVoiceRecorderService: VoiceRecorderService = {
 	getPermission: async () => (await Audio.getRecordingPermissionsAsync()).status,
 	requestPermission: async () => (await Audio.requestRecordingPermissionsAsync()).status,
 	async startRecorder() {
+		// The mode is not reset afterwards: that would take the microphone from a call that interrupted the recording.
 		await Audio.setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: "doNotMix" });
 		const recorder = createRecorder();
-
-		async function releaseMicrophone(): Promise<void> {
-			recorder.release();
-			await Audio.setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
-		}
-
 		try {
 			await recorder.prepareToRecordAsync();
 			recorder.record();
 		} catch (error) {
-			await releaseMicrophone();
+			recorder.release();
 			throw error;
 		}
 		return {
@@ -45,7 +40,7 @@ export const nativeVoiceRecorderService: VoiceRecorderService = {
 			},
 			async stop() {
 				const { uri } = recorder;
-				await recorder.stop().finally(releaseMicrophone);
+				await recorder.stop().finally(() => recorder.release());
 				if (!uri) throw new Error("The recorder has uri=null");
 				return { uri, bytes: new File(uri).size, mime: "audio/mp4", fileName: "voice.m4a" };
 			},
