@@ -34,7 +34,6 @@ const config: ExpoConfig = {
 		["expo-pip", {}],
 		"expo-font",
 		"expo-localization",
-		"expo-video",
 		[
 			"expo-audio",
 			{

@@ -55,7 +55,7 @@ export function MessageBubble({ message, status, isRunStart, showsSender, readCo
 			<MessageContent
 				message={message}
 				isOwn={isOwn}
-				hasHeader={Boolean(message.forwardedFromId || message.replyToId)}
+				hasHeader={Boolean((showsSender && isRunStart) || message.forwardedFromId || message.replyToId)}
 				footer={{ label, status }}
 			/>
 		</View>

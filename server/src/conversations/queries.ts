@@ -161,6 +161,12 @@ export async function clearDirectConversation(
 		FROM conversations WHERE conversations.id = $2 AND conversation_id = $2 AND user_id = $1`,
 		[userId, conversationId],
 	);
+	// What both members have cleared is deleted, which also frees its media.
+	await database.query(
+		`DELETE FROM messages
+		WHERE conversation_id = $1 AND sequence < (SELECT min(joined_sequence) FROM memberships WHERE conversation_id = $1)`,
+		[conversationId],
+	);
 }
 
 export async function deleteConversationRow(database: Database, conversationId: string): Promise<void> {
