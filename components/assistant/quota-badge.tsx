@@ -32,7 +32,7 @@ export function QuotaBadge({ variant }: QuotaBadgeProps): ReactNode {
 	return (
 		<View style={[styles.badge, isPill && styles.pill]}>
 			<Svg aria-hidden width={15} height={15} viewBox="0 0 16 16">
-				<Circle {...RING} stroke={colors.border} />
+				<Circle {...RING} stroke={colors.accent} strokeOpacity={0.2} />
 				<Circle
 					{...RING}
 					stroke={colors.accent}

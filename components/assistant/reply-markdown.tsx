@@ -52,7 +52,7 @@ export function ReplyMarkdown({ markdown }: ReplyMarkdownProps): ReactNode {
 			</View>
 		);
 	}
-	return <View style={{ direction: getTextDirection(markdown) }}>{elements}</View>;
+	return <View style={{ gap: SPACING.xs, direction: getTextDirection(markdown) }}>{elements}</View>;
 }
 
 const useStyles = createStylesHook((colors) => {
@@ -72,7 +72,7 @@ const useStyles = createStylesHook((colors) => {
 		strong,
 		em: text,
 		strikethrough: text,
-		li: { ...text, paddingVertical: SPACING.xxs },
+		li: text,
 		link: { ...text, fontStyle: "normal", color: colors.accent, textDecorationLine: "underline" },
 		paragraph: { paddingVertical: SPACING.xs },
 		h1: majorHeading,

@@ -25,6 +25,7 @@ export function ThreadRow({ thread }: ThreadRowProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const [isMenuOpen, setIsMenuOpen] = useState(false);
+	const [firstLine = ""] = convertMarkdownToText(thread.lastMessage.content).split("\n");
 
 	function openMenu(): void {
 		playHaptic("medium");
@@ -52,12 +53,7 @@ export function ThreadRow({ thread }: ThreadRowProps): ReactNode {
 						</Text>
 					}
 					preview={
-						<UserText
-							text={getTextPreview(convertMarkdownToText(thread.lastMessage.content))}
-							variant="bodySmall"
-							color="textSecondary"
-							numberOfLines={1}
-						/>
+						<UserText text={getTextPreview(firstLine)} variant="bodySmall" color="textSecondary" numberOfLines={1} />
 					}
 				/>
 			</PressableRow>

@@ -37,10 +37,14 @@ export async function saveThreadMessage(client: AppClient, threadId: string, mes
 		`/assistant/threads/${threadId}/messages`,
 		await encryptMessage(encryptionKey, threadId, message),
 	);
+	const { queryKey } = getThreadMessagesQuery(client, threadId);
+	const wasInvalidated = client.queryClient.getQueryState(queryKey)?.isInvalidated;
 	client.queryClient.setQueryData<AssistantMessage[]>(
-		getThreadMessagesQuery(client, threadId).queryKey,
+		queryKey,
 		(messages) => messages && [...messages.filter(({ id }) => id !== message.id), message],
 	);
+	// setQueryData marks the cache fresh, and a refetch that started before the save would drop the message.
+	if (wasInvalidated) await client.queryClient.invalidateQueries({ queryKey });
 	void refreshThreads(client);
 }
 

@@ -50,8 +50,7 @@ describe("Ask Juno in a chat with a disappearing timer", () => {
 		await renderApp(ana, `/chat/${conversationId}`);
 		await pressButton("Ask Juno");
 		await waitForCachedBodies(ana, conversationId, [null, "Gate code 4471"]);
-		await fillField("Ask about this chat", "Which gate?");
-		await pressButton("Send");
+		await pressButton("Summarise", "radio");
 		await screen.findByRole("button", { name: "Insert in chat" });
 		return ana;
 	}
@@ -59,7 +58,9 @@ describe("Ask Juno in a chat with a disappearing timer", () => {
 	it("shares the messages that it names", async () => {
 		await askAboutChat();
 		expect(screen.getByText("Uses the latest message. Only you see this.")).toBeOnTheScreen();
-		expect(await findPrompt(server, "Which gate?")).toContain('"isFromUser":false,"text":"Gate code 4471"}]');
+		expect(await findPrompt(server, "in a few short points.")).toContain(
+			'"isFromUser":false,"text":"Gate code 4471"}]',
+		);
 	});
 
 	it("saves no thread or summary", async () => {
