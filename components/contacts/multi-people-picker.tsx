@@ -1,11 +1,10 @@
 import type { UserProfile } from "@tern/protocol/users";
 import { xorBy } from "es-toolkit";
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
+import { SelectionMark } from "@/components/chat/selection-mark";
 import { Icon } from "@/components/ui/icon";
 import type { ListRowProps } from "@/components/ui/list-row";
 import { PressableScale } from "@/components/ui/pressable-scale";
@@ -44,9 +43,7 @@ export function MultiPeoplePicker({
 		return {
 			role: "checkbox",
 			"aria-checked": isSelected,
-			trailing: (
-				<Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? "accent" : "borderStrong"} size={26} />
-			),
+			trailing: <SelectionMark isSelected={isSelected} />,
 			onPress: () => toggleUser(user),
 		};
 	}

@@ -11,7 +11,8 @@ import { getMembersQuery } from "@/src/api/group-queries";
 import { filterMembers } from "@/src/utils/member-search";
 import { completeMention, findMentionQuery } from "@/src/utils/mentions";
 import { getDisplayName } from "@/src/utils/names";
-import { SIZE } from "@/theme/metrics";
+import { FLOATING_SHADOW, SIZE } from "@/theme/metrics";
+import { createStylesHook } from "@/theme/theme-context";
 import type { ConversationProps } from "./conversation-props";
 
 const MAX_SUGGESTION_COUNT = 20;
@@ -30,6 +31,7 @@ export function MentionSuggestions({
 	onChangeText,
 }: MentionSuggestionsProps): ReactNode {
 	const { t } = useTranslation();
+	const styles = useStyles();
 	const client = useClient();
 	// The cursor moves only after a completion is rendered, and until then still points into the mention.
 	const [completedText, setCompletedText] = useState<string>();
@@ -50,7 +52,7 @@ export function MentionSuggestions({
 	const suggestions = filterMembers(members, query).filter(({ id }) => id !== client.userId);
 	if (suggestions.length === 0) return null;
 	return (
-		<Card>
+		<Card style={styles.card}>
 			<ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
 				{suggestions.slice(0, MAX_SUGGESTION_COUNT).map((member) => (
 					<ListRow
@@ -67,7 +69,13 @@ export function MentionSuggestions({
 	);
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
+	card: {
+		borderWidth: StyleSheet.hairlineWidth,
+		borderColor: colors.border,
+		backgroundColor: colors.surfaceElevated,
+		boxShadow: FLOATING_SHADOW,
+	},
 	// Half a row shows that the list scrolls.
 	list: { maxHeight: 3.5 * SIZE.control },
-});
+}));

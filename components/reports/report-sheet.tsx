@@ -4,14 +4,13 @@ import {
 	type ReportReason,
 	type ReportTarget,
 } from "@tern/protocol/reports";
-import Check from "lucide-react-native/icons/check";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
+import { SelectionMark } from "@/components/chat/selection-mark";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
-import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
 import { SwitchRow } from "@/components/ui/switch-row";
@@ -61,7 +60,7 @@ export function ReportSheet({ target, senderId, onClose }: ReportSheetProps): Re
 							role="radio"
 							aria-checked={option === reason}
 							title={t(`safety.report.reasons.${option}`)}
-							trailing={option === reason && <Icon icon={Check} color="accent" />}
+							trailing={<SelectionMark isSelected={option === reason} />}
 							onPress={() => setReason(option)}
 						/>
 					))}

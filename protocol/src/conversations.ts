@@ -39,7 +39,7 @@ export interface Conversation {
 	/** Whether an unread group message mentions the member. */
 	hasUnreadMention: boolean;
 	lastMessage: Message | null;
-	/** The other members' receipts. Empty in a channel. */
+	/** The other members' receipts. Empty in a channel, and in a group until the member posts. */
 	receipts: Receipt[];
 }
 

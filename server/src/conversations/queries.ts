@@ -51,7 +51,9 @@ const SELECT_CONVERSATIONS = `
 			SELECT coalesce(json_agg(receipt), '[]') FROM (
 				SELECT user_id AS "userId", joined_sequence AS "joinedSequence",
 					delivered_sequence AS "deliveredSequence", read_sequence AS "readSequence"
-				FROM visible_receipts($1) WHERE conversation_id = conversations.id ORDER BY user_id
+				FROM visible_receipts($1)
+				WHERE conversation_id = conversations.id AND (conversations.type = 'direct' OR viewer.has_posted)
+				ORDER BY user_id
 			) receipt
 		) AS receipts
 	FROM memberships viewer

@@ -39,6 +39,13 @@ describe("a new group", () => {
 		expect((await cleo.listEvents("message:new")).at(-1).body).toBe("Chapter 3?");
 	});
 
+	it("includes receipts only for a member who has posted", async () => {
+		const { ana, ben, conversationId } = await createGroupChat(server);
+		await sendText(ben, conversationId, "Chapter 3?");
+		expect((await getConversation(ana, conversationId)).receipts).toHaveLength(0);
+		expect((await getConversation(ben, conversationId)).receipts).toHaveLength(2);
+	});
+
 	it("counts the creator and a repeated id once", async () => {
 		const [ana, ben] = [await createTestUser(server), await createTestUser(server)];
 		expect((await createGroup(ana, [ben.id, ana.id, ben.id])).body).toMatchObject({ role: "owner", memberCount: 2 });

@@ -1,6 +1,7 @@
 import { updateAccount } from "@/src/actions/account";
 import { leaveConversation, markConversationRead } from "@/src/actions/conversations";
 import { addMembers, createGroup, removeMember } from "@/src/actions/groups";
+import { sendTextMessage } from "@/src/actions/messages";
 import { sendRequest } from "@/src/api/socket";
 import { createGroupChat } from "../support/groups";
 import {
@@ -89,4 +90,14 @@ it("createGroup leaves out, and returns, the users who cannot be added", async (
 	]);
 	expect(refusedUsers).toMatchObject([{ displayName: "Ben" }]);
 	expect(ana.client.stores.conversations.get(result).memberCount).toBe(2);
+});
+
+it("a member's first post gets its read receipts", async () => {
+	const { ana, ben, conversationId } = await createGroupChat(server);
+	await sendTextMessage(ben.client, conversationId, "Chapter 3?");
+	await waitUntil(() => expect(ana.client.stores.conversations.get(conversationId).unreadCount).toBe(1));
+	markConversationRead(ana.client, conversationId);
+	await waitUntil(() =>
+		expect(ben.client.stores.conversations.get(conversationId).receipts).toMatchObject([{ readSequence: 2 }]),
+	);
 });
