@@ -26,13 +26,19 @@ export async function applyMessage(client: AppClient, message: Message): Promise
 async function updateChatList(client: AppClient, message: Message): Promise<void> {
 	const conversation = client.stores.conversations.get(message.conversationId);
 	if (conversation && message.changeId <= conversation.lastChangeId) return;
-	const affectsMention = conversation && canChangeMentionMark(conversation, message, client.stores.currentUser.get());
-	if (conversation && message.changeId === conversation.lastChangeId + 1 && !message.deleted && !affectsMention) {
+	if (conversation && canApplyLocally(client, conversation, message)) {
 		storeConversation(client, applyNextChange(conversation, message, client.userId));
 	} else {
-		// After a gap, a deletion or a mention, the server works out what is unread.
 		await refreshConversation(client, message.conversationId);
 	}
+}
+
+/** The server works out what is unread after a gap, a deletion or a mention, and sends a group's receipts after a first post. */
+function canApplyLocally({ stores, userId }: AppClient, conversation: Conversation, message: Message): boolean {
+	if (message.changeId !== conversation.lastChangeId + 1 || message.deleted) return false;
+	const needsReceipts =
+		conversation.type === "group" && message.senderId === userId && conversation.receipts.length === 0;
+	return !needsReceipts && !canChangeMentionMark(conversation, message, stores.currentUser.get());
 }
 
 function applyNextChange(conversation: Conversation, message: Message, userId: string): Conversation {

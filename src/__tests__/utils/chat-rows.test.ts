@@ -47,7 +47,7 @@ describe("buildChatRows", () => {
 
 	it("derives the user's ticks from receipts", () => {
 		const rows = buildRows(Array(3).fill(["ana", "2027-01-08T09:00"]), {
-			receipts: [{ userId: "ben", readSequence: 1, deliveredSequence: 2 }],
+			receipts: [{ userId: "ben", joinedSequence: 0, readSequence: 1, deliveredSequence: 2 }],
 		});
 		expect(rows.slice(1).map((row) => row.status)).toEqual(["read", "delivered", "sent"]);
 	});
