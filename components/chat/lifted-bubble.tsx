@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
+import { SENDER_COLUMN_WIDTH } from "@/components/groups/message-sender";
 import type { MessageRow } from "@/src/utils/chat-rows";
 import { RADIUS } from "@/theme/metrics";
 import { MessageBubble } from "./message-bubble";
@@ -21,7 +22,7 @@ export function LiftedBubble({ row, width, setIsLifted }: LiftedBubbleProps): Re
 	}, [setIsLifted]);
 
 	return (
-		<View aria-hidden style={[styles.bubble, { width }]}>
+		<View aria-hidden style={[styles.bubble, { width, marginLeft: row.showsSender ? SENDER_COLUMN_WIDTH : 0 }]}>
 			<MessageBubble {...bubbleProps} />
 		</View>
 	);

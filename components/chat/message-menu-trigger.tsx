@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import { type ReactNode, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type AccessibilityActionEvent, Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -24,7 +24,15 @@ export function MessageMenuTrigger({
 	children,
 }: MessageMenuTriggerProps): ReactNode {
 	const { t } = useTranslation();
-	const longPress = Gesture.LongPress().minDuration(LONG_PRESS_DELAY_MS).runOnJS(true).onStart(onOpenMenu);
+	const [longPressCount, setLongPressCount] = useState(0);
+
+	function handleLongPress(): void {
+		// Remounts the content, so that lifting the finger cannot also press the button under it.
+		setLongPressCount(longPressCount + 1);
+		onOpenMenu();
+	}
+
+	const longPress = Gesture.LongPress().minDuration(LONG_PRESS_DELAY_MS).runOnJS(true).onStart(handleLongPress);
 	const menuAction = { name: "longpress", label: t("common.options") };
 
 	function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -34,7 +42,7 @@ export function MessageMenuTrigger({
 
 	return (
 		<View ref={ref} collapsable={false} style={styles.bubble}>
-			<GestureDetector gesture={longPress} touchAction="pan-y">
+			<GestureDetector key={longPressCount} gesture={longPress} touchAction="pan-y">
 				<View
 					collapsable={false}
 					accessible={!hasControls}

@@ -120,7 +120,9 @@ test("a poll takes a vote, a retraction and closes", async ({ server, openSigned
 	await getButton(page, "Retract vote").click();
 	await expect(getMessage(page, "Which trail?")).toContainText("No votes");
 
-	await chooseMenuAction(page, "Which trail?", "Close poll");
+	await chooseMenuAction(page, "Pine ridge", "Close poll");
 	await getButton(page.getByRole("alertdialog"), "Close poll").click();
 	await expect(option).toBeDisabled();
+	// The long press on an option opened the menu without voting.
+	await expect(getMessage(page, "Which trail?")).toContainText("No votes");
 });

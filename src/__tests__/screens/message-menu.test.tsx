@@ -12,6 +12,7 @@ const server = setUpServer();
 async function renderChat() {
 	const { ana, conversationId } = await createDirectChat(server);
 	await sendTexts(ana, conversationId, ["Train at 6"]);
+	await waitForCachedBodies(ana, conversationId, ["Train at 6"]);
 	await renderApp(ana, `/chat/${conversationId}`);
 	await screen.findByText("Train at 6");
 	return ana;
