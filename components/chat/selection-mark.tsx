@@ -1,19 +1,22 @@
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { type StyleProp, View, type ViewStyle } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { RADIUS, SIZE } from "@/theme/metrics";
-import { createStylesHook } from "@/theme/theme-context";
+import { createStylesHook, useThemeColors } from "@/theme/theme-context";
 
 interface SelectionMarkProps {
 	isSelected: boolean;
+	isOnPrimary?: boolean;
+	style?: StyleProp<ViewStyle>;
 }
 
-export function SelectionMark({ isSelected }: SelectionMarkProps): ReactNode {
+export function SelectionMark({ isSelected, isOnPrimary, style }: SelectionMarkProps): ReactNode {
 	const styles = useStyles();
+	const accentColor = useThemeColors()[isOnPrimary ? "accentOnPrimary" : "accent"];
 	return (
-		<View style={[styles.mark, isSelected && styles.selectedMark]}>
-			{isSelected && <Icon icon={Check} color="onAccent" size={14} />}
+		<View style={[styles.mark, style, isSelected && { borderColor: accentColor, backgroundColor: accentColor }]}>
+			{isSelected && <Icon icon={Check} color={isOnPrimary ? "primary" : "onAccent"} size={14} />}
 		</View>
 	);
 }
@@ -28,5 +31,4 @@ const useStyles = createStylesHook((colors) => ({
 		borderWidth: 1.5,
 		borderColor: colors.borderStrong,
 	},
-	selectedMark: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

@@ -1,10 +1,9 @@
 import type { Poll } from "@tern/protocol/polls";
-import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
-import { Icon } from "@/components/ui/icon";
+import { SelectionMark } from "@/components/chat/selection-mark";
 import { Text } from "@/components/ui/text";
 import { UserText } from "@/components/ui/user-text";
 import { MOTION, RADIUS, SIZE, SPACING } from "@/theme/metrics";
@@ -36,16 +35,11 @@ export function PollOption({ poll, index, isSelected, isOnPrimary, onPress }: Po
 			onPress={onPress}
 			style={({ pressed }) => [styles.option, pressed && styles.pressedOption]}
 		>
-			<View
-				style={[
-					styles.mark,
-					poll.multi && styles.squareMark,
-					poll.closed && styles.closedMark,
-					isSelected && { borderColor: accentColor, backgroundColor: accentColor },
-				]}
-			>
-				{isSelected && <Icon icon={Check} color={isOnPrimary ? "primary" : "onAccent"} size={14} />}
-			</View>
+			<SelectionMark
+				isSelected={isSelected}
+				isOnPrimary={isOnPrimary}
+				style={[poll.multi && styles.squareMark, poll.closed && styles.closedMark]}
+			/>
 			<View style={styles.result}>
 				<View style={styles.labels}>
 					<UserText text={poll.options[index] ?? ""} color={textColor} style={styles.label} />
@@ -65,15 +59,6 @@ export function PollOption({ poll, index, isSelected, isOnPrimary, onPress }: Po
 const useStyles = createStylesHook((colors) => ({
 	option: { minHeight: SIZE.touchTarget, flexDirection: "row", gap: 10, paddingTop: 10 },
 	pressedOption: { opacity: 0.6 },
-	mark: {
-		width: SIZE.icon,
-		height: SIZE.icon,
-		alignItems: "center",
-		justifyContent: "center",
-		borderRadius: RADIUS.full,
-		borderWidth: 1.5,
-		borderColor: colors.borderStrong,
-	},
 	squareMark: { borderRadius: RADIUS.xs },
 	closedMark: { borderColor: colors.transparent },
 	result: { flex: 1, gap: SPACING.sm },

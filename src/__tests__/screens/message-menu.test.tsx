@@ -1,8 +1,10 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
+import { sendTextMessage } from "@/src/actions/messages";
 import { fillField, pressButton, renderApp } from "../support/render-app";
 import { createDirectChat, createSecondDevice, sendTexts, waitForCachedBodies } from "../support/test-client";
 import { setUpServer } from "../support/test-server";
+import { waitUntil } from "../support/wait-until";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 
@@ -11,10 +13,11 @@ const server = setUpServer();
 /** Ana's open chat, with her own message "Train at 6". */
 async function renderChat() {
 	const { ana, conversationId } = await createDirectChat(server);
-	await sendTexts(ana, conversationId, ["Train at 6"]);
+	await sendTextMessage(ana.client, conversationId, "Train at 6");
 	await waitForCachedBodies(ana, conversationId, ["Train at 6"]);
 	await renderApp(ana, `/chat/${conversationId}`);
 	await screen.findByText("Train at 6");
+	await waitUntil(() => expect(ana.client.socket.connected).toBe(true));
 	return ana;
 }
 
