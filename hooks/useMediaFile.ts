@@ -4,7 +4,7 @@ import { getMediaFileQuery } from "@/src/sync/media-cache";
 import { getAvatarSource, type MediaSource } from "@/src/utils/media-sources";
 import { useRecord } from "./useStore";
 
-const DISABLED_QUERY = { queryKey: ["no-media-file"], queryFn: skipToken } as const;
+const DISABLED_QUERY = { queryKey: ["no-media-file"], queryFn: skipToken, gcTime: 0 } as const;
 
 /** The local URI of `source`. With `keepsPreviousUri`, the previous source's URI stands in until it has loaded. */
 export function useMediaFile(

@@ -65,7 +65,7 @@ describe("sending", () => {
 });
 
 describe("reading", () => {
-	test("a member can download and a stranger cannot", async () => {
+	test("a member can download and a non-member cannot", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
 		const message = await sendPhoto(ana, conversationId);
 		expect(await getDownloadStatus(ben, message)).toBe(200);
@@ -98,10 +98,10 @@ describe("reading", () => {
 		expect(body.messages.map((message) => message.sequence)).toEqual([3, 1]);
 	});
 
-	test("a stranger cannot list the gallery", async () => {
+	test("a non-member cannot list the gallery", async () => {
 		const { conversationId } = await createDirectChat(server);
-		const stranger = await createTestUser(server);
-		expect((await stranger.api.get(`/conversations/${conversationId}/media`)).status).toBe(404);
+		const otherUser = await createTestUser(server);
+		expect((await otherUser.api.get(`/conversations/${conversationId}/media`)).status).toBe(404);
 	});
 });
 

@@ -13,8 +13,8 @@ async function setAvatar(user, path) {
 
 test("any signed-in user can see a profile photo", async () => {
 	const { body: ana } = await setAvatar(await createTestUser(server), "/users/me");
-	const stranger = await createTestUser(server);
-	expect((await stranger.api.get(ana.avatarUrl)).status).toBe(200);
+	const otherUser = await createTestUser(server);
+	expect((await otherUser.api.get(ana.avatarUrl)).status).toBe(200);
 });
 
 test("removing a profile photo deletes its bytes", async () => {
@@ -35,9 +35,9 @@ test.each(["group", "channel"])("a %s's photo is visible to members only", async
 	const { ana, ben, conversationId } = await createGroupChat(server, { type });
 	await setAvatar(ana, `/conversations/${conversationId}`);
 	const { avatarUrl } = await getConversation(ben, conversationId);
-	const stranger = await createTestUser(server);
+	const otherUser = await createTestUser(server);
 	expect((await ben.api.get(avatarUrl)).status).toBe(200);
-	expect((await stranger.api.get(avatarUrl)).status).toBe(404);
+	expect((await otherUser.api.get(avatarUrl)).status).toBe(404);
 });
 
 test("a member who is not an admin cannot set a group's photo", async () => {

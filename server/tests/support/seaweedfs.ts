@@ -41,7 +41,7 @@ export async function startSeaweedFs() {
 	const endpoint = `http://127.0.0.1:${ports[0]}`;
 	const client = new S3({ endpoint, region: "us-east-1", credentials: CREDENTIALS, forcePathStyle: true });
 
-	async function stop() {
+	async function stopSeaweedFs() {
 		child.kill("SIGKILL");
 		await exit;
 		await rm(directory, { recursive: true });
@@ -50,11 +50,11 @@ export async function startSeaweedFs() {
 	try {
 		await vi.waitFor(() => client.createBucket({ Bucket: BUCKET }), { timeout: 90_000, interval: 250 });
 	} catch (error) {
-		await stop();
+		await stopSeaweedFs();
 		throw error;
 	}
 	return {
-		stop,
+		stop: stopSeaweedFs,
 		environment: {
 			S3_ENDPOINT: endpoint,
 			S3_BUCKET: BUCKET,

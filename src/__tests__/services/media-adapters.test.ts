@@ -11,6 +11,7 @@ import { nativeVoiceRecorderService } from "@/src/services/voice-recorder/native
 import { createId } from "@/src/utils/ids";
 
 // expo-file-system runs against the in-memory native module that it ships for tests.
+jest.mock("expo-keep-awake", () => ({ activateKeepAwakeAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));

@@ -1,9 +1,11 @@
 import { clamp } from "es-toolkit";
 import * as Audio from "expo-audio";
 import { File } from "expo-file-system";
+import * as KeepAwake from "expo-keep-awake";
 import { Platform } from "react-native";
 import type { VoiceRecorderService } from "./types";
 
+const KEEP_AWAKE_TAG = "voice-recorder";
 const SILENCE_DECIBELS = -50;
 
 function createRecorder(): Audio.AudioRecorder {
@@ -29,6 +31,8 @@ export const nativeVoiceRecorderService: VoiceRecorderService = {
 		try {
 			await recorder.prepareToRecordAsync();
 			recorder.record();
+			// Otherwise the screen would lock during a hands-free recording and end it.
+			await KeepAwake.activateKeepAwakeAsync(KEEP_AWAKE_TAG);
 		} catch (error) {
 			recorder.release();
 			throw error;
@@ -40,7 +44,10 @@ export const nativeVoiceRecorderService: VoiceRecorderService = {
 			},
 			async stop() {
 				const { uri } = recorder;
-				await recorder.stop().finally(() => recorder.release());
+				await recorder.stop().finally(() => {
+					recorder.release();
+					void KeepAwake.deactivateKeepAwake(KEEP_AWAKE_TAG);
+				});
 				if (!uri) throw new Error("The recorder has uri=null");
 				return { uri, bytes: new File(uri).size, mime: "audio/mp4", fileName: "voice.m4a" };
 			},
