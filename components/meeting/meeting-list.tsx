@@ -1,0 +1,74 @@
+import { FlashList } from "@shopify/flash-list";
+import { useInfiniteQuery } from "@tanstack/react-query";
+import type { MeetingPeriod } from "@tern/protocol/meetings";
+import { router } from "expo-router";
+import Video from "lucide-react-native/icons/video";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ErrorState } from "@/components/ui/error-state";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { SkeletonRows } from "@/components/ui/skeleton-rows";
+import { useClient } from "@/contexts/session-context";
+import { useCurrentMinute } from "@/hooks/useCurrentMinute";
+import { getMeetingListQuery } from "@/src/api/meeting-queries";
+import { buildMeetingSections, type MeetingSection } from "@/src/utils/meetings";
+import { SIZE, SPACING } from "@/theme/metrics";
+import { MeetingRow } from "./meeting-row";
+
+function renderSection({ title, meetings }: MeetingSection): ReactElement {
+	return (
+		<View style={styles.section}>
+			<Card title={title}>
+				{meetings.map((meeting) => (
+					<MeetingRow key={meeting.id} meeting={meeting} />
+				))}
+			</Card>
+		</View>
+	);
+}
+
+interface MeetingListProps {
+	period: MeetingPeriod;
+}
+
+export function MeetingList({ period }: MeetingListProps): ReactNode {
+	const { t } = useTranslation();
+	const now = useCurrentMinute();
+	const paddingBottom = useSafeAreaInsets().bottom + SIZE.tabBarClearance;
+	const query = useInfiniteQuery(getMeetingListQuery(useClient(), period));
+	const { data: meetings, error } = query;
+
+	if (!meetings) return error ? <ErrorState error={error} onRetry={query.refetch} /> : <SkeletonRows />;
+	if (meetings.length === 0) {
+		return (
+			<ScrollContent hasTabBar>
+				<EmptyState
+					icon={Video}
+					title={t(`meetings.empty.${period}.title`)}
+					message={t(`meetings.empty.${period}.message`)}
+				>
+					<Button label={t("meetings.scheduleMeeting")} onPress={() => router.push("/meeting/new")} />
+				</EmptyState>
+			</ScrollContent>
+		);
+	}
+	return (
+		<FlashList
+			data={buildMeetingSections(meetings, period, now)}
+			keyExtractor={({ title }) => title}
+			renderItem={({ item }) => renderSection(item)}
+			onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+			maintainVisibleContentPosition={{ disabled: true }}
+			contentContainerStyle={{ paddingBottom }}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	section: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg },
+});

@@ -1,0 +1,52 @@
+import type { InvitationResponse } from "@tern/protocol/meetings";
+import { type Database, queryRows } from "../core/database";
+
+async function queryUserIds(database: Database, sql: string, meetingId: string): Promise<string[]> {
+	const rows = await queryRows<{ user_id: string }>(database, sql, [meetingId]);
+	return rows.map((row) => row.user_id);
+}
+
+/** Includes those who are waiting or were denied. */
+export function listMemberIds(database: Database, meetingId: string): Promise<string[]> {
+	return queryUserIds(database, "SELECT user_id FROM meeting_members WHERE meeting_id = $1", meetingId);
+}
+
+/** The host, and the invitees who have not declined. */
+export function listExpectedUserIds(database: Database, meetingId: string): Promise<string[]> {
+	return queryUserIds(
+		database,
+		"SELECT user_id FROM meeting_viewers WHERE meeting_id = $1 AND role <> 'guest' AND response <> 'declined'",
+		meetingId,
+	);
+}
+
+/** An invitation also admits a guest, or someone who was removed. */
+export async function upsertInvitees(database: Database, meetingId: string, userIds: string[]): Promise<void> {
+	await database.query(
+		`INSERT INTO meeting_members (meeting_id, user_id, role, response) SELECT $1, unnest($2::uuid[]), 'invitee', 'pending'
+		ON CONFLICT (meeting_id, user_id) DO UPDATE SET role = 'invitee', admission = 'admitted'`,
+		[meetingId, userIds],
+	);
+}
+
+/** An invitee who has already joined stays as a guest. */
+export async function withdrawInvitations(database: Database, meetingId: string, userIds: string[]): Promise<void> {
+	await database.query(
+		`WITH guests AS (UPDATE meeting_members SET role = 'guest' WHERE meeting_id = $1 AND user_id = ANY($2) AND has_joined)
+		DELETE FROM meeting_members WHERE meeting_id = $1 AND user_id = ANY($2) AND NOT has_joined`,
+		[meetingId, userIds],
+	);
+}
+
+export async function updateResponse(
+	database: Database,
+	meetingId: string,
+	userId: string,
+	response: InvitationResponse,
+): Promise<void> {
+	await database.query("UPDATE meeting_members SET response = $3 WHERE meeting_id = $1 AND user_id = $2", [
+		meetingId,
+		userId,
+		response,
+	]);
+}

@@ -1,0 +1,59 @@
+import { without } from "es-toolkit";
+import type { ServerContext } from "../context";
+import { getUserRoom } from "../core/rooms";
+import type { RoomTransaction } from "../media-rooms/membership";
+import { pushToUsers } from "../push/send-pushes";
+import { listExpectedUserIds, listMemberIds } from "./member-queries";
+import type { MeetingRow } from "./queries";
+
+const MINUTE_SECONDS = 60;
+const DAY_SECONDS = 24 * 60 * MINUTE_SECONDS;
+
+const NOTIFICATIONS = {
+	invited: { title: "Meeting invitation", ttlSeconds: DAY_SECONDS },
+	moved: { title: "Meeting time changed", ttlSeconds: DAY_SECONDS },
+	cancelled: { title: "Meeting cancelled", ttlSeconds: DAY_SECONDS },
+	reminder: { title: "Meeting starts soon", ttlSeconds: 20 * MINUTE_SECONDS },
+	started: { title: "Meeting started", ttlSeconds: 20 * MINUTE_SECONDS },
+};
+
+type NotificationName = keyof typeof NOTIFICATIONS;
+type MeetingLabel = Pick<MeetingRow, "id" | "hostId" | "title">;
+
+export function emitMeetingUpdate({ io }: ServerContext, meetingId: string, userIds: string[]): void {
+	if (userIds.length > 0) io.to(userIds.map(getUserRoom)).emit("meeting:update", { meetingId });
+}
+
+export async function broadcastMeetingUpdate(context: ServerContext, meetingId: string): Promise<void> {
+	emitMeetingUpdate(context, meetingId, await listMemberIds(context.database, meetingId));
+}
+
+export function broadcastAfterCommit({ context, runAfterCommit }: RoomTransaction, meetingId: string): void {
+	runAfterCommit(() => broadcastMeetingUpdate(context, meetingId));
+}
+
+/** A meeting's notifications share a tag, so each replaces the previous one. */
+export function pushNotification(
+	context: ServerContext,
+	meeting: MeetingLabel,
+	name: NotificationName,
+	userIds: string[],
+): Promise<void> {
+	return pushToUsers(context, userIds, {
+		...NOTIFICATIONS[name],
+		type: "alert",
+		category: "meeting",
+		body: meeting.title,
+		data: { route: `/meeting/${meeting.id}`, tag: `meeting:${meeting.id}` },
+	});
+}
+
+/** After the commit, notifies the current invitees who have not declined. */
+export async function notifyInvitees(
+	{ context, database, runAfterCommit }: RoomTransaction,
+	meeting: MeetingLabel,
+	name: NotificationName,
+): Promise<void> {
+	const userIds = without(await listExpectedUserIds(database, meeting.id), meeting.hostId);
+	runAfterCommit(() => void pushNotification(context, meeting, name, userIds));
+}
