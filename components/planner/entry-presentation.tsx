@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { t } from "i18next";
 import Calendar from "lucide-react-native/icons/calendar";
 import CircleCheck from "lucide-react-native/icons/circle-check";
+import Video from "lucide-react-native/icons/video";
 import type { ReactNode } from "react";
 import type { IconComponent } from "@/components/ui/icon";
 import type { ColorToken } from "@/theme/colors";
@@ -30,6 +31,14 @@ export function getEntryPresentation(entry: AgendaEntry): EntryPresentation {
 				caption: t(`planner.calendar.taskCaption.${entry.status}`, { progress: entry.progress }),
 				trailing: entry.progress > 0 && <ProgressRing progress={entry.progress} />,
 				onPress: () => router.push(`/task/${entry.id}`),
+			};
+		case "meeting":
+			return {
+				title: entry.title,
+				color: "accent",
+				icon: Video,
+				caption: t(entry.state === "live" ? "meetings.agenda.live" : "meetings.agenda.caption"),
+				onPress: () => router.push(`/meeting/${entry.id}`),
 			};
 		case "event":
 			return {

@@ -14,6 +14,7 @@ import groups from "./groups.json";
 import legal from "./legal.json";
 import media from "./media.json";
 import mediaRoom from "./media-room.json";
+import meetings from "./meetings.json";
 import notifications from "./notifications.json";
 import people from "./people.json";
 import planner from "./planner.json";
@@ -38,6 +39,7 @@ export const en = {
 	legal,
 	mediaRoom,
 	media,
+	meetings,
 	notifications,
 	people,
 	safety,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { CalendarProviderName } from "./calendars";
+import type { Meeting } from "./meetings";
 import { instantSchema, type Task } from "./tasks";
 import { timeZoneSchema } from "./users";
 
@@ -37,7 +38,11 @@ export interface EventEntry extends BaseEntry {
 	isBusy: boolean;
 }
 
-export type AgendaEntry = TaskEntry | EventEntry;
+export interface MeetingEntry extends BaseEntry, Pick<Meeting, "state" | "linkCode"> {
+	kind: "meeting";
+}
+
+export type AgendaEntry = TaskEntry | EventEntry | MeetingEntry;
 
 export const agendaQuerySchema = z
 	.object({

@@ -4,6 +4,7 @@ import type { Call } from "./calls";
 import type { ConversationReference } from "./conversations";
 import type { ErrorBody } from "./errors";
 import type { MediaRoomEvents, MediaRoomRequests } from "./media-rooms";
+import type { MeetingEvents } from "./meetings";
 import type {
 	CancelSendInput,
 	DeleteMessageInput,
@@ -43,7 +44,7 @@ export interface ExpiryEvent extends ConversationReference {
 	messageIds: string[];
 }
 
-export interface ServerEvents extends MediaRoomEvents {
+export interface ServerEvents extends MediaRoomEvents, MeetingEvents {
 	"call:update": (call: Call) => void;
 	"message:new": (message: Message) => void;
 	"message:update": (message: Message) => void;

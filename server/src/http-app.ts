@@ -18,6 +18,7 @@ import { createMemberRoutes } from "./groups/routes";
 import { createInvitePageRoutes } from "./invite-links/page-routes";
 import { createInviteLinkRoutes } from "./invite-links/routes";
 import { createMediaRoutes, createPlaybackRoutes } from "./media/routes";
+import { createMeetingPageRoutes, createMeetingRoutes } from "./meetings/routes";
 import { createMessageRoutes } from "./messages/routes";
 import { createPageRoutes } from "./pages/routes";
 import { createCalendarCallbackRoutes, createCalendarRoutes } from "./planner/calendars/routes";
@@ -47,6 +48,7 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 	app.use(createPageRoutes());
 	app.use(createPlaybackRoutes(context));
 	app.use(createInvitePageRoutes());
+	app.use(createMeetingPageRoutes());
 	app.use(createAuthRoutes(context));
 	app.use(createCalendarCallbackRoutes());
 
@@ -62,6 +64,7 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 	app.use(createPlannerRoutes(context));
 	app.use(createCalendarRoutes(context));
 	app.use(createCallRoutes(context));
+	app.use(createMeetingRoutes(context));
 	app.use(createPresenceRoutes(context));
 	app.use(createPushRoutes(context));
 	app.use(createTimeRoutes(context));

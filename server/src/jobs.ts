@@ -3,6 +3,7 @@ import { registerCallJobs } from "./calls/sweep-calls";
 import type { ServerContext } from "./context";
 import { registerExpiryJobs } from "./expiry/jobs";
 import { registerMediaJobs } from "./media/cleanup";
+import { registerMeetingJobs } from "./meetings/jobs";
 import { registerPlannerJobs } from "./planner/jobs";
 import { registerPushJobs } from "./push/send-pushes";
 
@@ -12,5 +13,6 @@ export async function registerJobs(context: ServerContext): Promise<void> {
 	await registerPlannerJobs(context);
 	await registerAuthJobs(context);
 	await registerCallJobs(context);
+	await registerMeetingJobs(context);
 	await registerMediaJobs(context);
 }

@@ -7,6 +7,7 @@ import { startConnection } from "@/src/sync/connection";
 import { startExpiry } from "@/src/sync/expiry";
 import { registerLiveEvents } from "@/src/sync/live-events";
 import { startMediaCache } from "@/src/sync/media-cache";
+import { registerMeetingEvents } from "@/src/sync/meetings";
 import { startOutbox } from "@/src/sync/outbox";
 import { startPlannerSync } from "@/src/sync/planner";
 import { startPresence } from "@/src/sync/presence";
@@ -28,6 +29,7 @@ function saveOnAppStateChange({ services, stores }: AppClient): Unsubscribe {
 /** Starts everything that runs for as long as the user is signed in. Stopping also removes every socket listener. */
 export function startBackgroundWork(client: AppClient): Unsubscribe {
 	registerLiveEvents(client);
+	registerMeetingEvents(client);
 	return combineSubscriptions(
 		startCalls(client),
 		startConnection(client),

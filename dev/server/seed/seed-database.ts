@@ -4,6 +4,7 @@ import { seedAssistantThreads } from "./assistant-threads";
 import { seedCalls } from "./calls";
 import { seedDirectChats } from "./direct-chats";
 import { seedGroupChats } from "./group-chats";
+import { seedMeetings } from "./meetings";
 import { seedMessageActions } from "./message-actions";
 import { seedPlanner } from "./planner";
 
@@ -18,5 +19,6 @@ export async function seedDatabase(server: DevServer): Promise<void> {
 	await seedDirectChats(context);
 	await seedGroupChats(context);
 	await seedCalls(context);
+	await seedMeetings(context);
 	await seedMessageActions(context);
 }

@@ -19,6 +19,7 @@ const RATE_LIMITS = {
 	assistantRepliesPerUser: { points: 60, duration: MINUTE, isDurable: false },
 	uploadsPerUser: { points: 1_000, duration: HOUR, isDurable: false },
 	ringsPerUser: { points: 40, duration: MINUTE, isDurable: false },
+	meetingChangesPerUser: { points: 200, duration: HOUR, isDurable: false },
 	roomJoinsPerUser: { points: 120, duration: MINUTE, isDurable: false },
 	codesPerAddress: { points: 30, duration: HOUR, isDurable: true },
 	hourlyCodesPerIdentifier: { points: 5, duration: HOUR, isDurable: true },

@@ -13,6 +13,10 @@ const READ_CONDITIONS = [
 		SELECT FROM conversations JOIN memberships ON conversation_id = conversations.id AND user_id = $1
 		WHERE avatar_media_id = media.id
 	)`,
+	`EXISTS (
+		SELECT FROM meetings JOIN meeting_viewers ON meeting_id = meetings.id AND user_id = $1
+		WHERE recording_media_id = media.id AND can_open_results
+	)`,
 	// The viewer's own upload, until it is sent or due for deletion.
 	`media.owner_id = $1
 		AND NOT EXISTS (SELECT FROM messages WHERE media_id = media.id)

@@ -1,5 +1,6 @@
 import { type AgendaEntry, type AgendaQuery, listTaskEntries, sortAgendaEntries } from "@tern/protocol/agenda";
 import type { Database } from "../core/database";
+import { listMeetingEntries } from "../meetings/viewer-queries";
 import { getUser } from "../users/queries";
 import { listEventEntries } from "./calendars/event-queries";
 import { listTasksDueInRange } from "./task-queries";
@@ -14,6 +15,7 @@ export async function listAgendaEntries(
 	const entriesByKind = await Promise.all([
 		excludeTasks ? [] : listTasksDueInRange(database, userId, range).then((tasks) => listTaskEntries(tasks, range)),
 		listEventEntries(database, userId, range, viewerTimeZone),
+		listMeetingEntries(database, userId, range),
 	]);
 	return sortAgendaEntries(entriesByKind.flat());
 }
