@@ -5,6 +5,8 @@ import cors from "cors";
 import { type AdjustableClock, createAdjustableClock } from "./adjustable-clock";
 import { deliverPushes } from "./deliver-pushes";
 import { type Fakes, startFakes } from "./fakes/start-fakes";
+import { loadSubscriptions } from "./fakes/stores/fake-stores";
+import { createStorefrontRoutes } from "./fakes/stores/storefront-routes";
 
 export interface DevServer extends RunningServer {
 	fakes: Fakes;
@@ -13,8 +15,8 @@ export interface DevServer extends RunningServer {
 
 /** The real server and production adapters, pointed at fakes. A variable in `environment` replaces the fake's. */
 export async function startDevServer(environment: NodeJS.ProcessEnv, options: ServerOptions = {}): Promise<DevServer> {
-	const fakes = await startFakes();
 	const clock = createAdjustableClock();
+	const fakes = await startFakes(clock);
 	const activeFakes = Object.values(fakes).filter(
 		({ overrideVariable }) => !overrideVariable || environment[overrideVariable] === undefined,
 	);
@@ -28,10 +30,12 @@ export async function startDevServer(environment: NodeJS.ProcessEnv, options: Se
 		cors({ exposedHeaders: "*", maxAge: 600 }),
 		fakes.googleCalendar.consentPage,
 		fakes.outlookCalendar.consentPage,
+		createStorefrontRoutes(fakes.stores),
 		...(options.middleware ?? []),
 	];
 	const server = await startServer(config, createProductionAdapters(config), { ...options, clock, middleware });
 	deliverPushes(server.context.io, fakes.push);
+	await loadSubscriptions(fakes.stores, server.context.database);
 
 	return {
 		...server,

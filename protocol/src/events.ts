@@ -55,6 +55,8 @@ export interface ServerEvents extends MediaRoomEvents, MeetingEvents {
 	"conversation:remove": (event: ConversationReference) => void;
 	/** The recipient's own account changed. */
 	"user:update": () => void;
+	/** The recipient's subscriptions, team or team invitations changed. */
+	"billing:update": () => void;
 	/** One of the recipient's tasks changed. */
 	"task:update": () => void;
 	/** One of the recipient's calendar links changed or finished a sync. */

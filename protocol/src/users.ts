@@ -23,7 +23,9 @@ export interface User extends UserProfile {
 	phoneE164: string | null;
 	regionCode: string | null;
 	timeZone: string;
+	/** The better of the user's own subscription and their team seat. */
 	plan: Plan;
+	teamId: string | null;
 	/** Whether the user allows their questions to be sent to the model host. */
 	assistantConsent: boolean;
 	readReceipts: boolean;

@@ -1,4 +1,7 @@
 import { createEmailCodeSender, createSmsCodeSender, type VerificationCodeSender } from "./auth/code-senders";
+import { createAppStoreVerifier } from "./billing/stores/app-store";
+import { createGooglePlayVerifier } from "./billing/stores/google-play";
+import type { ReceiptVerifier } from "./billing/stores/types";
 import type { ServerConfig } from "./config";
 import { createLanguageModel, type LanguageModel } from "./language-model/language-model";
 import { createDirectoryStorage } from "./media/storage/directory-storage";
@@ -16,6 +19,8 @@ import type { PushSender } from "./push/types";
 /** External systems. An adapter is undefined when its configuration group is not set. */
 export interface ServerAdapters {
 	apnsSender?: PushSender;
+	appStoreVerifier?: ReceiptVerifier;
+	googlePlayVerifier?: ReceiptVerifier;
 	fcmSender?: PushSender;
 	emailCodeSender?: VerificationCodeSender;
 	languageModel?: LanguageModel;
@@ -29,6 +34,8 @@ export interface ServerAdapters {
 export function createProductionAdapters(config: ServerConfig): ServerAdapters {
 	return {
 		apnsSender: createApnsSender(config),
+		appStoreVerifier: createAppStoreVerifier(config),
+		googlePlayVerifier: createGooglePlayVerifier(config),
 		fcmSender: createFcmSender(config),
 		emailCodeSender: createEmailCodeSender(config),
 		languageModel: createLanguageModel(config),

@@ -39,6 +39,23 @@ const configSchema = z.object({
 	S3_ACCESS_KEY_ID: z.string().optional(),
 	S3_SECRET_ACCESS_KEY: z.string().optional(),
 
+	APP_STORE_URL: httpUrlSchema.default("https://api.storekit.apple.com"),
+	APP_STORE_SANDBOX_URL: httpUrlSchema.default("https://api.storekit-sandbox.apple.com"),
+	APP_STORE_ONLINE_CHECKS: z.stringbool().default(true),
+	APP_STORE_BUNDLE_ID: z.string().optional(),
+	APP_STORE_APP_ID: z.coerce.number().int().positive().optional(),
+	APP_STORE_ISSUER_ID: z.string().optional(),
+	APP_STORE_KEY_ID: z.string().optional(),
+	APP_STORE_PRIVATE_KEY: pemSchema.optional(),
+	APP_STORE_ROOT_CERTIFICATE: pemSchema.optional(),
+
+	GOOGLE_PLAY_URL: httpUrlSchema.default("https://androidpublisher.googleapis.com"),
+	GOOGLE_PLAY_TOKEN_URL: httpUrlSchema.default("https://oauth2.googleapis.com/token"),
+	GOOGLE_PLAY_JWKS_URL: httpUrlSchema.default("https://www.googleapis.com/oauth2/v3/certs"),
+	GOOGLE_PLAY_PACKAGE_NAME: z.string().optional(),
+	GOOGLE_PLAY_CLIENT_EMAIL: z.string().optional(),
+	GOOGLE_PLAY_PRIVATE_KEY: pemSchema.optional(),
+
 	SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
 	SMTP_FROM: z.string().optional(),
 
@@ -60,6 +77,15 @@ export type ServerConfig = z.infer<typeof configSchema>;
 /** Variables that are set together or not at all. */
 const VARIABLE_GROUPS: (keyof ServerConfig)[][] = [
 	["APNS_TEAM_ID", "APNS_KEY_ID", "APNS_PRIVATE_KEY", "APNS_BUNDLE_ID"],
+	[
+		"APP_STORE_BUNDLE_ID",
+		"APP_STORE_APP_ID",
+		"APP_STORE_ISSUER_ID",
+		"APP_STORE_KEY_ID",
+		"APP_STORE_PRIVATE_KEY",
+		"APP_STORE_ROOT_CERTIFICATE",
+	],
+	["GOOGLE_PLAY_PACKAGE_NAME", "GOOGLE_PLAY_CLIENT_EMAIL", "GOOGLE_PLAY_PRIVATE_KEY"],
 	["FCM_PROJECT_ID", "FCM_CLIENT_EMAIL", "FCM_PRIVATE_KEY"],
 	["GOOGLE_CALENDAR_CLIENT_ID", "GOOGLE_CALENDAR_CLIENT_SECRET"],
 	["OUTLOOK_CALENDAR_CLIENT_ID", "OUTLOOK_CALENDAR_CLIENT_SECRET"],

@@ -6,6 +6,7 @@ import { createAssistantRoutes } from "./assistant/routes";
 import { requireAccessToken } from "./auth/middleware";
 import { createAuthRoutes, createIdentifierRoutes } from "./auth/routes";
 import { createAvatarRoutes } from "./avatars/routes";
+import { createBillingRoutes, createStoreNotificationRoutes } from "./billing/routes";
 import { createBlockRoutes } from "./blocks/routes";
 import { createCallRoutes } from "./calls/routes";
 import { createContactRoutes } from "./contacts/routes";
@@ -27,6 +28,7 @@ import { createPresenceRoutes } from "./presence/routes";
 import { createPushRoutes } from "./push/routes";
 import { createReportRoutes } from "./reports/routes";
 import { createSearchRoutes } from "./search/routes";
+import { createTeamRoutes } from "./teams/routes";
 import { createUserRoutes } from "./users/routes";
 
 export function createHttpApp(context: ServerContext, middleware: RequestHandler[]): Express {
@@ -51,6 +53,7 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 	app.use(createMeetingPageRoutes());
 	app.use(createAuthRoutes(context));
 	app.use(createCalendarCallbackRoutes());
+	app.use(createStoreNotificationRoutes(context));
 
 	// Every route below this line needs an access token.
 	app.use(requireAccessToken(context));
@@ -59,6 +62,8 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 	app.use(createAssistantRoutes(context));
 	app.use(createMediaRoutes(context));
 	app.use(createAvatarRoutes(context));
+	app.use(createBillingRoutes(context));
+	app.use(createTeamRoutes(context));
 	app.use(createGalleryRoutes(context));
 	app.use(createContactRoutes(context));
 	app.use(createPlannerRoutes(context));

@@ -1,4 +1,5 @@
 import { registerAuthJobs } from "./auth/jobs";
+import { registerBillingJobs } from "./billing/refresh-subscriptions";
 import { registerCallJobs } from "./calls/sweep-calls";
 import type { ServerContext } from "./context";
 import { registerExpiryJobs } from "./expiry/jobs";
@@ -6,10 +7,13 @@ import { registerMediaJobs } from "./media/cleanup";
 import { registerMeetingJobs } from "./meetings/jobs";
 import { registerPlannerJobs } from "./planner/jobs";
 import { registerPushJobs } from "./push/send-pushes";
+import { registerTeamJobs } from "./teams/analytics";
 
 export async function registerJobs(context: ServerContext): Promise<void> {
 	await registerPushJobs(context);
 	await registerExpiryJobs(context);
+	await registerBillingJobs(context);
+	await registerTeamJobs(context);
 	await registerPlannerJobs(context);
 	await registerAuthJobs(context);
 	await registerCallJobs(context);

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import express, { type Request, type Response } from "express";
-import { exportPKCS8, generateKeyPair, jwtVerify } from "jose";
 import { listenOnLoopback } from "../listen";
 import type { PushInbox } from "./fake-push";
 import type { FakeServer } from "./fake-server";
+import { createFakeServiceAccount } from "./fake-service-account";
 
 const PROJECT_ID = "tern-fake";
 const CLIENT_EMAIL = "push@tern.test";
@@ -20,23 +20,12 @@ function isValidData(data: object): boolean {
 
 /** Speaks FCM's HTTP v1 API and Google's token exchange for service accounts. */
 export async function startFakeFcm(inbox: PushInbox): Promise<FakeServer> {
-	const { publicKey, privateKey } = await generateKeyPair("RS256", { extractable: true });
-	const accessToken = randomUUID();
-
-	async function issueAccessToken({ body }: Request, response: Response): Promise<void> {
-		const expectedClaims = { issuer: CLIENT_EMAIL, audience: `${server.url}/token`, requiredClaims: ["scope", "exp"] };
-		const assertion = await jwtVerify(body.assertion, publicKey, expectedClaims).catch(() => undefined);
-		if (assertion && body.grant_type === "urn:ietf:params:oauth:grant-type:jwt-bearer") {
-			response.json({ access_token: accessToken, expires_in: 3599, token_type: "Bearer" });
-		} else {
-			response.status(400).json({ error: "invalid_grant" });
-		}
-	}
+	const account = await createFakeServiceAccount(CLIENT_EMAIL);
 
 	function receiveMessage(request: Request, response: Response): void {
 		const { token, data, android } = request.body.message;
 		const fault = inbox.takeFault(token);
-		if (fault === "expired_credentials" || request.get("Authorization") !== `Bearer ${accessToken}`) {
+		if (fault === "expired_credentials" || request.get("Authorization") !== account.authorization) {
 			sendError(response, 401, "UNAUTHENTICATED");
 		} else if (!isValidData(data) || !/^\d+s$/.test(android.ttl) || Number.parseInt(android.ttl, 10) > 28 * 86_400) {
 			sendError(response, 400, "INVALID_ARGUMENT", "INVALID_ARGUMENT");
@@ -59,7 +48,7 @@ export async function startFakeFcm(inbox: PushInbox): Promise<FakeServer> {
 
 	const server = await listenOnLoopback(
 		express()
-			.post("/token", express.urlencoded(), issueAccessToken)
+			.use(account.tokenRoutes)
 			.post(`/v1/projects/${PROJECT_ID}/messages\\:send`, express.json(), receiveMessage),
 	);
 	return {
@@ -68,7 +57,7 @@ export async function startFakeFcm(inbox: PushInbox): Promise<FakeServer> {
 			FCM_TOKEN_URL: `${server.url}/token`,
 			FCM_PROJECT_ID: PROJECT_ID,
 			FCM_CLIENT_EMAIL: CLIENT_EMAIL,
-			FCM_PRIVATE_KEY: await exportPKCS8(privateKey),
+			FCM_PRIVATE_KEY: account.privateKeyPem,
 		},
 		stop: server.stop,
 	};

@@ -1,3 +1,4 @@
+import type { Clock } from "@tern/server/core/clock";
 import { startFakeGoogleCalendar } from "./calendars/fake-google";
 import { startFakeOutlookCalendar } from "./calendars/fake-outlook";
 import type { FakeCalendarProvider } from "./calendars/provider-server";
@@ -5,9 +6,11 @@ import { type FakeCodeDelivery, startFakeCodeDelivery } from "./fake-code-delive
 import { type FakeJanus, startFakeJanus } from "./fake-janus";
 import { type FakeModelHost, startFakeModelHost } from "./fake-model-host";
 import { type FakePush, startFakePush } from "./fake-push";
+import { type FakeStores, startFakeStores } from "./stores/fake-stores";
 
 export type Fakes = {
 	push: FakePush;
+	stores: FakeStores;
 	codeDelivery: FakeCodeDelivery;
 	googleCalendar: FakeCalendarProvider;
 	outlookCalendar: FakeCalendarProvider;
@@ -15,9 +18,10 @@ export type Fakes = {
 	modelHost: FakeModelHost;
 };
 
-export async function startFakes(): Promise<Fakes> {
+export async function startFakes(clock: Clock): Promise<Fakes> {
 	return {
 		push: await startFakePush(),
+		stores: await startFakeStores(clock),
 		codeDelivery: await startFakeCodeDelivery(),
 		googleCalendar: await startFakeGoogleCalendar(),
 		outlookCalendar: await startFakeOutlookCalendar(),

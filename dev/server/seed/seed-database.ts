@@ -1,6 +1,7 @@
 import type { DevServer } from "../dev-server";
 import { seedAccounts } from "./accounts";
 import { seedAssistantThreads } from "./assistant-threads";
+import { seedBilling } from "./billing";
 import { seedCalls } from "./calls";
 import { seedDirectChats } from "./direct-chats";
 import { seedGroupChats } from "./group-chats";
@@ -14,6 +15,7 @@ export async function seedDatabase(server: DevServer): Promise<void> {
 	const { rowCount } = await context.database.query("SELECT FROM users LIMIT 1");
 	if (rowCount) return;
 	await seedAccounts(context);
+	await seedBilling(server);
 	await seedAssistantThreads(context);
 	await seedPlanner(server);
 	await seedDirectChats(context);

@@ -15,6 +15,8 @@ const RATE_LIMITS = {
 	searchesPerUser: { points: 180, duration: MINUTE, isDurable: false },
 	socketEventsPerUser: { points: 1_000, duration: 10, isDurable: false },
 	groupsPerUser: { points: 200, duration: HOUR, isDurable: false },
+	receiptsPerUser: { points: 30, duration: MINUTE, isDurable: false },
+	teamInvitationsPerUser: { points: 600, duration: HOUR, isDurable: false },
 	reportsPerUser: { points: 100, duration: HOUR, isDurable: false },
 	assistantRepliesPerUser: { points: 60, duration: MINUTE, isDurable: false },
 	uploadsPerUser: { points: 1_000, duration: HOUR, isDurable: false },

@@ -1,41 +1,17 @@
-import { createPrivateKey, type KeyObject } from "node:crypto";
-import { SignJWT } from "jose";
+import { createPrivateKey } from "node:crypto";
 import { z } from "zod";
 import type { ServerConfig } from "../config";
+import { fetchGoogleAccessToken, GOOGLE_TOKEN_LIFETIME_MS } from "../core/google-access-token";
 import { createTokenCache } from "./token-cache";
 import type { Push, PushResult, PushSender } from "./types";
 
 const REQUEST_TIMEOUT_MS = 10_000;
-/** Google's access tokens last an hour. */
-const ACCESS_TOKEN_LIFETIME_MS = 50 * 60_000;
 const DEFAULT_RETRY_SECONDS = 60;
 const MESSAGING_SCOPE = "https://www.googleapis.com/auth/firebase.messaging";
 
-const tokenResponseSchema = z.object({ access_token: z.string() });
 const errorResponseSchema = z.object({
 	error: z.object({ status: z.string(), details: z.array(z.object({ errorCode: z.string().optional() })).default([]) }),
 });
-
-async function fetchAccessToken(config: ServerConfig, privateKey: KeyObject): Promise<string> {
-	const assertion = await new SignJWT({
-		iss: config.FCM_CLIENT_EMAIL,
-		aud: config.FCM_TOKEN_URL,
-		scope: MESSAGING_SCOPE,
-	})
-		.setProtectedHeader({ alg: "RS256", typ: "JWT" })
-		.setIssuedAt()
-		.setExpirationTime("1h")
-		.sign(privateKey);
-	const response = await fetch(config.FCM_TOKEN_URL, {
-		method: "POST",
-		body: new URLSearchParams({ grant_type: "urn:ietf:params:oauth:grant-type:jwt-bearer", assertion }),
-		signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
-	});
-	if (!response.ok) {
-		throw Object.assign(new Error(`FCM_TOKEN_URL responded with status=${response.status}`), { code: response.status });
-	}
-	return tokenResponseSchema.parse(await response.json()).access_token;
-}
 
 /** The fields that expo-notifications reads. An FCM `notification` block would bypass the app's code. */
 function createDataFields(push: Push): Record<string, string | undefined> {
@@ -65,7 +41,10 @@ async function convertResponse(response: Response): Promise<PushResult> {
 export function createFcmSender(config: ServerConfig): PushSender | undefined {
 	if (!config.FCM_PRIVATE_KEY) return undefined;
 	const privateKey = createPrivateKey(config.FCM_PRIVATE_KEY);
-	const accessTokens = createTokenCache(ACCESS_TOKEN_LIFETIME_MS, () => fetchAccessToken(config, privateKey));
+	const account = { tokenUrl: config.FCM_TOKEN_URL, clientEmail: config.FCM_CLIENT_EMAIL, privateKey };
+	const accessTokens = createTokenCache(GOOGLE_TOKEN_LIFETIME_MS, () =>
+		fetchGoogleAccessToken(account, MESSAGING_SCOPE),
+	);
 
 	async function sendMessage(message: object, accessToken: string): Promise<PushResult> {
 		const response = await fetch(`${config.FCM_URL}/v1/projects/${config.FCM_PROJECT_ID}/messages:send`, {
