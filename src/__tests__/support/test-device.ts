@@ -24,9 +24,11 @@ export async function createTestDevice(server, { grantsPermissions = true } = {}
 		keychainEntries,
 		services: {
 			...createFakeServices(proxy.url, {
-				storage: createFakeStorage(storedEntries),
+				storage: createFakeStorage({}),
 				askUser: async () => grantsPermissions,
 			}),
+			// Separate from the storage above, in which the fakes keep what belongs to the system.
+			storage: createFakeStorage(storedEntries),
 			secureStorage: createFakeStorage(keychainEntries),
 			network: { onChange: (listener) => subscribeToEvent("network", listener) },
 			appState: { isForeground: () => isForeground, onChange: (listener) => subscribeToEvent("appState", listener) },
