@@ -1,7 +1,14 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { ApiError } from "@tern/protocol/errors";
 import { useState } from "react";
-import { type DefaultValues, type FieldValues, type Path, type UseFormReturn, useForm } from "react-hook-form";
+import {
+	type DefaultValues,
+	type FieldValues,
+	type Path,
+	type Resolver,
+	set,
+	type UseFormReturn,
+	useForm,
+} from "react-hook-form";
 import type { ZodType } from "zod";
 import { getErrorText } from "@/src/utils/error-text";
 import { playHaptic } from "@/src/utils/haptics";
@@ -23,13 +30,28 @@ export interface FormSubmission {
 	errorText?: string;
 }
 
+/** @hookform/resolvers does the same, but makes Metro bundle a second copy of react-hook-form. */
+function createResolver<Input extends FieldValues, Output>(
+	schema: ZodType<Output, Input>,
+): Resolver<Input, unknown, Output> {
+	return (values) => {
+		const result = schema.safeParse(values);
+		if (result.success) return { values: result.data, errors: {} };
+		const errors = {};
+		// Reversed, so that each field ends up with its first issue.
+		for (const { path, code, message } of result.error.issues.reverse())
+			set(errors, path.join("."), { type: code, message });
+		return { values: {}, errors };
+	};
+}
+
 /** A form that keeps its values on failure and shows a refusal under the field that the server names. */
 export function useValidatedForm<Input extends FieldValues, Output>({
 	schema,
 	defaultValues,
 	onSubmit,
 }: FormOptions<Input, Output>): ValidatedForm<Input, Output> {
-	const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+	const form = useForm<Input, unknown, Output>({ resolver: createResolver(schema), defaultValues });
 	const [errorText, setErrorText] = useState<string>();
 
 	function showError(error: unknown): void {

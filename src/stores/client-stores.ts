@@ -1,7 +1,7 @@
 import type { Conversation } from "@tern/protocol/conversations";
 import { DEFAULT_NOTIFICATION_SETTINGS, type NotificationSettings } from "@tern/protocol/push";
 import type { Presence, User, UserProfile } from "@tern/protocol/users";
-import { createStore } from "tinybase";
+import { createStore } from "tinybase/store";
 import type { SkinTone } from "@/src/utils/skin-tones";
 import { type AssistantStores, createAssistantStores } from "./assistant-stores";
 import { type CallStores, createCallStores } from "./call-stores";

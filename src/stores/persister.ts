@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import { type Content, createStore, type Store } from "tinybase";
+import { type Content, createStore, type Store } from "tinybase/store";
 import { getModuleLogger } from "@/src/logger/logger";
 import type { EncryptedStorage } from "./encrypted-storage";
 

@@ -1,4 +1,4 @@
-import type { Store } from "tinybase";
+import type { Store } from "tinybase/store";
 import type { Unsubscribe } from "@/src/utils/subscriptions";
 
 const JSON_CELL = "json";

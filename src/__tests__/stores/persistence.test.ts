@@ -1,5 +1,5 @@
 import { range } from "es-toolkit";
-import { createStore } from "tinybase";
+import { createStore } from "tinybase/store";
 import { createFakeStorage } from "@/dev/services/fake-storage";
 import { createEncryptedStorage } from "@/src/stores/encrypted-storage";
 import { openMessageCache } from "@/src/stores/message-cache";
