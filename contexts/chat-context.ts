@@ -1,5 +1,5 @@
 import { createContext } from "react";
-import { createStore } from "tinybase";
+import { createStore } from "tinybase/store";
 import { createMessageShard, type MessageShard } from "@/src/stores/message-shard";
 
 /** The message that the composer replies to or edits. */

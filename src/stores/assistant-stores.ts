@@ -1,5 +1,5 @@
 import type { ErrorCode } from "@tern/protocol/errors";
-import type { Store } from "tinybase";
+import type { Store } from "tinybase/store";
 import { createRecordTable, createRecordValue, type RecordTable, type RecordValue } from "./records";
 
 /** The draft key of a question that will start a thread. */

@@ -1,6 +1,6 @@
 import type { Call } from "@tern/protocol/calls";
 import { Mutex } from "async-mutex";
-import { createStore, type Store } from "tinybase";
+import { createStore, type Store } from "tinybase/store";
 import { createMemoryValue } from "./memory-value";
 import { createRecordTable, createRecordValue, type RecordTable, type RecordValue } from "./records";
 

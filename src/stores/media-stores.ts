@@ -1,6 +1,6 @@
 import type { Media } from "@tern/protocol/media";
 import type { Message } from "@tern/protocol/messages";
-import { createStore, type Store } from "tinybase";
+import { createStore, type Store } from "tinybase/store";
 import type { FilePath } from "@/src/services/files/types";
 import type { Persister } from "./persister";
 import { createRecordTable, createRecordValue, type RecordTable, type RecordValue } from "./records";

@@ -1,6 +1,6 @@
 import type { Message } from "@tern/protocol/messages";
 import { sortBy } from "es-toolkit";
-import { type Content, createStore, type Store } from "tinybase";
+import { type Content, createStore, type Store } from "tinybase/store";
 import { createRecordTable, createRecordValue, type RecordTable, type RecordValue } from "./records";
 
 export const MAX_SHARD_MESSAGES = 200;
