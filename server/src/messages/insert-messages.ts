@@ -93,6 +93,6 @@ export async function insertMessages(
 		text: INSERT_MESSAGES,
 		values: [JSON.stringify(messages), createdAt],
 	});
-	const resultsByIndex = new Map(rows.map((row) => [row.ordinality - 1, { ...row, createdAt }]));
+	const resultsByIndex = new Map(rows.map((row) => [row.ordinality - 1, { createdAt, ...row }]));
 	return messages.map((_, index) => resultsByIndex.get(index));
 }
