@@ -26,7 +26,7 @@ export function requireNamespaceAddress(): string {
 	return address;
 }
 
-async function findFreePort(): Promise<number> {
+export async function findFreePort(): Promise<number> {
 	const server = createServer().listen(0, "127.0.0.1");
 	await once(server, "listening");
 	const { port } = server.address() as AddressInfo;
@@ -34,7 +34,7 @@ async function findFreePort(): Promise<number> {
 	return port;
 }
 
-function isListening(port: number): Promise<boolean> {
+export function isListening(port: number): Promise<boolean> {
 	const socket = connect(port, "127.0.0.1");
 	return once(socket, "connect")
 		.then(

@@ -12,7 +12,7 @@ export async function prepareMessage(
 	senderId: string,
 	input: SendMessageInput,
 ): Promise<NewMessage> {
-	const newMessage: NewMessage = { ...input, senderId };
+	const newMessage: NewMessage = { senderId, ...input };
 	if (input.replyToId) await validateReply(context, newMessage, input.replyToId);
 	if (input.forwardedFromId) return copyForwardedContent(context, newMessage, input.forwardedFromId);
 	if ("mediaId" in input)
