@@ -66,6 +66,7 @@ export interface Meeting extends MeetingResults {
 	endedAt: string | null;
 	/** When the host's plan ends the meeting. */
 	timeLimitAt: string | null;
+	isNearTimeLimit: boolean;
 	/** Set while the meeting is being recorded. */
 	recordingStartedAt: string | null;
 	/** Who is sharing their screen. */
@@ -122,15 +123,28 @@ export const listMeetingsSchema = z.object({
 
 export const invitationResponseSchema = z.object({ response: z.enum(["accepted", "declined"]) });
 
+export const admissionDecisionSchema = z.object({ admission: z.enum(["admitted", "denied"]) });
+export const joinMeetingSchema = z.object({ hasSeenRecordingNotice: z.boolean().optional() });
+
+export type AdmissionDecision = z.infer<typeof admissionDecisionSchema>["admission"];
+export type JoinMeetingInput = z.infer<typeof joinMeetingSchema>;
 export type MeetingFields = z.infer<typeof meetingFieldsSchema>;
 export type CreateMeetingInput = z.infer<typeof createMeetingSchema>;
 export type ListMeetingsInput = z.infer<typeof listMeetingsSchema>;
 export type MeetingPeriod = ListMeetingsInput["period"];
 export type InvitationResponse = z.infer<typeof invitationResponseSchema>["response"];
 
+export type ExitReason = "ended" | "time_limit" | "removed";
+
 export interface MeetingEvents {
 	/** Each recipient fetches their own view of the meeting. */
 	"meeting:update": (event: { meetingId: string }) => void;
+	/** Carries the state itself, so that the banner does not wait for a fetch. */
+	"meeting:recording": (event: { meetingId: string; recordingStartedAt: string | null }) => void;
+	/** The host has muted the recipient. */
+	"meeting:mute": (event: { meetingId: string }) => void;
+	/** Precedes the recipient's `room:removed`, and says why. */
+	"meeting:exit": (event: { meetingId: string; reason: ExitReason }) => void;
 }
 
 export type MeetingLimit = "maxMeetingDurationMin" | "maxMeetingParticipants" | "canRecordMeetings";

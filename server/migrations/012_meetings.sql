@@ -11,6 +11,7 @@ CREATE TABLE meetings (
 	reminded_start_at timestamptz,
 	started_at timestamptz,
 	time_limit_at timestamptz,
+	is_near_time_limit boolean NOT NULL DEFAULT false,
 	empty_since timestamptz,
 	-- Also set when the meeting is cancelled or never starts.
 	ended_at timestamptz,

@@ -50,3 +50,20 @@ export async function updateResponse(
 		response,
 	]);
 }
+
+export function listMeetingsOfMember(
+	database: Database,
+	userId: string,
+): Promise<{ meetingId: string; isHost: boolean }[]> {
+	const sql = `SELECT meeting_id AS "meetingId", role = 'host' AS "isHost" FROM meeting_members WHERE user_id = $1`;
+	return queryRows(database, sql, [userId]);
+}
+
+/** Also deletes the member's transcript lines, and unassigns their action items. */
+export async function deleteMember(database: Database, meetingId: string, userId: string): Promise<void> {
+	await database.query(
+		`WITH items AS (UPDATE meeting_action_items SET owner_id = NULL WHERE meeting_id = $1 AND owner_id = $2)
+		DELETE FROM meeting_members WHERE meeting_id = $1 AND user_id = $2`,
+		[meetingId, userId],
+	);
+}

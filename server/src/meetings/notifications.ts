@@ -14,6 +14,7 @@ const NOTIFICATIONS = {
 	moved: { title: "Meeting time changed", ttlSeconds: DAY_SECONDS },
 	cancelled: { title: "Meeting cancelled", ttlSeconds: DAY_SECONDS },
 	reminder: { title: "Meeting starts soon", ttlSeconds: 20 * MINUTE_SECONDS },
+	ending: { title: "Meeting ends soon", ttlSeconds: 5 * MINUTE_SECONDS },
 	started: { title: "Meeting started", ttlSeconds: 20 * MINUTE_SECONDS },
 };
 

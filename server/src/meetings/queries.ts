@@ -14,6 +14,7 @@ export type MeetingRow = Pick<
 	| "startedAt"
 	| "endedAt"
 	| "timeLimitAt"
+	| "isNearTimeLimit"
 	| "recordingStartedAt"
 	| "recordingState"
 	| "summaryState"
@@ -23,7 +24,7 @@ export type MeetingRow = Pick<
 export const MEETING_COLUMNS = `
 	meetings.id, host_id AS "hostId", title, start_at AS "startAt", duration_min AS "durationMin",
 	allow_recording AS "allowRecording", state, started_at AS "startedAt", ended_at AS "endedAt",
-	time_limit_at AS "timeLimitAt", recording_started_at AS "recordingStartedAt",
+	time_limit_at AS "timeLimitAt", is_near_time_limit AS "isNearTimeLimit", recording_started_at AS "recordingStartedAt",
 	recording_state AS "recordingState", summary_state AS "summaryState",
 	(SELECT user_id FROM meeting_screen_shares share WHERE meeting_id = meetings.id AND share.ended_at IS NULL) AS "presenterId"`;
 
@@ -58,13 +59,15 @@ export async function updateMeetingFields(database: Database, meetingId: string,
 	);
 }
 
+/** An abandoned meeting ended when its last participant left. */
 export async function markMeetingOver(
 	database: Database,
 	meetingId: string,
 	state: "ended" | "cancelled",
 	now: Date,
 ): Promise<void> {
-	await database.query("UPDATE meetings SET state = $2, ended_at = $3 WHERE id = $1", [meetingId, state, now]);
+	const sql = "UPDATE meetings SET state = $2, ended_at = least($3, empty_since, time_limit_at) WHERE id = $1";
+	await database.query(sql, [meetingId, state, now]);
 }
 
 /** Marks the scheduled meetings that start between `from` and `to` as reminded, and returns those that were not. */
@@ -87,4 +90,8 @@ export function endUnstartedMeetings(database: Database, cutoff: Date): Promise<
 		RETURNING ${MEETING_COLUMNS}`,
 		[cutoff],
 	);
+}
+
+export async function deleteMeetingRow(database: Database, meetingId: string): Promise<void> {
+	await database.query("DELETE FROM meetings WHERE id = $1", [meetingId]);
 }

@@ -9,6 +9,9 @@ import { Router } from "express";
 import type { ServerContext } from "../context";
 import { parseIdParameter } from "../core/http";
 import { renderLandingPage } from "../pages/landing-page";
+import { deleteMeeting } from "./delete-meeting";
+import { retryProcessing } from "./retry-processing";
+import { createLobbyRoutes, createRoomRoutes } from "./room/routes";
 import { cancelMeeting, createMeeting, respondToInvitation, updateMeeting } from "./schedule-meeting";
 import { listTranscriptLines } from "./summary/queries";
 import { getMeetingPage, requireMeeting } from "./viewer-queries";
@@ -52,7 +55,17 @@ export function createMeetingRoutes(context: ServerContext): Router {
 		response.json({ lines: summaryState ? await listTranscriptLines(database, id) : [] });
 	});
 
-	return router;
+	router.post("/meetings/:id/retry", async (request, response) => {
+		await rateLimiter.consumePoints("meetingChangesPerUser", request.userId);
+		response.json(await retryProcessing(context, request.userId, parseIdParameter(request)));
+	});
+
+	router.delete("/meetings/:id", async (request, response) => {
+		await deleteMeeting(context, request.userId, parseIdParameter(request));
+		response.sendStatus(204);
+	});
+
+	return router.use(createLobbyRoutes(context), createRoomRoutes(context));
 }
 
 /** Reads nothing from the database, so link previews in other apps learn nothing about the meeting. */

@@ -39,3 +39,35 @@ export async function saveSummary(database: Database, meetingId: string, result:
 		[meetingId, result.summary, result.decisions, JSON.stringify(result.actionItems)],
 	);
 }
+
+/** Does nothing until the meeting has ended. */
+export async function markSummaryMissing(
+	database: Database,
+	meetingId: string,
+	state: "failed" | "no_speech" | "unavailable",
+): Promise<void> {
+	await database.query(
+		"UPDATE meetings SET summary_state = $2 WHERE id = $1 AND state = 'ended' AND summary_state = 'processing'",
+		[meetingId, state],
+	);
+}
+
+export function listPendingLines(
+	database: Database,
+	meetingId: string,
+): Promise<Pick<TranscriptLine, "id" | "speakerId">[]> {
+	return queryRows(
+		database,
+		`SELECT id, speaker_id AS "speakerId" FROM meeting_transcript_lines WHERE meeting_id = $1 AND text IS NULL ORDER BY offset_ms`,
+		[meetingId],
+	);
+}
+
+export async function updateLineText(database: Database, lineId: string, text: string): Promise<void> {
+	await database.query("UPDATE meeting_transcript_lines SET text = $2 WHERE id = $1", [lineId, text]);
+}
+
+export async function hasUncomposedSegment(database: Database, meetingId: string): Promise<boolean> {
+	const sql = "SELECT FROM meeting_segments WHERE meeting_id = $1 AND duration_ms IS NULL LIMIT 1";
+	return (await database.query(sql, [meetingId])).rowCount === 1;
+}
