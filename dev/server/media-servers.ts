@@ -81,7 +81,11 @@ export async function startJanus(): Promise<MediaServer> {
 	await writeFile(transportPath, (await readFile(transportPath, "utf8")).replace(/ws_port = \d+/, `ws_port = ${port}`));
 
 	return {
-		environment: { JANUS_URLS: `ws://127.0.0.1:${port}`, JANUS_API_SECRET: secret },
+		environment: {
+			JANUS_URLS: `ws://127.0.0.1:${port}`,
+			JANUS_API_SECRET: secret,
+			RECORDING_DIRECTORY: join(directory, "recordings"),
+		},
 		stop: await startProgram("janus", [`--configs-folder=${directory}`, `--apisecret=${secret}`], port, directory),
 	};
 }

@@ -3,7 +3,7 @@ import { idSchema } from "./text";
 import type { UserProfile } from "./users";
 
 /** A publisher offers its tracks in this order, so a source's index is its SDP `mid`. */
-export const TRACK_SOURCES = ["microphone", "camera"] as const;
+export const TRACK_SOURCES = ["microphone", "camera", "screen"] as const;
 /** Simulcast layers. A layer's index is its Janus substream. */
 export const VIDEO_LAYERS = ["low", "medium", "high"] as const;
 

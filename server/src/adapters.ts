@@ -9,6 +9,7 @@ import { createS3Storage } from "./media/storage/s3-storage";
 import type { MediaStorage } from "./media/storage/types";
 import { createJanusClient } from "./media-rooms/janus/janus-client";
 import type { SfuClient } from "./media-rooms/sfu-client";
+import { createTranscriber, type Transcriber } from "./meetings/summary/transcriber";
 import { createGoogleCalendar } from "./planner/providers/google";
 import { createOutlookCalendar } from "./planner/providers/outlook";
 import type { CalendarProvider } from "./planner/providers/types";
@@ -29,6 +30,7 @@ export interface ServerAdapters {
 	outlookCalendar?: CalendarProvider;
 	sfu?: SfuClient;
 	smsCodeSender?: VerificationCodeSender;
+	transcriber?: Transcriber;
 }
 
 export function createProductionAdapters(config: ServerConfig): ServerAdapters {
@@ -44,5 +46,6 @@ export function createProductionAdapters(config: ServerConfig): ServerAdapters {
 		outlookCalendar: createOutlookCalendar(config),
 		sfu: createJanusClient(config),
 		smsCodeSender: createSmsCodeSender(config),
+		transcriber: createTranscriber(config),
 	};
 }

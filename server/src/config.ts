@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { MEDIA_ROOM_VARIABLES } from "./media-rooms/config";
+import { MEETING_VARIABLES } from "./meetings/config";
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 /** An environment file holds a key on one line, with `\n` for each line break. */
@@ -67,6 +68,7 @@ const configSchema = z.object({
 	OUTLOOK_CALENDAR_CLIENT_SECRET: z.string().optional(),
 	OUTLOOK_CALENDAR_ORIGIN: httpUrlSchema.optional(),
 	...MEDIA_ROOM_VARIABLES,
+	...MEETING_VARIABLES,
 
 	SMS_GATEWAY_URL: httpUrlSchema.optional(),
 	SMS_GATEWAY_TOKEN: z.string().optional(),
@@ -91,6 +93,7 @@ const VARIABLE_GROUPS: (keyof ServerConfig)[][] = [
 	["OUTLOOK_CALENDAR_CLIENT_ID", "OUTLOOK_CALENDAR_CLIENT_SECRET"],
 	["JANUS_URLS", "JANUS_API_SECRET"],
 	["TURN_URLS", "TURN_SECRET"],
+	["TRANSCRIPTION_BASE_URL", "TRANSCRIPTION_MODEL"],
 	["MODEL_BASE_URL", "MODEL_NAME"],
 	["S3_ENDPOINT", "S3_BUCKET", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"],
 	["SMTP_URL", "SMTP_FROM"],

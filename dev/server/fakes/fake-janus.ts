@@ -1,5 +1,8 @@
 import { once } from "node:events";
+import { mkdtemp, rm } from "node:fs/promises";
 import type { AddressInfo } from "node:net";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { type WebSocket, WebSocketServer } from "ws";
 import type { FakeServer } from "./fake-server";
 
@@ -16,6 +19,7 @@ interface RequestBody {
 	request: string;
 	room: string;
 	id: string;
+	record?: boolean;
 	ptype?: "publisher" | "subscriber";
 	streams?: RequestedStream[];
 	subscribe?: RequestedStream[];
@@ -45,6 +49,7 @@ interface PluginResponse {
 
 export interface FakeJanus extends FakeServer {
 	hasRoom(roomId: string): boolean;
+	isRecording(roomId: string): boolean;
 	listFeedIds(roomId: string): string[];
 	/** What all of the room's subscribers receive. */
 	listStreams(roomId: string): SubscribedStream[];
@@ -55,8 +60,10 @@ export interface FakeJanus extends FakeServer {
 
 /** Speaks the signalling of Janus VideoRoom and carries no media. */
 export async function startFakeJanus(): Promise<FakeJanus> {
+	const recordingDirectory = await mkdtemp(join(tmpdir(), "tern-recordings-"));
 	const server = new WebSocketServer({ host: "127.0.0.1", port: 0 });
 	const roomIds = new Set<string>();
+	const recordedRoomIds = new Set<string>();
 	let handles: Handle[] = [];
 	let nextId = 1;
 
@@ -100,6 +107,10 @@ export async function startFakeJanus(): Promise<FakeJanus> {
 			case "destroy":
 				roomIds.delete(body.room);
 				for (const publisher of publishers) sendEvent(publisher, { videoroom: "destroyed" });
+				return { data: {} };
+			case "enable_recording":
+				if (body.record) recordedRoomIds.add(body.room);
+				else recordedRoomIds.delete(body.room);
 				return { data: {} };
 			case "kick": {
 				const publisher = publishers.find(({ feedId }) => feedId === body.id);
@@ -150,6 +161,7 @@ export async function startFakeJanus(): Promise<FakeJanus> {
 
 	function dropState(): void {
 		roomIds.clear();
+		recordedRoomIds.clear();
 		for (const socket of server.clients) socket.terminate();
 	}
 
@@ -157,9 +169,11 @@ export async function startFakeJanus(): Promise<FakeJanus> {
 		environment: {
 			JANUS_URLS: `ws://127.0.0.1:${(server.address() as AddressInfo).port}`,
 			JANUS_API_SECRET: API_SECRET,
+			RECORDING_DIRECTORY: recordingDirectory,
 		},
 		overrideVariable: "JANUS_URLS",
 		hasRoom: (roomId) => roomIds.has(roomId),
+		isRecording: (roomId) => recordedRoomIds.has(roomId),
 		listFeedIds: (roomId) => listHandles(roomId).flatMap(({ feedId }) => feedId ?? []),
 		listStreams: (roomId) => listHandles(roomId).flatMap(({ streams }) => streams),
 		setTalking(feedId, isTalking) {
@@ -168,9 +182,10 @@ export async function startFakeJanus(): Promise<FakeJanus> {
 				sendEvent(publisher, { videoroom: isTalking ? "talking" : "stopped-talking", id: feedId });
 		},
 		restart: dropState,
-		stop() {
+		async stop() {
 			dropState();
 			server.close();
+			await rm(recordingDirectory, { recursive: true, force: true });
 		},
 	};
 }

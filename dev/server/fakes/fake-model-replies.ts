@@ -1,4 +1,6 @@
 import type { SharedMessage, Turn } from "@tern/protocol/assistant";
+import type { SpokenLine } from "@tern/server/meetings/summary/summarize-transcript";
+import { composeFakeMeetingNotes } from "./fake-meeting-notes";
 
 export interface ChatMessage {
 	role: string;
@@ -76,15 +78,6 @@ function composeThreadReply(question: string, memory: string): string {
 	);
 }
 
-/** For a prompt that is not Juno's: the first sentences of the input, as a list. */
-function composeExtractiveSummary(text: string): string {
-	const sentences = text.replace(/<\/?\w+>/g, "").match(/[^\s.!?][^.!?\n]*[.!?]?/g) ?? [];
-	return `## Summary\n\n${sentences
-		.slice(0, 5)
-		.map((sentence) => `- ${createExcerpt(sentence)}`)
-		.join("\n")}`;
-}
-
 /** Picks a reply by keyword. No model runs. */
 export function composeFakeReply(messages: ChatMessage[]): string {
 	const prompt = messages.map(({ content }) => content).join("\n\n");
@@ -92,12 +85,14 @@ export function composeFakeReply(messages: ChatMessage[]): string {
 	const memory = parseDataBlock<string>(prompt, "memory") ?? "";
 	const newTurns = parseDataBlock<Turn[]>(prompt, "new_turns");
 	const sharedMessages = parseDataBlock<SharedMessage[]>(prompt, "chat_messages");
+	const transcript = parseDataBlock<SpokenLine[]>(prompt, "transcript");
 
+	if (transcript) return composeFakeMeetingNotes(transcript);
 	if (newTurns) {
 		const notes = newTurns.filter(({ role }) => role === "user").map(({ content }) => createExcerpt(content));
 		return [memory, ...notes].join(" ").trim();
 	}
-	if (!prompt.startsWith("You are Juno")) return `${composeExtractiveSummary(question)}\n\n${STAND_IN_NOTICE}`;
+	if (!prompt.startsWith("You are Juno")) return parseDataBlock<string>(prompt, "overview") ?? STAND_IN_NOTICE;
 	// A suggested reply is inserted into a chat as it is, so it has no notice.
 	if (sharedMessages && /suggest/i.test(question)) return "Sounds good to me. Thanks for sorting it out!";
 	const reply = sharedMessages ? composeChatReply(question, sharedMessages) : composeThreadReply(question, memory);

@@ -6,6 +6,7 @@ import { type FakeCodeDelivery, startFakeCodeDelivery } from "./fake-code-delive
 import { type FakeJanus, startFakeJanus } from "./fake-janus";
 import { type FakeModelHost, startFakeModelHost } from "./fake-model-host";
 import { type FakePush, startFakePush } from "./fake-push";
+import { type FakeTranscriptionHost, startFakeTranscriptionHost } from "./fake-transcription-host";
 import { type FakeStores, startFakeStores } from "./stores/fake-stores";
 
 export type Fakes = {
@@ -16,6 +17,7 @@ export type Fakes = {
 	outlookCalendar: FakeCalendarProvider;
 	janus: FakeJanus;
 	modelHost: FakeModelHost;
+	transcriptionHost: FakeTranscriptionHost;
 };
 
 export async function startFakes(clock: Clock): Promise<Fakes> {
@@ -27,5 +29,6 @@ export async function startFakes(clock: Clock): Promise<Fakes> {
 		outlookCalendar: await startFakeOutlookCalendar(),
 		janus: await startFakeJanus(),
 		modelHost: await startFakeModelHost(),
+		transcriptionHost: await startFakeTranscriptionHost(),
 	};
 }

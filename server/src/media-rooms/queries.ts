@@ -134,3 +134,7 @@ export function updateAbsences(
 		[roomId, connectedSessionIds, now],
 	);
 }
+
+export function findRoom(database: Database, roomId: string): Promise<MediaRoom | undefined> {
+	return queryOptionalRow(database, `SELECT id, sfu_url AS "sfuUrl" FROM media_rooms WHERE id = $1`, [roomId]);
+}

@@ -27,11 +27,16 @@ export class SfuUnreachableError extends Error {
 	override readonly name = "SfuUnreachableError";
 }
 
+/** "restart" closes every track's file and opens a new one. */
+export type RecorderCommand = "start" | "stop" | "restart";
+
 export interface SfuClient {
 	instanceUrls: string[];
 	/** Creates the room on its instance if needed. Rejects with `SfuUnreachableError` when the instance is down. */
 	openFeed(room: MediaRoom, feedId: string, listeners: FeedListeners): Promise<SfuFeed>;
 	/** Closes a feed, whichever server process opened it. */
 	removeFeed(room: MediaRoom, feedId: string): Promise<void>;
+	/** The SFU writes one file for each track to `RECORDING_DIRECTORY/<room id>`. */
+	controlRecorder(room: MediaRoom, command: RecorderCommand): Promise<void>;
 	destroyRoom(room: MediaRoom): Promise<void>;
 }

@@ -20,6 +20,8 @@ const ROOM_OPTIONS = {
 	bitrate: 2_000_000,
 	// Ties a subscriber to its publisher, so that removing a feed also stops what it receives.
 	require_pvtid: true,
+	// Makes phones send upright frames. A recording would lose the rotation that this header extension carries.
+	videoorient_ext: false,
 	audiolevel_event: true,
 	audio_active_packets: 25,
 	audio_level_average: 45,
@@ -34,6 +36,7 @@ async function joinRoom(
 	roomId: string,
 	feedId: string,
 	listeners: FeedListeners,
+	recordingDirectory: string | undefined,
 ): Promise<SfuFeed> {
 	function closeOnDisconnect({ janus, plugindata }: JanusMessage): void {
 		// `leaving` holds a feed id when another participant leaves, and "ok" when this one does.
@@ -55,7 +58,7 @@ async function joinRoom(
 	]);
 	// Creating the room on every join also restores it after Janus restarts.
 	await publisher
-		.sendMessage({ request: "create", room: roomId, ...ROOM_OPTIONS })
+		.sendMessage({ request: "create", room: roomId, rec_dir: recordingDirectory, ...ROOM_OPTIONS })
 		.catch(ignoreJanusErrors(JANUS_ERROR_CODES.roomExists));
 	const joinResponse = await publisher.sendMessage({ request: "join", ptype: "publisher", room: roomId, id: feedId });
 	session.onClose(listeners.onClose);
@@ -76,7 +79,8 @@ async function joinRoom(
 	};
 }
 
-export function createJanusClient({ JANUS_URLS, JANUS_API_SECRET = "" }: ServerConfig): SfuClient | undefined {
+export function createJanusClient(config: ServerConfig): SfuClient | undefined {
+	const { JANUS_URLS, JANUS_API_SECRET = "", RECORDING_DIRECTORY } = config;
 	if (!JANUS_URLS) return undefined;
 
 	function openSession({ sfuUrl }: MediaRoom): Promise<JanusSession> {
@@ -102,12 +106,17 @@ export function createJanusClient({ JANUS_URLS, JANUS_API_SECRET = "" }: ServerC
 		instanceUrls: JANUS_URLS,
 		async openFeed(room, feedId, listeners) {
 			const session = await openSession(room);
-			return joinRoom(session, room.id, feedId, listeners).catch((error) => {
+			const recordingDirectory = RECORDING_DIRECTORY && `${RECORDING_DIRECTORY}/${room.id}`;
+			return joinRoom(session, room.id, feedId, listeners, recordingDirectory).catch((error) => {
 				session.close();
 				throw error;
 			});
 		},
 		removeFeed: (room, feedId) => sendRoomRequest(room, "kick", { id: feedId }),
+		async controlRecorder(room, command) {
+			if (command !== "start") await sendRoomRequest(room, "enable_recording", { record: false });
+			if (command !== "stop") await sendRoomRequest(room, "enable_recording", { record: true });
+		},
 		destroyRoom: (room) => sendRoomRequest(room, "destroy"),
 	};
 }
