@@ -1,5 +1,5 @@
 import type { Message } from "@tern/protocol/messages";
-import { createStore } from "tinybase";
+import { createStore } from "tinybase/store";
 import { createRecordTable, type RecordTable } from "./records";
 
 /** Text from Juno that is shown under a message. It has neither field while it loads. */
