@@ -37,18 +37,25 @@ export interface MeetingFormState extends FormSubmission {
 	setAllowRecording(allowRecording: boolean): void;
 }
 
-function getDefaultValues(meeting: Meeting | undefined): FormInput {
+/** The first values of a new meeting, and the chat that gets its card. */
+export interface MeetingDraft extends Partial<Pick<MeetingFields, "title" | "startAt" | "durationMin">> {
+	invitees?: UserProfile[];
+	conversationId?: string;
+}
+
+function getDefaultValues(meeting: Meeting | undefined, draft: MeetingDraft): FormInput {
+	const { title, startAt, durationMin } = meeting ?? draft;
 	return {
-		title: meeting?.title ?? "",
-		startAt: convertToLocalDateTime(meeting?.startAt ?? dayjs().add(70, "minute").startOf("hour")),
-		durationMin: meeting?.durationMin ?? DEFAULT_DURATION_MIN,
-		invitees: meeting?.members.filter(({ role }) => role === "invitee").map(({ user }) => user) ?? [],
+		title: title ?? "",
+		startAt: convertToLocalDateTime(startAt ?? dayjs().add(70, "minute").startOf("hour")),
+		durationMin: durationMin ?? DEFAULT_DURATION_MIN,
+		invitees: meeting?.members.filter(({ role }) => role === "invitee").map(({ user }) => user) ?? draft.invitees ?? [],
 		allowRecording: meeting?.allowRecording ?? false,
 	};
 }
 
 /** Edits `meeting`, or schedules a new one when it is omitted. */
-export function useMeetingForm(meeting: Meeting | undefined): MeetingFormState {
+export function useMeetingForm(meeting: Meeting | undefined, draft: MeetingDraft = {}): MeetingFormState {
 	const client = useClient();
 	const { plan } = useCurrentUser();
 	const [savedMeeting, setSavedMeeting] = useState<Meeting>();
@@ -63,10 +70,11 @@ export function useMeetingForm(meeting: Meeting | undefined): MeetingFormState {
 				"is in the past",
 			),
 		}),
-		defaultValues: getDefaultValues(meeting),
+		defaultValues: getDefaultValues(meeting, draft),
 		async onSubmit({ invitees, startAt, ...values }) {
 			const fields = {
 				...values,
+				conversationId: draft.conversationId,
 				inviteeIds: invitees.map(({ id }) => id),
 				startAt: isUnchangedStart(startAt) ? undefined : startAt,
 			};

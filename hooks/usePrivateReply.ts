@@ -1,4 +1,5 @@
 import type { ReplyRequest } from "@tern/protocol/assistant";
+import type { Proposal } from "@tern/protocol/proposals";
 import { useEffect, useState } from "react";
 import { useClient } from "@/contexts/session-context";
 import { requestReply } from "@/src/actions/assistant-requests";
@@ -15,6 +16,7 @@ interface Attempt {
 
 export interface PrivateReply {
 	state: PrivateReplyState;
+	proposals: Proposal[];
 	/** The latest request that was sent. */
 	request?: ReplyRequest;
 	/** Render `<AssistantGateSheet gate={gate} />`. */
@@ -30,6 +32,7 @@ export function usePrivateReply(): PrivateReply {
 	const gate = useAssistantGate();
 	const [attempt, setAttempt] = useState<Attempt>();
 	const [state, setState] = useState<PrivateReplyState>({ status: "idle" });
+	const [proposals, setProposals] = useState<Proposal[]>([]);
 
 	useEffect(() => {
 		if (!attempt) return;
@@ -37,8 +40,12 @@ export function usePrivateReply(): PrivateReply {
 		function updateState(newState: PrivateReplyState): void {
 			if (isCurrent) setState(newState);
 		}
-		requestReply(client, attempt.request, attempt.controller.signal, (text) =>
-			updateState({ status: "streaming", text }),
+		requestReply(
+			client,
+			attempt.request,
+			attempt.controller.signal,
+			(text) => updateState({ status: "streaming", text }),
+			(newProposals) => isCurrent && setProposals(newProposals),
 		).then(
 			(text) => updateState(text ? { status: "done", text } : { status: "idle" }),
 			(error) => updateState({ status: "failed", errorText: getErrorText(error) }),
@@ -52,9 +59,17 @@ export function usePrivateReply(): PrivateReply {
 	async function sendRequest(request: ReplyRequest): Promise<boolean> {
 		if (!(await gate.requestAccess())) return false;
 		setState({ status: "streaming", text: "" });
+		setProposals([]);
 		setAttempt({ request, controller: new AbortController() });
 		return true;
 	}
 
-	return { state, request: attempt?.request, gate, sendRequest, stopReply: () => attempt?.controller.abort() };
+	return {
+		state,
+		proposals,
+		request: attempt?.request,
+		gate,
+		sendRequest,
+		stopReply: () => attempt?.controller.abort(),
+	};
 }

@@ -7,14 +7,33 @@ import { getSharedText, selectSharedMessages } from "@/src/utils/shared-messages
 import { useCurrentUser } from "./useCurrentUser";
 import { useRecords } from "./useStore";
 
-/** The chat's recent messages, or only `messageId`, as the model will read them. An erased message drops out at once. */
-export function useSharedMessages(shard: MessageShard, messageId?: string): SharedMessage[] {
+export interface SharingScope {
+	/** Shares only this message, in place of the recent ones. */
+	messageId?: string;
+	/** Shares only the recent messages from this sequence on. */
+	firstUnreadSequence?: number;
+}
+
+interface SharedMessages {
+	sharedMessages: SharedMessage[];
+	hasDisappearingMessage: boolean;
+}
+
+/** The chat's messages as the model will read them. An erased message drops out at once. */
+export function useSharedMessages(
+	shard: MessageShard,
+	{ messageId, firstUnreadSequence = 0 }: SharingScope,
+): SharedMessages {
 	const { t } = useTranslation();
 	const user = useCurrentUser();
 	const profiles = useRecords(useClient().stores.profiles).filter((profile) => profile !== "deleted");
-	const messages = useRecords(shard.messages).filter(({ id }) => messageId === undefined || id === messageId);
+	const messages = selectSharedMessages(
+		useRecords(shard.messages).filter(({ id, sequence }) =>
+			messageId ? id === messageId : sequence >= firstUnreadSequence,
+		),
+	);
 
-	return selectSharedMessages(messages).map((message) => {
+	const sharedMessages = messages.map((message) => {
 		const sender = [user, ...profiles].find(({ id }) => id === message.senderId);
 		return {
 			author: sender ? getDisplayName(sender) : t("people.unknown"),
@@ -22,4 +41,5 @@ export function useSharedMessages(shard: MessageShard, messageId?: string): Shar
 			text: getSharedText(message),
 		};
 	});
+	return { sharedMessages, hasDisappearingMessage: messages.some(({ expiresAt }) => expiresAt) };
 }

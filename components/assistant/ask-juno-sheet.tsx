@@ -3,7 +3,7 @@ import type { Conversation } from "@tern/protocol/conversations";
 import Copy from "lucide-react-native/icons/copy";
 import CornerDownLeft from "lucide-react-native/icons/corner-down-left";
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AssistantGradient } from "@/components/ui/brand-gradient";
@@ -18,7 +18,7 @@ import { useClient } from "@/contexts/session-context";
 import { useAssistantDraft } from "@/hooks/useAssistantDraft";
 import { useMessageShard } from "@/hooks/useMessageShard";
 import { usePrivateReply } from "@/hooks/usePrivateReply";
-import { useSharedMessages } from "@/hooks/useSharedMessages";
+import { type SharingScope, useSharedMessages } from "@/hooks/useSharedMessages";
 import { insertReplyInChat } from "@/src/actions/assistant-requests";
 import type { MessageShard } from "@/src/stores/message-shard";
 import { copyText } from "@/src/utils/clipboard";
@@ -28,17 +28,16 @@ import { SPACING } from "@/theme/metrics";
 import { AssistantComposer } from "./assistant-composer";
 import { AssistantGateSheet } from "./assistant-gate-sheet";
 import { JunoAvatar } from "./juno-avatar";
+import { ChatProposals } from "./proposal-cards";
 import { QuotaBadge } from "./quota-badge";
 import { ReplyFailure } from "./reply-failure";
 import { ReplyMarkdown } from "./reply-markdown";
 import { SharedMessagesNotice } from "./shared-messages-notice";
 
-const PRESET_NAMES = ["summarize", "suggestReply", "translate"] as const;
+const PRESET_NAMES = ["summarize", "suggestReply", "plan", "translate"] as const;
 
-interface AskJunoSheetProps {
+interface AskJunoSheetProps extends SharingScope {
 	conversation: Conversation;
-	/** Shares only this message, in place of the recent ones. */
-	messageId?: string;
 	onClose(): void;
 }
 
@@ -46,20 +45,38 @@ interface AskJunoContentProps extends AskJunoSheetProps {
 	shard: MessageShard;
 }
 
-function AskJunoContent({ conversation, messageId, shard, onClose }: AskJunoContentProps): ReactNode {
+function AskJunoContent({
+	conversation,
+	messageId,
+	firstUnreadSequence,
+	shard,
+	onClose,
+}: AskJunoContentProps): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
 	const draft = useAssistantDraft(conversation.id);
-	const sharedMessages = useSharedMessages(shard, messageId);
-	const { state, request, gate, sendRequest, stopReply } = usePrivateReply();
+	const { sharedMessages, hasDisappearingMessage } = useSharedMessages(shard, { messageId, firstUnreadSequence });
+	const { state, proposals, request, gate, sendRequest, stopReply } = usePrivateReply();
 	const turns = request?.turns ?? [];
 	const question = turns.at(-1)?.content ?? "";
-	const presets = PRESET_NAMES.map((name) => t(`assistant.ask.presets.${name}`, { returnObjects: true }));
+	const isCatchUp = firstUnreadSequence !== undefined;
+	// A task or meeting would keep the text of a disappearing message.
+	const allowProposals = !hasDisappearingMessage;
+	const presets = PRESET_NAMES.filter((name) => allowProposals || name !== "plan").map((name) =>
+		t(isCatchUp && name === "summarize" ? "planning.catchUp" : `assistant.ask.presets.${name}`, {
+			returnObjects: true,
+		}),
+	);
 	const scope = messageId ? "message" : "chat";
 
 	function sendTurns(newTurns: Turn[]): Promise<boolean> {
-		return sendRequest({ turns: newTurns.slice(-MAX_CONTEXT_TURNS), sharedMessages });
+		return sendRequest({ turns: newTurns.slice(-MAX_CONTEXT_TURNS), sharedMessages, allowProposals });
 	}
+
+	const startCatchUp = useEffectEvent(() => sendTurns([{ role: "user", content: t("planning.catchUp.prompt") }]));
+	useEffect(() => {
+		if (isCatchUp) void startCatchUp();
+	}, [isCatchUp]);
 
 	/** A typed question follows up on the reply that is showing. */
 	function sendQuestion(content: string): Promise<boolean> {
@@ -122,6 +139,9 @@ function AskJunoContent({ conversation, messageId, shard, onClose }: AskJunoCont
 							</View>
 						)}
 					</Card>
+				)}
+				{state.status === "done" && (
+					<ChatProposals proposals={proposals} conversationId={conversation.id} onNavigate={onClose} />
 				)}
 				<SharedMessagesNotice messages={sharedMessages} scope={scope} />
 			</ScrollView>

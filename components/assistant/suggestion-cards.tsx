@@ -1,6 +1,6 @@
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Languages from "lucide-react-native/icons/languages";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
-import ListChecks from "lucide-react-native/icons/list-checks";
 import PenLine from "lucide-react-native/icons/pen-line";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,7 +12,7 @@ import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 
 const SUGGESTIONS = [
-	{ name: "task", icon: ListChecks },
+	{ name: "planDay", icon: CalendarCheck },
 	{ name: "translate", icon: Languages },
 	{ name: "brainstorm", icon: Lightbulb },
 	{ name: "draft", icon: PenLine },

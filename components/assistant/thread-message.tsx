@@ -19,6 +19,7 @@ import { convertMarkdownToText } from "@/src/utils/markdown-text";
 import { RADIUS, SIZE, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 import { JunoAvatar } from "./juno-avatar";
+import { ThreadProposals } from "./proposal-cards";
 import { ReplyMarkdown } from "./reply-markdown";
 
 interface ReplyActionProps extends PressableScaleProps {
@@ -34,6 +35,7 @@ function ReplyAction({ icon, ...props }: ReplyActionProps): ReactNode {
 }
 
 interface ThreadMessageProps {
+	threadId: string;
 	message: AssistantMessage;
 	/** A reply has no actions until it is saved. */
 	isPending: boolean;
@@ -42,7 +44,7 @@ interface ThreadMessageProps {
 	onRegenerate?(): void;
 }
 
-export function ThreadMessage({ message, isPending, onReport, onRegenerate }: ThreadMessageProps): ReactNode {
+export function ThreadMessage({ threadId, message, isPending, onReport, onRegenerate }: ThreadMessageProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	const client = useClient();
@@ -77,6 +79,7 @@ export function ThreadMessage({ message, isPending, onReport, onRegenerate }: Th
 				)}
 			</View>
 			<ReplyMarkdown markdown={message.content} />
+			{!isPending && <ThreadProposals threadId={threadId} message={message} />}
 			{!isPending && (
 				<View style={styles.actions}>
 					<ReplyAction

@@ -65,6 +65,7 @@ export function ThreadMessages({ threadId, savedMessages, gate }: ThreadMessages
 				contentContainerStyle={styles.content}
 				renderItem={({ item }) => (
 					<ThreadMessage
+						threadId={threadId}
 						message={item}
 						isPending={item.id === pendingId}
 						onReport={() => setReportedText(item.content)}

@@ -1,21 +1,33 @@
+import type { Conversation } from "@tern/protocol/conversations";
 import { router } from "expo-router";
 import ChartBar from "lucide-react-native/icons/chart-bar";
+import Clock from "lucide-react-native/icons/clock";
 import Plus from "lucide-react-native/icons/plus";
+import Video from "lucide-react-native/icons/video";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAttachmentPicker } from "@/components/media/attachment-picker";
 import { ActionSheet, type MenuAction } from "@/components/ui/action-sheet";
 import { IconButton } from "@/components/ui/icon-button";
+import { OverlayModal } from "@/components/ui/overlay";
 
 interface AttachMenuButtonProps {
-	conversationId: string;
+	conversation: Conversation;
 	consumeReplyToId(): string | undefined;
+	/** The sheet that replaces the menu. Omitted when the composer's text cannot be scheduled. */
+	renderSendLater?(onClose: () => void): ReactNode;
 }
 
 /** The composer's "+" button, with everything that can be sent besides text. */
-export function AttachMenuButton({ conversationId, consumeReplyToId }: AttachMenuButtonProps): ReactNode {
+export function AttachMenuButton({
+	conversation,
+	consumeReplyToId,
+	renderSendLater,
+}: AttachMenuButtonProps): ReactNode {
+	const conversationId = conversation.id;
 	const { t } = useTranslation();
-	const [isOpen, setIsOpen] = useState(false);
+	const [openSheet, setOpenSheet] = useState<"menu" | "sendLater">();
+	const closeSheet = (): void => setOpenSheet(undefined);
 	const attachmentPicker = useAttachmentPicker(conversationId, consumeReplyToId);
 	const actions: MenuAction[] = [
 		...attachmentPicker.actions,
@@ -26,11 +38,28 @@ export function AttachMenuButton({ conversationId, consumeReplyToId }: AttachMen
 				router.push({ pathname: "/chat/[id]/new-poll", params: { id: conversationId, replyToId: consumeReplyToId() } }),
 		},
 	];
+	if (conversation.type !== "channel") {
+		actions.push({
+			label: t("planning.chatMeeting.label"),
+			icon: Video,
+			onPress: () => router.push(`/chat/${conversationId}/new-meeting`),
+		});
+	}
+	if (renderSendLater)
+		actions.push({ label: t("planning.sendLater.title"), icon: Clock, onPress: () => setOpenSheet("sendLater") });
 
 	return (
 		<>
-			<IconButton icon={Plus} label={t("chat.attach")} onPress={() => setIsOpen(true)} />
-			{isOpen && <ActionSheet actions={actions} onClose={() => setIsOpen(false)} />}
+			<IconButton icon={Plus} label={t("chat.attach")} onPress={() => setOpenSheet("menu")} />
+			{openSheet && (
+				<OverlayModal onClose={closeSheet}>
+					{openSheet === "menu" ? (
+						<ActionSheet actions={actions} onClose={closeSheet} />
+					) : (
+						renderSendLater?.(closeSheet)
+					)}
+				</OverlayModal>
+			)}
 			{attachmentPicker.overlay}
 		</>
 	);

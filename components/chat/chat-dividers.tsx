@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { CatchUpButton } from "@/components/assistant/catch-up";
 import { Text } from "@/components/ui/text";
 import { formatDay } from "@/src/utils/dates";
 import { SPACING } from "@/theme/metrics";
@@ -21,9 +22,15 @@ export const DaySeparator = memo(function DaySeparator({ time }: DaySeparatorPro
 
 interface UnreadDividerProps {
 	unreadCount: number;
+	firstSequence: number;
+	onCatchUp(firstSequence: number): void;
 }
 
-export const UnreadDivider = memo(function UnreadDivider({ unreadCount }: UnreadDividerProps): ReactNode {
+export const UnreadDivider = memo(function UnreadDivider({
+	unreadCount,
+	firstSequence,
+	onCatchUp,
+}: UnreadDividerProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
 	return (
@@ -32,6 +39,7 @@ export const UnreadDivider = memo(function UnreadDivider({ unreadCount }: Unread
 			<Text role="heading" variant="caption" weight="semibold" color="accent">
 				{t("chat.unreadMessages", { count: unreadCount })}
 			</Text>
+			<CatchUpButton onPress={() => onCatchUp(firstSequence)} />
 			<View style={styles.line} />
 		</View>
 	);

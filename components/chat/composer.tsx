@@ -4,12 +4,13 @@ import { hasVisibleCharacter } from "@tern/protocol/text";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Check from "lucide-react-native/icons/check";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput, View } from "react-native";
 import { ComposerEmojiButton, ComposerEmojiPanel } from "@/components/emoji/composer-emoji";
 import { MentionSuggestions } from "@/components/groups/mention-suggestions";
 import { VoiceComposer } from "@/components/media/voice-composer";
+import { SendLaterSheet } from "@/components/send-later/send-later-sheet";
 import { Banner } from "@/components/ui/banner";
 import { ComposerInput } from "@/components/ui/composer-input";
 import { IconButton } from "@/components/ui/icon-button";
@@ -40,6 +41,7 @@ export function Composer({ conversation, target, onClearTarget }: ComposerProps)
 	const { text, changeText, replaceText } = useComposerText(conversationId, target);
 	const inputRef = useRef<TextInput>(null);
 	const emojiInput = useEmojiInput(inputRef, text, changeText);
+	const [isScheduling, setIsScheduling] = useState(false);
 	const isEditing = target?.mode === "edit";
 	const excessLength = text.trim().length - MAX_MESSAGE_LENGTH;
 
@@ -70,6 +72,22 @@ export function Composer({ conversation, target, onClearTarget }: ComposerProps)
 		});
 	}
 
+	function renderSendLater(onClose: () => void): ReactNode {
+		function handleScheduled(): void {
+			replaceText("");
+			onClearTarget();
+		}
+		return (
+			<SendLaterSheet
+				conversationId={conversationId}
+				draftText={text}
+				replyToId={target?.messageId}
+				onScheduled={handleScheduled}
+				onClose={onClose}
+			/>
+		);
+	}
+
 	return (
 		<View style={styles.composer}>
 			{excessLength > 0 && (
@@ -95,11 +113,16 @@ export function Composer({ conversation, target, onClearTarget }: ComposerProps)
 							variant="primary"
 							disabled={!hasVisibleCharacter(text) || excessLength > 0}
 							onPress={isEditing ? () => edit.run(target.messageId) : handleSend}
+							onLongPress={isEditing ? undefined : () => setIsScheduling(true)}
 						/>
 					)
 				}
 			>
-				<AttachMenuButton conversationId={conversationId} consumeReplyToId={consumeReplyToId} />
+				<AttachMenuButton
+					conversation={conversation}
+					consumeReplyToId={consumeReplyToId}
+					renderSendLater={isEditing ? undefined : renderSendLater}
+				/>
 				<ComposerInput
 					ref={inputRef}
 					label={t("chat.messagePlaceholder")}
@@ -110,6 +133,7 @@ export function Composer({ conversation, target, onClearTarget }: ComposerProps)
 				/>
 			</VoiceComposer>
 			<ComposerEmojiPanel emojiInput={emojiInput} />
+			{isScheduling && renderSendLater(() => setIsScheduling(false))}
 		</View>
 	);
 }

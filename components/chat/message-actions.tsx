@@ -41,6 +41,7 @@ import { canPostMessages, isActionableMessage, isUnsentMessage } from "@/src/uti
 import { showErrorToast } from "@/src/utils/toast";
 import { ForwardSheet } from "./forward-sheet";
 import { MessageInfoSheet } from "./message-info-sheet";
+import { usePlanningActions } from "./planning-actions";
 
 export interface MessageAction {
 	label: string;
@@ -63,6 +64,7 @@ export function useMessageActions(conversation: Conversation, message: Message):
 	const actor = { userId: client.userId, role: conversation.role, conversationType: conversation.type, nowMs };
 	const isActionable = isActionableMessage(message);
 	const canPost = canPostMessages(conversation);
+	const planningActions = usePlanningActions(message);
 
 	function createConfirmation(
 		name: "closePoll" | "deleteForMe" | "deleteForEveryone",
@@ -132,6 +134,7 @@ export function useMessageActions(conversation: Conversation, message: Message):
 			isAvailable: isActionable && Boolean(message.body || message.poll),
 			renderOverlay: (onClose) => <AskJunoSheet conversation={conversation} messageId={message.id} onClose={onClose} />,
 		},
+		...planningActions,
 		{
 			label: t("chat.info.label"),
 			icon: Info,

@@ -1,6 +1,7 @@
 import { memo, type ReactNode, type RefObject, use, useLayoutEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import Animated, { FadeIn, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { MessageAnnotation } from "@/components/assistant/message-annotation";
 import { SENDER_COLUMN_WIDTH, SenderAvatar } from "@/components/groups/message-sender";
 import { SetComposerTargetContext } from "@/contexts/chat-context";
 import type { ConsumeArrival } from "@/hooks/useChatArrivals";
@@ -80,6 +81,7 @@ export const MessageItem = memo(function MessageItem({
 						{showsAvatar && <SenderAvatar userId={message.senderId} />}
 					</MessageMenuTrigger>
 					{message.reactions.length > 0 && <MessageReactions key={message.id} message={message} isOwn={isOwn} />}
+					<MessageAnnotation message={message} />
 					{status === "failed" && <SendFailure clientId={message.clientId} />}
 				</SwipeToReply>
 			</View>

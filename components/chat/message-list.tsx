@@ -2,7 +2,9 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { Conversation } from "@tern/protocol/conversations";
 import { type ReactElement, type ReactNode, useCallback, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import { CatchUpSheet } from "@/components/assistant/catch-up";
 import { SystemMessage } from "@/components/groups/system-message";
+import { ChatMeetingCard } from "@/components/meeting/chat-meeting-card";
 import { OverlayModal } from "@/components/ui/overlay";
 import { Spinner } from "@/components/ui/spinner";
 import { useChatArrivals } from "@/hooks/useChatArrivals";
@@ -36,6 +38,7 @@ export function MessageList({ conversation, shard, rows, history, jump, onJumpTo
 	const highlight = useChatHighlight(listRef, rows, jump);
 	const consumeArrival = useChatArrivals(conversation.lastChangeId);
 	const [menuTarget, setMenuTarget] = useState<MenuTarget>();
+	const [catchUpSequence, setCatchUpSequence] = useState<number>();
 	const menuRow = rows.find((row) => row.key === menuTarget?.rowKey);
 	useMarkRead(conversation, shard, scroll.isAtLatest);
 
@@ -54,8 +57,22 @@ export function MessageList({ conversation, shard, rows, history, jump, onJumpTo
 			case "day":
 				return <DaySeparator time={row.time} />;
 			case "unread":
-				return <UnreadDivider unreadCount={row.unreadCount} />;
+				return (
+					<UnreadDivider
+						unreadCount={row.unreadCount}
+						firstSequence={row.firstSequence}
+						onCatchUp={setCatchUpSequence}
+					/>
+				);
 			case "message": {
+				if (row.message.systemEvent?.type === "meeting_scheduled") {
+					return (
+						<>
+							<SystemMessage message={row.message} />
+							<ChatMeetingCard meetingId={row.message.systemEvent.meetingId} />
+						</>
+					);
+				}
 				if (row.message.kind === "system") return <SystemMessage message={row.message} />;
 				const { key, type, ...bubbleProps } = row;
 				return (
@@ -100,6 +117,13 @@ export function MessageList({ conversation, shard, rows, history, jump, onJumpTo
 				<ScrollToLatestButton
 					unreadCount={conversation.unreadCount}
 					onPress={history.isDetached ? onJumpToLatest : scroll.scrollToLatest}
+				/>
+			)}
+			{catchUpSequence !== undefined && (
+				<CatchUpSheet
+					conversation={conversation}
+					firstUnreadSequence={catchUpSequence}
+					onClose={() => setCatchUpSequence(undefined)}
 				/>
 			)}
 			{menuTarget && menuRow?.type === "message" && (

@@ -15,6 +15,7 @@ import { SwitchRow } from "@/components/ui/switch-row";
 import type { MeetingFormState } from "@/hooks/useMeetingForm";
 import { formatMeetingDuration } from "@/src/utils/meetings";
 import { getFirstName } from "@/src/utils/names";
+import { FindTimeButton } from "./find-time-button";
 
 const DURATIONS_MIN = [15, 30, 40, 60, 90, 120, 180, 300, 480, 720];
 
@@ -51,6 +52,13 @@ export function MeetingFields({ form, hasStarted, onPickInvitees }: MeetingField
 					value={start.field.value}
 					errorText={start.fieldState.error && t("meetings.form.invalidStart")}
 					onChange={start.field.onChange}
+				/>
+			)}
+			{!hasStarted && (
+				<FindTimeButton
+					inviteeIds={invitees.map(({ id }) => id)}
+					durationMin={durationMin}
+					onSelect={start.field.onChange}
 				/>
 			)}
 			<Card footer={hasStarted ? undefined : t("meetings.form.recordingHint")}>

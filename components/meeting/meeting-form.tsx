@@ -8,18 +8,21 @@ import { navigateBack } from "@/components/ui/back-button";
 import { DiscardGuard } from "@/components/ui/discard-guard";
 import { FormScreen } from "@/components/ui/form-screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { useMeetingForm } from "@/hooks/useMeetingForm";
+import { type MeetingDraft, useMeetingForm } from "@/hooks/useMeetingForm";
 import { InviteePickerScreen } from "./invitee-picker-screen";
 import { MeetingFields } from "./meeting-fields";
 
 interface MeetingFormProps {
 	/** Omitted for a new meeting. */
 	meeting?: Meeting;
+	draft?: MeetingDraft;
+	/** Shown under the fields. */
+	children?: ReactNode;
 }
 
-export function MeetingForm({ meeting }: MeetingFormProps): ReactNode {
+export function MeetingForm({ meeting, draft, children }: MeetingFormProps): ReactNode {
 	const { t } = useTranslation();
-	const form = useMeetingForm(meeting);
+	const form = useMeetingForm(meeting, draft);
 	const { control, savedMeeting } = form;
 	const { isDirty } = useFormState({ control });
 	const invitees = useWatch({ control, name: "invitees" });
@@ -54,6 +57,7 @@ export function MeetingForm({ meeting }: MeetingFormProps): ReactNode {
 						hasStarted={meeting?.state === "live"}
 						onPickInvitees={() => setIsPickingInvitees(true)}
 					/>
+					{children}
 				</FormScreen>
 			)}
 			<DiscardGuard hasChanges={isDirty && !savedMeeting} />

@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { DateTimeField } from "@/components/ui/date-time-field";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
-import { convertToLocalDate, type LocalDateTime } from "@/src/utils/local-date-time";
+import { convertToLocalDate, getDefaultDeadline, type LocalDateTime } from "@/src/utils/local-date-time";
 import { SIZE, SPACING } from "@/theme/metrics";
 
 const SHORTCUTS = [
@@ -15,11 +15,6 @@ const SHORTCUTS = [
 	{ labelKey: "planner.tomorrow", dayCount: 1 },
 	{ labelKey: "planner.editor.nextWeek", dayCount: 7 },
 ] as const;
-
-/** The end of the working day, or of the day itself once that has passed. */
-export function getDefaultDeadline(date: string): LocalDateTime {
-	return { date, time: dayjs().isAfter(`${date}T17:00`) ? "23:59" : "17:00" };
-}
 
 interface DeadlineFieldProps {
 	value: LocalDateTime | null;

@@ -19,10 +19,12 @@ import { useClient } from "@/contexts/session-context";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { createTask, deleteTask, saveEditedTask } from "@/src/actions/tasks";
 import { playHaptic } from "@/src/utils/haptics";
-import { convertToLocalDateTime, localDateTimeSchema } from "@/src/utils/local-date-time";
+import { convertToLocalDateTime, getDefaultDeadline, localDateTimeSchema } from "@/src/utils/local-date-time";
+import type { TaskDraft } from "@/src/utils/message-tasks";
 import { SPACING } from "@/theme/metrics";
-import { DeadlineField, getDefaultDeadline } from "./deadline-field";
+import { DeadlineField } from "./deadline-field";
 import { ProgressField } from "./progress-field";
+import { TaskSourceRow } from "./task-source-row";
 
 const formSchema = taskFieldsSchema.pick({ title: true, notes: true }).extend({
 	deadline: localDateTimeSchema.nullable(),
@@ -34,26 +36,29 @@ interface TaskEditorProps {
 	task?: Task;
 	/** The day on which a new task is due at first. */
 	date?: string;
+	/** The first values of a new task. */
+	draft?: TaskDraft;
 }
 
-export function TaskEditor({ task, date }: TaskEditorProps): ReactNode {
+export function TaskEditor({ task, date, draft }: TaskEditorProps): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
 	const [isFinished, setIsFinished] = useState(false);
 	const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+	const { title, notes, source } = task ?? draft ?? {};
 	const defaultDeadline = date ? getDefaultDeadline(date) : null;
 
 	const { control, ...form } = useValidatedForm({
 		schema: formSchema,
 		defaultValues: {
-			title: task?.title ?? "",
-			notes: task?.notes ?? "",
+			title: title ?? "",
+			notes: notes ?? "",
 			deadline: task?.deadline ? convertToLocalDateTime(task.deadline) : defaultDeadline,
 			completion: { progress: task?.progress ?? 0, status: task?.status ?? "open" },
 		},
 		async onSubmit({ completion, ...fields }) {
 			if (task) await saveEditedTask(client, task, { ...fields, ...completion });
-			else await createTask(client, { ...fields, ...completion });
+			else await createTask(client, { ...fields, ...completion, source: draft?.source });
 			playHaptic("success");
 			setIsFinished(true);
 		},
@@ -80,7 +85,7 @@ export function TaskEditor({ task, date }: TaskEditorProps): ReactNode {
 						label={t("planner.editor.title")}
 						placeholder={t("planner.editor.titlePlaceholder")}
 						invalidText={t("planner.editor.invalidTitle", { maxLength: MAX_TASK_TITLE_LENGTH })}
-						autoFocus={!task}
+						autoFocus={!title}
 						returnKeyType="done"
 					/>
 					<FormField
@@ -92,6 +97,7 @@ export function TaskEditor({ task, date }: TaskEditorProps): ReactNode {
 						multiline
 						style={styles.notes}
 					/>
+					{source && <TaskSourceRow source={source} />}
 					<Controller
 						control={control}
 						name="deadline"

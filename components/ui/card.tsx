@@ -6,6 +6,8 @@ import { Text } from "./text";
 
 interface CardProps {
 	title?: string;
+	/** A control at the end of the title's line. */
+	titleAction?: ReactNode;
 	/** An explanation under the card. */
 	footer?: string;
 	style?: StyleProp<ViewStyle>;
@@ -13,14 +15,17 @@ interface CardProps {
 }
 
 /** A group of rows. */
-export function Card({ title, footer, style, children }: CardProps): ReactNode {
+export function Card({ title, titleAction, footer, style, children }: CardProps): ReactNode {
 	const styles = useStyles();
 	return (
 		<View style={styles.section}>
 			{title !== undefined && (
-				<Text role="heading" variant="bodySmall" weight="semibold" color="textSecondary" style={styles.title}>
-					{title}
-				</Text>
+				<View style={styles.header}>
+					<Text role="heading" variant="bodySmall" weight="semibold" color="textSecondary" style={styles.title}>
+						{title}
+					</Text>
+					{titleAction}
+				</View>
 			)}
 			<View style={[styles.card, style]}>
 				<View style={styles.rows}>{children}</View>
@@ -36,7 +41,8 @@ export function Card({ title, footer, style, children }: CardProps): ReactNode {
 
 const useStyles = createStylesHook((colors) => ({
 	section: { gap: SPACING.sm },
-	title: { marginTop: SPACING.xs },
+	header: { flexDirection: "row", alignItems: "center", marginTop: SPACING.xs },
+	title: { flex: 1 },
 	card: { borderRadius: RADIUS.xl, overflow: "hidden", backgroundColor: colors.surface },
 	// Clips the separator of the last row.
 	rows: { marginBottom: -StyleSheet.hairlineWidth },

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use } from "react";
+import { createContext, type ReactNode, type RefObject, use, useImperativeHandle, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -15,13 +15,20 @@ interface OverlayProps {
 	children: ReactNode;
 }
 
-const IsInOverlayModalContext = createContext(false);
+/** Set inside an `OverlayModal`. It holds the `onClose` of the overlay that is showing, for Android Back. */
+const CloseHandlerContext = createContext<RefObject<(() => void) | null> | null>(null);
 
 /** One native modal for overlays that replace each other. iOS cannot present a modal while it dismisses another. */
 export function OverlayModal({ onClose, children }: Omit<OverlayProps, "style">): ReactNode {
+	const closeHandlerRef = useRef<() => void>(null);
 	return (
-		<Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-			<IsInOverlayModalContext value>{children}</IsInOverlayModalContext>
+		<Modal
+			transparent
+			statusBarTranslucent
+			navigationBarTranslucent
+			onRequestClose={() => (closeHandlerRef.current ?? onClose)()}
+		>
+			<CloseHandlerContext value={closeHandlerRef}>{children}</CloseHandlerContext>
 		</Modal>
 	);
 }
@@ -30,9 +37,11 @@ export function OverlayModal({ onClose, children }: Omit<OverlayProps, "style">)
 export function Overlay({ onClose, style, children }: OverlayProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
-	const isInModal = use(IsInOverlayModalContext);
+	const closeHandlerRef = use(CloseHandlerContext);
+	const isInModal = closeHandlerRef !== null;
+	useImperativeHandle(closeHandlerRef, () => onClose, [onClose]);
 	const content = (
-		<IsInOverlayModalContext value={false}>
+		<CloseHandlerContext value={null}>
 			<GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
 				<Animated.View entering={FadeIn.duration(MOTION.fadeMs)} style={[StyleSheet.absoluteFill, styles.backdrop]}>
 					<Pressable role="button" aria-label={t("common.dismiss")} onPress={onClose} style={styles.fill} />
@@ -43,7 +52,7 @@ export function Overlay({ onClose, style, children }: OverlayProps): ReactNode {
 				{/* A native modal covers the root's toasts. */}
 				<ToastHost />
 			</GestureHandlerRootView>
-		</IsInOverlayModalContext>
+		</CloseHandlerContext>
 	);
 	return isInModal ? content : <OverlayModal onClose={onClose}>{content}</OverlayModal>;
 }

@@ -18,6 +18,7 @@ import meetings from "./meetings.json";
 import notifications from "./notifications.json";
 import people from "./people.json";
 import planner from "./planner.json";
+import planning from "./planning.json";
 import safety from "./safety.json";
 import search from "./search.json";
 import settings from "./settings.json";
@@ -45,6 +46,7 @@ export const en = {
 	safety,
 	search,
 	planner,
+	planning,
 	settings,
 	systemMessages,
 };

@@ -74,6 +74,15 @@ export function listTaskEntries(tasks: readonly Task[], { from, to }: TimeRange)
 	return entries;
 }
 
+/** The times that meetings and events take up. A deadline takes up none. */
+export function listBusyRanges(entries: AgendaEntry[]): TimeRange[] {
+	return entries
+		.filter(
+			(entry) => (entry.kind === "meeting" && entry.state !== "ended") || (entry.kind === "event" && entry.isBusy),
+		)
+		.map(({ startAt, endAt }) => ({ from: startAt, to: endAt }));
+}
+
 /** All-day entries first, then by start time. */
 export function sortAgendaEntries(entries: AgendaEntry[]): AgendaEntry[] {
 	return [...entries].sort(

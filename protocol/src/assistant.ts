@@ -1,10 +1,13 @@
 import { z } from "zod";
 import type { ErrorBody } from "./errors";
 import { MAX_MESSAGE_LENGTH } from "./limits";
+import type { Proposal } from "./proposals";
+import { instantSchema } from "./tasks";
 import { hasVisibleCharacter, idSchema } from "./text";
 
 export const MAX_CONTEXT_TURNS = 20;
 const MAX_SHARED_MESSAGES = 50;
+export const MAX_AGENDA_ITEMS = 200;
 export const MAX_QUESTION_LENGTH = MAX_MESSAGE_LENGTH;
 export const MAX_TOPIC_LENGTH = 200;
 export const MAX_SUMMARY_LENGTH = 1_500;
@@ -30,6 +33,22 @@ const sharedMessageSchema = z.object({
 	text: z.string().max(MAX_TURN_LENGTH),
 });
 
+/** The user's open tasks, and their meetings and events up to `coversUntil`. The most important items come first. */
+const sharedAgendaSchema = z.object({
+	coversUntil: instantSchema,
+	items: z
+		.array(
+			z.object({
+				kind: z.enum(["task", "event", "meeting"]),
+				title: z.string().max(MAX_TURN_LENGTH),
+				startAt: instantSchema.optional(),
+				endAt: instantSchema.optional(),
+				deadline: instantSchema.optional(),
+			}),
+		)
+		.max(MAX_AGENDA_ITEMS),
+});
+
 export const summaryRequestSchema = z.object({
 	turns: z.array(turnSchema).min(1),
 	topicSummary: z.string().max(MAX_TOPIC_SUMMARY_LENGTH).optional(),
@@ -38,6 +57,8 @@ export const summaryRequestSchema = z.object({
 export const replyRequestSchema = summaryRequestSchema
 	.extend({
 		sharedMessages: z.array(sharedMessageSchema).max(MAX_SHARED_MESSAGES).optional(),
+		agenda: sharedAgendaSchema.optional(),
+		allowProposals: z.boolean().optional(),
 		languageTag: z
 			.string()
 			.regex(/^[a-z]{2,8}(-[a-z0-9]{1,8}){0,12}$/i, "is not a BCP 47 language tag")
@@ -62,6 +83,7 @@ export const updateThreadSchema = z
 
 export type Turn = z.infer<typeof turnSchema>;
 export type SharedMessage = z.infer<typeof sharedMessageSchema>;
+export type SharedAgenda = z.infer<typeof sharedAgendaSchema>;
 export type SummaryRequest = z.infer<typeof summaryRequestSchema>;
 export type ReplyRequest = z.infer<typeof replyRequestSchema>;
 export type EncryptedMessage = z.infer<typeof saveAssistantMessageSchema>;
@@ -84,7 +106,7 @@ export interface AssistantUsage {
 }
 
 /** A part of the reply itself. */
-export type ReplyContentEvent = { type: "text"; text: string };
+export type ReplyContentEvent = { type: "text"; text: string } | { type: "proposal"; proposal: Proposal };
 
 /** One `data:` frame of `POST /assistant/reply`. The last one is `done` or `error`. */
 export type ReplyEvent =

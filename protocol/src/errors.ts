@@ -29,6 +29,7 @@ export const ERROR_STATUS = {
 	username_taken: 409,
 	pin_limit_reached: 409,
 	poll_closed: 409,
+	schedule_limit_reached: 409,
 	call_full: 409,
 	call_ended: 410,
 	meeting_too_long: 403,

@@ -59,6 +59,8 @@ export interface ServerEvents extends MediaRoomEvents, MeetingEvents {
 	"billing:update": () => void;
 	/** One of the recipient's tasks changed. */
 	"task:update": () => void;
+	/** One of the recipient's scheduled messages changed or was sent. */
+	"scheduled-message:update": () => void;
 	/** One of the recipient's calendar links changed or finished a sync. */
 	"calendar:update": (event: { hasEventChanges: boolean }) => void;
 	/** The profile of someone who shares a conversation with the recipient changed. */

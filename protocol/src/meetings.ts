@@ -108,8 +108,8 @@ export const meetingFieldsSchema = z.object({
 	allowRecording: z.boolean(),
 });
 
-/** Without `startAt`, the meeting is due now. */
-export const createMeetingSchema = meetingFieldsSchema.partial({
+/** Without `startAt`, the meeting is due now. With `conversationId`, that chat gets a card for it. */
+export const createMeetingSchema = meetingFieldsSchema.extend({ conversationId: idSchema.optional() }).partial({
 	startAt: true,
 	inviteeIds: true,
 	allowRecording: true,

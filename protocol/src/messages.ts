@@ -82,7 +82,7 @@ export interface MessageInfo {
 
 const counterSchema = z.int32().nonnegative();
 
-const messageBodySchema = createRequiredTextSchema(MAX_MESSAGE_LENGTH);
+export const messageBodySchema = createRequiredTextSchema(MAX_MESSAGE_LENGTH);
 
 /** A blank caption counts as none. */
 const captionSchema = createTextSchema(MAX_MESSAGE_LENGTH)

@@ -15,4 +15,5 @@ export type SystemEvent =
 	| { type: "member_removed"; userIds: [string] }
 	| { type: "member_joined" }
 	| { type: "member_left" }
+	| { type: "meeting_scheduled"; meetingId: string }
 	| { type: "owner_changed"; userIds: [string] };

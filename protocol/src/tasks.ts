@@ -3,12 +3,22 @@ import { createNameSchema, createTextSchema, idSchema } from "./text";
 
 export const MAX_TASK_TITLE_LENGTH = 200;
 export const MAX_TASK_NOTES_LENGTH = 20_000;
+/** How long before a deadline its reminder is sent. */
+export const REMINDER_LEAD_MIN = 15;
 export const TASK_FILTERS = ["open", "done", "overdue"] as const;
 
 export type TaskFilter = (typeof TASK_FILTERS)[number];
 
 /** The units in which edits conflict. `progress` includes `status`, because each constrains the other. */
 type EditUnit = "title" | "notes" | "deadline" | "progress";
+
+/** Holds only ids. What they refer to is fetched with the viewer's current access. */
+const taskSourceSchema = z.discriminatedUnion("type", [
+	z.object({ type: z.literal("message"), conversationId: idSchema, messageId: idSchema }),
+	z.object({ type: z.literal("meeting"), meetingId: idSchema, actionItemId: idSchema }),
+]);
+
+export type TaskSource = z.infer<typeof taskSourceSchema>;
 
 export interface Task {
 	id: string;
@@ -18,6 +28,8 @@ export interface Task {
 	deadline: string | null;
 	progress: number;
 	status: "open" | "done";
+	/** What the task was made from. */
+	source: TaskSource | null;
 	completedAt: string | null;
 	createdAt: string;
 	/** The time of the latest edit of each field. */
@@ -55,6 +67,7 @@ export const updateTaskSchema = taskFieldsSchema.extend({ editedAt: instantSchem
 export const createTaskSchema = updateTaskSchema.extend({
 	id: idSchema.optional(),
 	title: taskFieldsSchema.shape.title,
+	source: taskSourceSchema.optional(),
 });
 
 export const listTasksSchema = z.object({ statusFilter: z.enum(TASK_FILTERS).optional() });
@@ -64,7 +77,7 @@ export type UpdateTaskInput = z.infer<typeof updateTaskSchema>;
 export type CreateTaskInput = z.infer<typeof createTaskSchema>;
 export type TaskChanges = Omit<UpdateTaskInput, "editedAt">;
 export type TaskEdit = TaskChanges & { editedAt: string };
-export type TaskCreation = TaskEdit & { id: string; title: string };
+export type TaskCreation = TaskEdit & { id: string; title: string; source?: TaskSource };
 
 export function isTaskOverdue({ status, deadline }: Task, now: string): boolean {
 	return status === "open" && deadline !== null && deadline < now;
@@ -109,6 +122,7 @@ export function buildTask(userId: string, creation: TaskCreation): Task {
 		deadline: null,
 		progress: 0,
 		status: "open",
+		source: creation.source ?? null,
 		completedAt: null,
 		createdAt: editedAt,
 		editTimes: { title: editedAt, notes: editedAt, deadline: editedAt, progress: editedAt },

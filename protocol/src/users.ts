@@ -31,6 +31,8 @@ export interface User extends UserProfile {
 	readReceipts: boolean;
 	groupAddPolicy: (typeof GROUP_ADD_POLICIES)[number];
 	showLastSeen: boolean;
+	/** Whether "Find a time" may use the user's free and busy times. */
+	shareAvailability: boolean;
 	createdAt: string;
 }
 
@@ -90,6 +92,7 @@ export const updateUserSchema = profileSchema
 		readReceipts: z.boolean(),
 		groupAddPolicy: z.enum(GROUP_ADD_POLICIES),
 		showLastSeen: z.boolean(),
+		shareAvailability: z.boolean(),
 		timeZone: timeZoneSchema,
 	})
 	.partial();

@@ -31,6 +31,7 @@ const configSchema = z.object({
 	MODEL_NAME: z.string().optional(),
 	MODEL_API_KEY: z.string().optional(),
 	MODEL_CONTEXT_TOKENS: z.coerce.number().int().min(2_048).default(4_096),
+	MODEL_SUPPORTS_TOOLS: z.stringbool().default(true),
 	MODEL_STALL_TIMEOUT_MS: z.coerce.number().int().positive().default(30_000),
 
 	MEDIA_DIRECTORY: z.string().default(".data/media"),

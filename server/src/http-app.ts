@@ -5,6 +5,7 @@ import helmet from "helmet";
 import { createAssistantRoutes } from "./assistant/routes";
 import { requireAccessToken } from "./auth/middleware";
 import { createAuthRoutes, createIdentifierRoutes } from "./auth/routes";
+import { createAvailabilityRoutes } from "./availability/routes";
 import { createAvatarRoutes } from "./avatars/routes";
 import { createBillingRoutes, createStoreNotificationRoutes } from "./billing/routes";
 import { createBlockRoutes } from "./blocks/routes";
@@ -19,6 +20,7 @@ import { createMemberRoutes } from "./groups/routes";
 import { createInvitePageRoutes } from "./invite-links/page-routes";
 import { createInviteLinkRoutes } from "./invite-links/routes";
 import { createMediaRoutes, createPlaybackRoutes } from "./media/routes";
+import { createChatMeetingRoutes } from "./meetings/chat-meetings";
 import { createMeetingPageRoutes, createMeetingRoutes } from "./meetings/routes";
 import { createMessageRoutes } from "./messages/routes";
 import { createPageRoutes } from "./pages/routes";
@@ -27,6 +29,7 @@ import { createPlannerRoutes } from "./planner/routes";
 import { createPresenceRoutes } from "./presence/routes";
 import { createPushRoutes } from "./push/routes";
 import { createReportRoutes } from "./reports/routes";
+import { createScheduledMessageRoutes } from "./scheduled-messages/routes";
 import { createSearchRoutes } from "./search/routes";
 import { createTeamRoutes } from "./teams/routes";
 import { createUserRoutes } from "./users/routes";
@@ -81,6 +84,9 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 	app.use(createMemberRoutes(context));
 	app.use(createInviteLinkRoutes(context));
 	app.use(createMessageRoutes(context));
+	app.use(createScheduledMessageRoutes(context));
+	app.use(createChatMeetingRoutes(context));
+	app.use(createAvailabilityRoutes(context));
 
 	app.use((request) => {
 		throw new ApiError("not_found", `no route for ${request.method} ${request.path}`);

@@ -7,11 +7,13 @@ import { registerMediaJobs } from "./media/cleanup";
 import { registerMeetingJobs } from "./meetings/jobs";
 import { registerPlannerJobs } from "./planner/jobs";
 import { registerPushJobs } from "./push/send-pushes";
+import { registerScheduledMessageJobs } from "./scheduled-messages/delivery";
 import { registerTeamJobs } from "./teams/analytics";
 
 export async function registerJobs(context: ServerContext): Promise<void> {
 	await registerPushJobs(context);
 	await registerExpiryJobs(context);
+	await registerScheduledMessageJobs(context);
 	await registerBillingJobs(context);
 	await registerTeamJobs(context);
 	await registerPlannerJobs(context);

@@ -6,6 +6,7 @@ import type { PendingReply } from "@/src/stores/assistant-stores";
 import type { AssistantMessage } from "@/src/utils/assistant-cipher";
 import { buildTopicSummary, selectContextTurns } from "@/src/utils/assistant-context";
 import { createId } from "@/src/utils/ids";
+import { fetchSharedAgenda, isAgendaRequested } from "./assistant-agenda";
 import { requestReply } from "./assistant-requests";
 import { readNewReplyAloud, stopReadingAloud } from "./assistant-speech";
 import { createThread, saveThreadMessage, updateThreadSummary } from "./assistant-threads";
@@ -20,12 +21,20 @@ async function requestThreadReply(
 ): Promise<string> {
 	const threads = await client.queryClient.ensureQueryData(getThreadsQuery(client));
 	const messages = await client.queryClient.fetchQuery(getThreadMessagesQuery(client, threadId));
+	const turns = selectContextTurns(messages.filter(({ id }) => id !== messageId));
 	const request = {
-		turns: selectContextTurns(messages.filter(({ id }) => id !== messageId)),
+		turns,
+		agenda: isAgendaRequested(turns) ? await fetchSharedAgenda(client) : undefined,
+		allowProposals: true,
 		topicSummary: buildTopicSummary(threads, threadId),
 	};
-	return requestReply(client, request, signal, (text) =>
-		client.stores.assistant.pendingReplies.update(threadId, { text }),
+	const { pendingReplies } = client.stores.assistant;
+	return requestReply(
+		client,
+		request,
+		signal,
+		(text) => pendingReplies.update(threadId, { text }),
+		(proposals) => pendingReplies.update(threadId, { proposals }),
 	);
 }
 
@@ -36,20 +45,25 @@ async function requestThreadReply(
 export async function generateReply(
 	client: AppClient,
 	threadId: string,
-	{ messageId, text }: PendingReply,
+	{ messageId, text, proposals }: PendingReply,
 ): Promise<void> {
 	const { pendingReplies, replyControllers } = client.stores.assistant;
 	if (replyControllers.has(threadId)) return;
 	const controller = new AbortController();
 	replyControllers.set(threadId, controller);
-	pendingReplies.set(threadId, { messageId, text });
+	pendingReplies.set(threadId, { messageId, text, proposals: text ? proposals : undefined });
 	stopReadingAloud(client);
 
 	let content = text;
 	try {
 		content ||= await requestThreadReply(client, threadId, messageId, controller.signal);
 		if (content) {
-			const reply: AssistantMessage = { id: messageId, role: "assistant", content };
+			const reply: AssistantMessage = {
+				id: messageId,
+				role: "assistant",
+				content,
+				proposals: pendingReplies.get(threadId)?.proposals,
+			};
 			await saveThreadMessage(client, threadId, reply);
 			if (!controller.signal.aborted) readNewReplyAloud(client, threadId, reply);
 			updateThreadSummary(client, threadId).catch((error) => logger.info("summary postponed", { threadId, error }));
@@ -74,6 +88,7 @@ export async function askQuestion(client: AppClient, threadId: string, text: str
 			id: unsavedReply.messageId,
 			role: "assistant",
 			content: unsavedReply.text,
+			proposals: unsavedReply.proposals,
 		});
 	}
 	const threads = await client.queryClient.ensureQueryData(getThreadsQuery(client));

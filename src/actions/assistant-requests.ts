@@ -1,5 +1,7 @@
 import type { ReplyRequest } from "@tern/protocol/assistant";
 import { hasErrorCode } from "@tern/protocol/errors";
+import type { Proposal } from "@tern/protocol/proposals";
+import { t } from "i18next";
 import { getUsageQuery } from "@/src/api/assistant-queries";
 import { streamReplyEvents } from "@/src/api/reply-stream";
 import type { AppClient } from "@/src/client";
@@ -12,24 +14,31 @@ export async function isQuotaExhausted(client: AppClient): Promise<boolean> {
 	return usage !== undefined && usage.usedCount >= usage.dailyLimit && Date.parse(usage.resetAt) > Date.now();
 }
 
-/** Stores nothing. `onText` receives the whole text so far. An abort resolves with that text, which may be empty. */
+/** Stores nothing. Each callback receives everything so far. An abort resolves with the text, which may be empty. */
 export async function requestReply(
 	client: AppClient,
 	request: ReplyRequest,
 	signal: AbortSignal,
 	onText: (text: string) => void,
+	onProposals?: (proposals: Proposal[]) => void,
 ): Promise<string> {
 	const { queryKey } = getUsageQuery(client);
 	let text = "";
+	let proposals: Proposal[] = [];
 	try {
 		await streamReplyEvents(client, { languageTag: getDeviceLanguageTag(), ...request }, signal, (event) => {
 			if (event.type === "done") client.queryClient.setQueryData(queryKey, event.usage);
+			if (event.type === "proposal") {
+				proposals = [...proposals, event.proposal];
+				onProposals?.(proposals);
+			}
 			if (event.type === "text") {
 				text += event.text;
 				onText(text);
 			}
 		});
-		return text;
+		// Many models write no text beside a tool call.
+		return !text && proposals.length > 0 ? t("planning.proposals.replyText") : text;
 	} catch (error) {
 		if (hasErrorCode(error, "quota_exceeded")) await client.queryClient.refetchQueries({ queryKey });
 		throw error;

@@ -30,13 +30,22 @@ export async function createThread(client: AppClient, threadId: string, question
 	await refreshThreads(client);
 }
 
-/** Appends `message`, or replaces the last message when it has the same id. */
-export async function saveThreadMessage(client: AppClient, threadId: string, message: AssistantMessage): Promise<void> {
+/** Leaves the cache as it is. The server keeps a message with a known id at its position. */
+export async function uploadThreadMessage(
+	client: AppClient,
+	threadId: string,
+	message: AssistantMessage,
+): Promise<void> {
 	const { encryptionKey } = await fetchAssistantKey(client);
 	await client.api.post(
 		`/assistant/threads/${threadId}/messages`,
 		await encryptMessage(encryptionKey, threadId, message),
 	);
+}
+
+/** Appends `message`, or replaces the last message when it has the same id. */
+export async function saveThreadMessage(client: AppClient, threadId: string, message: AssistantMessage): Promise<void> {
+	await uploadThreadMessage(client, threadId, message);
 	const { queryKey } = getThreadMessagesQuery(client, threadId);
 	const wasInvalidated = client.queryClient.getQueryState(queryKey)?.isInvalidated;
 	client.queryClient.setQueryData<AssistantMessage[]>(

@@ -12,6 +12,7 @@ import { startOutbox } from "@/src/sync/outbox";
 import { startPlannerSync } from "@/src/sync/planner";
 import { startPresence } from "@/src/sync/presence";
 import { startQueuedFileCleanup } from "@/src/sync/queued-files";
+import { registerScheduledMessageEvents } from "@/src/sync/scheduled-messages";
 import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";
 import { startDeviceCalendarSync } from "./device-calendar";
 import { startNotifications } from "./notifications";
@@ -29,6 +30,7 @@ function saveOnAppStateChange({ services, stores }: AppClient): Unsubscribe {
 /** Starts everything that runs for as long as the user is signed in. Stopping also removes every socket listener. */
 export function startBackgroundWork(client: AppClient): Unsubscribe {
 	registerLiveEvents(client);
+	registerScheduledMessageEvents(client);
 	registerMeetingEvents(client);
 	return combineSubscriptions(
 		startCalls(client),

@@ -1,4 +1,11 @@
-import { createTaskEdit, createTaskSchema, type Task, type TaskChanges, updateTaskSchema } from "@tern/protocol/tasks";
+import {
+	createTaskEdit,
+	createTaskSchema,
+	type Task,
+	type TaskChanges,
+	type TaskSource,
+	updateTaskSchema,
+} from "@tern/protocol/tasks";
 import { isEqual } from "es-toolkit";
 import type { AppClient } from "@/src/client";
 import type { TaskMutation } from "@/src/stores/planner-stores";
@@ -23,7 +30,10 @@ export function queueTaskMutation({ stores }: AppClient, mutation: TaskMutation)
 }
 
 /** Returns the new task's id. Works offline. */
-export async function createTask(client: AppClient, fields: TaskChanges & { title: string }): Promise<string> {
+export async function createTask(
+	client: AppClient,
+	fields: TaskChanges & { title: string; source?: TaskSource },
+): Promise<string> {
 	const creation = { ...createTaskSchema.parse(fields), id: createId(), editedAt: new Date().toISOString() };
 	await queueTaskMutation(client, { type: "create", taskId: creation.id, creation });
 	if (fields.deadline) void promptForNotifications(client);

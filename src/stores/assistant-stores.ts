@@ -1,4 +1,5 @@
 import type { ErrorCode } from "@tern/protocol/errors";
+import type { Proposal } from "@tern/protocol/proposals";
 import type { Store } from "tinybase/store";
 import { createRecordTable, createRecordValue, type RecordTable, type RecordValue } from "./records";
 
@@ -9,6 +10,7 @@ export const NEW_THREAD_DRAFT_KEY = "new";
 export interface PendingReply {
 	messageId: string;
 	text: string;
+	proposals?: Proposal[];
 	/** With `text`, the save failed. Without it, the request did. */
 	errorCode?: ErrorCode;
 }

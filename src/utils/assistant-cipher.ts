@@ -1,10 +1,14 @@
 import type { EncryptedMessage, EncryptedThread, Turn } from "@tern/protocol/assistant";
+import type { Proposal } from "@tern/protocol/proposals";
 import { decryptText, type EncryptionKey, encryptText } from "./cipher";
+import type { ProposalDecisions } from "./proposals";
 
 // Each ciphertext's associated data names its position, so the server cannot move one or change a role unnoticed.
 
 export interface AssistantMessage extends Turn {
 	id: string;
+	proposals?: Proposal[];
+	decisions?: ProposalDecisions;
 }
 
 interface ThreadContext {

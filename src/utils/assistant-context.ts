@@ -6,7 +6,7 @@ const OTHER_THREAD_COUNT = 5;
 const OTHER_THREAD_EXCERPT_LENGTH = 280;
 
 /** Returns `text` on one line, cut after a whole word if it has more than `maxLength` code points. */
-function createExcerpt(text: string, maxLength: number): string {
+export function createExcerpt(text: string, maxLength: number): string {
 	const codePoints = [...text.trim().replace(/\s+/g, " ")];
 	const excerpt = codePoints.slice(0, maxLength).join("");
 	return codePoints.length > maxLength ? `${excerpt.replace(/ \S{0,15}$/, "")}…` : excerpt;

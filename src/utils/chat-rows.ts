@@ -19,7 +19,9 @@ export interface MessageRow {
 }
 
 export type ChatRow =
-	MessageRow | { type: "day"; key: string; time: string } | { type: "unread"; key: string; unreadCount: number };
+	| MessageRow
+	| { type: "day"; key: string; time: string }
+	| { type: "unread"; key: string; unreadCount: number; firstSequence: number };
 
 /** The sequences after `lastReadSequence`, up to `lastSequence`, were unread when the chat opened. */
 export interface UnreadRange {
@@ -58,7 +60,8 @@ export function buildChatRows({ messages, userId, receipts, isGroup, unreadRange
 			// Keyed by message: a key that moved when older rows load would drag the scroll position with it.
 			rows.push({ type: "day", key: `day:${message.senderId}:${message.clientId}`, time: message.createdAt });
 		}
-		if (message === unreadMessages[0]) rows.push({ type: "unread", key: "unread", unreadCount: unreadMessages.length });
+		if (message === unreadMessages[0])
+			rows.push({ type: "unread", key: "unread", unreadCount: unreadMessages.length, firstSequence: message.sequence });
 		const isOwn = message.senderId === userId;
 		const previousRow = rows.at(-1);
 		const isRunStart = !continuesRun(previousRow, message);

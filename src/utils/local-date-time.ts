@@ -15,6 +15,11 @@ export function convertToLocalDateTime(time: ConfigType): LocalDateTime {
 	return { date: convertToLocalDate(time), time: dayjs(time).format("HH:mm") };
 }
 
+/** The end of the working day, or of the day itself once that has passed. */
+export function getDefaultDeadline(date: string): LocalDateTime {
+	return { date, time: dayjs().isAfter(`${date}T17:00`) ? "23:59" : "17:00" };
+}
+
 /** False for a time that a daylight-saving change skips. */
 export function isExistingLocalTime({ date, time }: LocalDateTime): boolean {
 	const text = `${date}T${time}`;

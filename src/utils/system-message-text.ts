@@ -43,6 +43,7 @@ function translateEvent(event: SystemEvent, names: EventNames): string {
 		case "description_changed":
 		case "member_joined":
 		case "member_left":
+		case "meeting_scheduled":
 			return t(`systemMessages.${event.type}`, { actor });
 		case "members_added":
 		case "member_removed":

@@ -10,6 +10,7 @@ import { JunoRow } from "@/components/chat-list/juno-row";
 import { NoChats } from "@/components/chat-list/no-chats";
 import { UndeliverableMessages } from "@/components/chat-list/undeliverable-messages";
 import { ConnectionBanner } from "@/components/connection-banner";
+import { RefusedScheduledMessagesRow } from "@/components/send-later/scheduled-message-links";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
@@ -42,6 +43,7 @@ export default function ChatsRoute(): ReactNode {
 			)}
 			<ConnectionBanner />
 			<UndeliverableMessages />
+			<RefusedScheduledMessagesRow />
 			<ConversationList
 				conversations={conversations.filter(CHAT_FILTERS[filter])}
 				header={filter === "all" ? <JunoRow /> : undefined}

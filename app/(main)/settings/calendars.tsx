@@ -4,6 +4,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ConnectionBanner } from "@/components/connection-banner";
 import { CalendarLinkCard } from "@/components/planner/calendar-link-card";
+import { AccountSwitchRow } from "@/components/settings/account-switch-row";
+import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -45,6 +47,9 @@ export default function CalendarsRoute(): ReactNode {
 				<Text variant="caption" color="textSecondary" isCentered>
 					{t("planner.links.explanation")}
 				</Text>
+				<Card footer={t("planning.availability.hint")}>
+					<AccountSwitchRow setting="shareAvailability" title={t("planning.availability.title")} />
+				</Card>
 			</ScrollContent>
 		</Screen>
 	);

@@ -3,6 +3,7 @@ import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { AddActionItemButton, AddAllActionItemsButton } from "@/components/planner/action-item-buttons";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { UserText } from "@/components/ui/user-text";
@@ -28,6 +29,7 @@ function ActionItemRow({ meeting, item }: MeetingProps & { item: ActionItem }): 
 					{details.join(" · ")}
 				</Text>
 			</View>
+			<AddActionItemButton meetingId={meeting.id} item={item} />
 		</View>
 	);
 }
@@ -35,7 +37,7 @@ function ActionItemRow({ meeting, item }: MeetingProps & { item: ActionItem }): 
 export function ActionItemsCard({ meeting }: MeetingProps): ReactNode {
 	const { t } = useTranslation();
 	return (
-		<Card title={t("meetings.results.actionItems")}>
+		<Card title={t("meetings.results.actionItems")} titleAction={<AddAllActionItemsButton meeting={meeting} />}>
 			{meeting.actionItems.map((item) => (
 				<ActionItemRow key={item.id} meeting={meeting} item={item} />
 			))}

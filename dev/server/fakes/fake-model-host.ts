@@ -1,6 +1,7 @@
 import { setImmediate, setTimeout } from "node:timers/promises";
 import express, { type Response } from "express";
 import { listenOnLoopback } from "../listen";
+import { composePlanningReply, type ToolCall } from "./fake-model-planning";
 import { type ChatMessage, composeFakeReply } from "./fake-model-replies";
 import type { FakeServer } from "./fake-server";
 
@@ -27,6 +28,7 @@ type ModelFault =
 
 interface ScriptedResponse {
 	text?: string;
+	toolCalls?: ToolCall[];
 	fault?: ModelFault;
 }
 
@@ -34,6 +36,7 @@ interface CompletionRequest {
 	model: string;
 	messages: ChatMessage[];
 	max_tokens?: number;
+	tools?: object[];
 }
 
 /** A stand-in for an OpenAI-compatible server. It serves streamed chat completions. */
@@ -73,7 +76,15 @@ function writeDelta(response: Response, delta: object, finishReason: string | nu
 	return writeChunk(response, { choices: [{ index: 0, delta, finish_reason: finishReason }] });
 }
 
-async function endStream(response: Response, text: string, fault?: ModelFault): Promise<void> {
+/** The name comes in one chunk and the arguments in the next. */
+async function writeToolCall(response: Response, { name, input }: ToolCall, index: number): Promise<void> {
+	await writeDelta(response, {
+		tool_calls: [{ index, id: `call_${index}`, type: "function", function: { name, arguments: "" } }],
+	});
+	await writeDelta(response, { tool_calls: [{ index, function: { arguments: JSON.stringify(input) } }] });
+}
+
+async function endStream(response: Response, { text, toolCalls, fault }: ScriptedResponse): Promise<void> {
 	switch (fault) {
 		case "stall":
 		case "stall_after_text":
@@ -90,7 +101,7 @@ async function endStream(response: Response, text: string, fault?: ModelFault): 
 			response.end(fault === "error_frame" ? "" : "data: [DONE]\n\n");
 			break;
 		default:
-			await writeDelta(response, {}, "stop");
+			await writeDelta(response, {}, toolCalls ? "tool_calls" : "stop");
 			await writeChunk(response, { choices: [], usage: { prompt_tokens: 1, completion_tokens: 1, total_tokens: 2 } });
 			response.end("data: [DONE]\n\n");
 	}
@@ -101,7 +112,8 @@ export async function startFakeModelHost(): Promise<FakeModelHost> {
 	const scriptedResponses: ScriptedResponse[] = [];
 	const openResponses = new Set<Response>();
 
-	async function streamCompletion(response: Response, text: string, fault?: ModelFault): Promise<void> {
+	async function streamCompletion(response: Response, script: ScriptedResponse): Promise<void> {
+		const { text = "", toolCalls = [], fault } = script;
 		openResponses.add(response.once("close", () => openResponses.delete(response)));
 		response.type("text/event-stream").write(": keep-alive\n\n");
 		await writeDelta(response, { role: "assistant", content: null });
@@ -112,7 +124,8 @@ export async function startFakeModelHost(): Promise<FakeModelHost> {
 			await writeDelta(response, fault === "reasoning_only" ? { reasoning_content: word } : { content: word });
 			await setTimeout(fake.tokenDelayMs);
 		}
-		await endStream(response, text, fault);
+		for (const [index, toolCall] of toolCalls.entries()) await writeToolCall(response, toolCall, index);
+		await endStream(response, script);
 	}
 
 	const app = express().post("/v1/chat/completions", express.json({ limit: "10mb" }), (request, response) => {
@@ -125,11 +138,13 @@ export async function startFakeModelHost(): Promise<FakeModelHost> {
 		if (Buffer.byteLength(prompt) / BYTES_PER_TOKEN > CONTEXT_TOKENS) {
 			return sendError(response, 400, "exceed_context_size_error", "The request exceeds the available context size");
 		}
-		const { text = composeFakeReply(body.messages), fault } = scriptedResponses.shift() ?? {};
+		const script: ScriptedResponse =
+			scriptedResponses.shift() ?? composePlanningReply(body.messages, Boolean(body.tools)) ?? {};
+		const { text = composeFakeReply(body.messages), fault } = script;
 		if (fault === "rejection") return sendError(response, 400, "invalid_request_error", `Cannot process: ${prompt}`);
 		if (fault === "loading")
 			return sendError(response.set("Retry-After", "0"), 503, "unavailable_error", "Loading model");
-		return streamCompletion(response, text, fault);
+		return streamCompletion(response, { ...script, text });
 	});
 	const server = await listenOnLoopback(app);
 

@@ -7,7 +7,7 @@ export interface ChatMessage {
 	content: string;
 }
 
-const STAND_IN_NOTICE = "*Scripted reply from the stand-in model.*";
+export const STAND_IN_NOTICE = "*Scripted reply from the stand-in model.*";
 
 const PHRASEBOOK: [english: string, portuguese: string, spanish: string, french: string][] = [
 	["good morning", "bom dia", "buenos días", "bonjour"],
@@ -31,12 +31,12 @@ const SCRIPTED_REPLIES: [questionPattern: RegExp, reply: string][] = [
 	[/draft|write/i, "Hi! I've been meaning to get in touch. Do you have time for a quick call this week?"],
 ];
 
-function parseDataBlock<Data>(prompt: string, tagName: string): Data | undefined {
+export function parseDataBlock<Data>(prompt: string, tagName: string): Data | undefined {
 	const json = new RegExp(`<${tagName}>\\n([^\\n]*)\\n</${tagName}>`).exec(prompt)?.[1];
 	return json === undefined ? undefined : JSON.parse(json);
 }
 
-function createExcerpt(text: string): string {
+export function createExcerpt(text: string): string {
 	return [...text.replace(/\s+/g, " ").trim()].slice(0, 100).join("");
 }
 
@@ -78,10 +78,20 @@ function composeThreadReply(question: string, memory: string): string {
 	);
 }
 
+export function parsePrompt(messages: ChatMessage[]): { prompt: string; question: string } {
+	return {
+		prompt: messages.map(({ content }) => content).join("\n\n"),
+		question:
+			messages
+				.at(-1)
+				?.content.split(/<\/chat_messages>|<\/agenda>/)
+				.at(-1) ?? "",
+	};
+}
+
 /** Picks a reply by keyword. No model runs. */
 export function composeFakeReply(messages: ChatMessage[]): string {
-	const prompt = messages.map(({ content }) => content).join("\n\n");
-	const question = messages.at(-1)?.content.split("</chat_messages>").at(-1) ?? "";
+	const { prompt, question } = parsePrompt(messages);
 	const memory = parseDataBlock<string>(prompt, "memory") ?? "";
 	const newTurns = parseDataBlock<Turn[]>(prompt, "new_turns");
 	const sharedMessages = parseDataBlock<SharedMessage[]>(prompt, "chat_messages");

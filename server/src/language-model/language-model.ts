@@ -1,14 +1,20 @@
 import { createOpenAICompatible } from "@ai-sdk/openai-compatible";
 import type { ReplyContentEvent, Turn } from "@tern/protocol/assistant";
 import { ApiError } from "@tern/protocol/errors";
+import { MAX_PROPOSALS_PER_REPLY, type Proposal } from "@tern/protocol/proposals";
 import { hasVisibleCharacter } from "@tern/protocol/text";
 import { APICallError, extractReasoningMiddleware, streamText, wrapLanguageModel } from "ai";
+import type { ZodType } from "zod";
 import type { ServerConfig } from "../config";
+
+/** By tool name. A call is never executed: one that passes its schema becomes an event, and any other is dropped. */
+export type ProposalTools = Record<string, { description: string; inputSchema: ZodType<Proposal> }>;
 
 export interface ModelRequest {
 	system: string;
 	turns: Turn[];
 	maxOutputTokens: number;
+	tools?: ProposalTools;
 }
 
 /**
@@ -18,7 +24,7 @@ export interface ModelRequest {
 export interface LanguageModel {
 	/** The prompt and the output together must fit. Some hosts truncate a longer prompt silently. */
 	contextTokens: number;
-	/** The first event has visible text. Reasoning is never included. */
+	/** The first text event has visible text. Reasoning is never included. */
 	streamReply(request: ModelRequest, signal?: AbortSignal): AsyncIterable<ReplyContentEvent>;
 	generateText(request: ModelRequest): Promise<string>;
 }
@@ -47,6 +53,7 @@ export function createLanguageModel(config: ServerConfig): LanguageModel | undef
 		const controller = new AbortController();
 		const stallTimer = setTimeout(() => controller.abort(), config.MODEL_STALL_TIMEOUT_MS);
 		let hasText = false;
+		let proposalCount = 0;
 		let hasFinishReason = false;
 		try {
 			const { fullStream } = streamText({
@@ -54,6 +61,7 @@ export function createLanguageModel(config: ServerConfig): LanguageModel | undef
 				system: request.system,
 				messages: request.turns,
 				maxOutputTokens: request.maxOutputTokens,
+				tools: config.MODEL_SUPPORTS_TOOLS ? request.tools : undefined,
 				maxRetries: 1,
 				abortSignal: signal ? AbortSignal.any([signal, controller.signal]) : controller.signal,
 				// The default handler prints the error, with the prompt, to the console.
@@ -64,6 +72,11 @@ export function createLanguageModel(config: ServerConfig): LanguageModel | undef
 				if (part.type === "error") throw part.error;
 				if (part.type === "abort") throw createModelError(signal?.aborted ? "aborted" : "stalled");
 				if (part.type === "finish") hasFinishReason = Boolean(part.rawFinishReason);
+				// The SDK marks an invalid or unknown call as dynamic.
+				if (part.type === "tool-call" && !part.dynamic && proposalCount < MAX_PROPOSALS_PER_REPLY) {
+					yield { type: "proposal", proposal: part.input };
+					proposalCount += 1;
+				}
 				if (part.type === "text-delta" && (hasText || hasVisibleCharacter(part.text))) {
 					yield { type: "text", text: hasText ? part.text : part.text.trimStart() };
 					hasText = true;
@@ -76,12 +89,12 @@ export function createLanguageModel(config: ServerConfig): LanguageModel | undef
 			controller.abort();
 		}
 		if (!hasFinishReason) throw createModelError("no_finish_reason");
-		if (!hasText) throw createModelError("empty_reply");
+		if (!hasText && proposalCount === 0) throw createModelError("empty_reply");
 	}
 
 	async function generateText(request: ModelRequest): Promise<string> {
 		let text = "";
-		for await (const event of streamReply(request)) text += event.text;
+		for await (const event of streamReply(request)) if (event.type === "text") text += event.text;
 		return text.trim();
 	}
 

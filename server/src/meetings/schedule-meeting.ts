@@ -15,6 +15,7 @@ import type { Database } from "../core/database";
 import { type RoomTransaction, runRoomTransaction } from "../media-rooms/membership";
 import { getUser, listProfiles } from "../users/queries";
 import { changeMeeting, requireHost, requireNotOver } from "./change-meeting";
+import { postMeetingCard } from "./chat-meetings";
 import { updateResponse, upsertInvitees, withdrawInvitations } from "./member-queries";
 import { broadcastAfterCommit, emitMeetingUpdate, notifyInvitees, pushNotification } from "./notifications";
 import { insertMeeting, markMeetingOver, updateMeetingFields } from "./queries";
@@ -79,6 +80,7 @@ export function createMeeting(context: ServerContext, hostId: string, input: Cre
 		await requireWithinPlan(database, hostId, fields);
 		const id = await insertMeeting(database, hostId, fields);
 		await inviteUsers(transaction, { id, hostId, title: fields.title }, fields.inviteeIds);
+		if (input.conversationId) await postMeetingCard(transaction, hostId, id, input.conversationId);
 		broadcastAfterCommit(transaction, id);
 		return requireMeeting(database, hostId, id);
 	});

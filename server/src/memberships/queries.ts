@@ -59,6 +59,20 @@ export async function requireUnblockedMembership(
 	return membership;
 }
 
+export function createCannotPostError({ role, conversationId }: Membership): ApiError {
+	return new ApiError("forbidden", `role "${role}" cannot post in conversationId=${conversationId}`);
+}
+
+export async function requirePostingMembership(
+	database: Database,
+	userId: string,
+	conversationId: string,
+): Promise<Membership> {
+	const membership = await requireUnblockedMembership(database, userId, conversationId);
+	if (membership.role === "subscriber") throw createCannotPostError(membership);
+	return membership;
+}
+
 /** Passes for the owner too, and never in a direct conversation. */
 export async function requireAdmin(database: Database, userId: string, conversationId: string): Promise<Membership> {
 	const membership = await requireMembership(database, userId, conversationId);

@@ -3,7 +3,7 @@ import type { Message, SendMessageInput } from "@tern/protocol/messages";
 import { createEmptyPoll } from "@tern/protocol/polls";
 import type { ServerContext } from "../context";
 import { getConversationRoom } from "../core/rooms";
-import { requireUnblockedMembership } from "../memberships/queries";
+import { createCannotPostError, requireUnblockedMembership } from "../memberships/queries";
 import { recordActivity } from "../presence/presence";
 import { broadcastMessage } from "./broadcast-message";
 import type { InsertResult, NewMessage } from "./insert-messages";
@@ -20,8 +20,7 @@ export async function sendMessage(
 	const newMessage = await prepareMessage(context, senderId, input);
 	const result = await context.messageWriter.writeMessage(newMessage);
 	if (!result) {
-		const { role } = await requireUnblockedMembership(context.database, senderId, input.conversationId);
-		throw new ApiError("forbidden", `role "${role}" cannot post in conversationId=${input.conversationId}`);
+		throw createCannotPostError(await requireUnblockedMembership(context.database, senderId, input.conversationId));
 	}
 	if (result.isDuplicate) return repeatMessage(context, newMessage, result.id);
 

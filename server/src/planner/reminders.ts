@@ -1,9 +1,10 @@
+import { REMINDER_LEAD_MIN } from "@tern/protocol/tasks";
 import type { ServerContext } from "../context";
 import { addSeconds } from "../core/clock";
 import { pushToUsers } from "../push/send-pushes";
 import { listUnremindedTasks, markTaskReminded } from "./task-queries";
 
-const LEAD_SECONDS = 15 * 60;
+const LEAD_SECONDS = REMINDER_LEAD_MIN * 60;
 /** A reminder that the server or the phone missed is still delivered within this time. */
 const GRACE_SECONDS = 60 * 60;
 

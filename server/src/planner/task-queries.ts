@@ -4,7 +4,7 @@ import { type Database, queryOptionalRow, queryRow, queryRows } from "../core/da
 
 const CHANGE_PAGE_SIZE = 200;
 
-const TASK_COLUMNS = `id, user_id AS "userId", title, notes, deadline, progress, status,
+const TASK_COLUMNS = `id, user_id AS "userId", title, notes, deadline, progress, status, source,
 	completed_at AS "completedAt", created_at AS "createdAt", edit_times AS "editTimes"`;
 
 /** Returns the next change id. The row lock serializes the user's task writes until `transaction` ends. */
@@ -29,22 +29,22 @@ export function findTask(database: Database, userId: string, taskId: string): Pr
 
 /** Returns undefined when `task.id` belongs to another user's task or to a deleted one. */
 export function upsertTask(database: Database, task: Task, changeId: number): Promise<Task | undefined> {
-	const { id, userId, title, notes, deadline, progress, status, completedAt, createdAt, editTimes } = task;
+	const { id, userId, title, notes, deadline, progress, status, completedAt, createdAt, editTimes, source } = task;
 	return queryOptionalRow<Task>(
 		database,
-		`INSERT INTO tasks (id, user_id, created_at, title, notes, deadline, progress, status, completed_at, edit_times, change_id)
-		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+		`INSERT INTO tasks (id, user_id, created_at, title, notes, deadline, progress, status, completed_at, edit_times, change_id, source)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
 		ON CONFLICT (id) DO UPDATE
 		SET (title, notes, deadline, progress, status, completed_at, edit_times, change_id) = ($4, $5, $6, $7, $8, $9, $10, $11)
 		WHERE tasks.user_id = $2 AND NOT tasks.is_deleted
 		RETURNING ${TASK_COLUMNS}`,
-		[id, userId, createdAt, title, notes, deadline, progress, status, completedAt, editTimes, changeId],
+		[id, userId, createdAt, title, notes, deadline, progress, status, completedAt, editTimes, changeId, source],
 	);
 }
 
 export async function eraseTask(database: Database, taskId: string, changeId: number): Promise<void> {
 	await database.query(
-		"UPDATE tasks SET is_deleted = true, title = '', notes = NULL, deadline = NULL, change_id = $2 WHERE id = $1",
+		"UPDATE tasks SET is_deleted = true, title = '', notes = NULL, deadline = NULL, source = NULL, change_id = $2 WHERE id = $1",
 		[taskId, changeId],
 	);
 }

@@ -6,6 +6,7 @@ import { type Database, runTransaction } from "../core/database";
 import { getUserRoom } from "../core/rooms";
 import { enqueueUserSyncs } from "./calendars/sync-queue";
 import { eraseTask, findTask, incrementTaskCounter, upsertTask } from "./task-queries";
+import { validateTaskSource } from "./task-source";
 
 /** Capped at the current time, so that a device with a fast clock cannot outrank later edits. */
 function getEditTime({ clock }: ServerContext, editedAt: string | undefined): string {
@@ -33,7 +34,8 @@ async function commitTaskChange<Result>(
 }
 
 /** A repeated `input.id` returns the existing task. */
-export function createTask(context: ServerContext, userId: string, input: CreateTaskInput): Promise<Task> {
+export async function createTask(context: ServerContext, userId: string, input: CreateTaskInput): Promise<Task> {
+	await validateTaskSource(context, userId, input.source);
 	const id = input.id ?? randomUUID();
 	const task = buildTask(userId, { ...input, id, editedAt: getEditTime(context, input.editedAt) });
 	return commitTaskChange(context, userId, async (transaction, changeId) => {

@@ -18,6 +18,7 @@ const USER_COLUMNS = `${PROFILE_COLUMNS},
 	read_receipts AS "readReceipts",
 	group_add_policy AS "groupAddPolicy",
 	show_last_seen AS "showLastSeen",
+	share_availability AS "shareAvailability",
 	created_at AS "createdAt"`;
 
 export function getUser(database: Database, userId: string): Promise<User> {
@@ -48,6 +49,7 @@ export function updateUserRow(database: Database, userId: string, changes: Updat
 			read_receipts = coalesce((changes->'readReceipts')::boolean, read_receipts),
 			group_add_policy = coalesce(changes->>'groupAddPolicy', group_add_policy),
 			show_last_seen = coalesce((changes->'showLastSeen')::boolean, show_last_seen),
+			share_availability = coalesce((changes->'shareAvailability')::boolean, share_availability),
 			time_zone = coalesce(changes->>'timeZone', time_zone)
 		FROM CAST($2 AS jsonb) changes
 		WHERE id = $1
