@@ -9,6 +9,7 @@ import { ThemeProvider } from "@/components/theme-provider";
 import { ToastHost } from "@/components/ui/toast-host";
 import { useSession } from "@/contexts/session-context";
 import { useColorSchemeName } from "@/hooks/useColorSchemeName";
+import { useLanguage } from "@/hooks/useLanguage";
 import { FONT_FILES } from "@/theme/typography";
 
 export { CrashScreen as ErrorBoundary } from "@/components/crash-screen";
@@ -16,6 +17,7 @@ export { CrashScreen as ErrorBoundary } from "@/components/crash-screen";
 export default function RootLayout(): ReactNode {
 	const { status, client, loadSession, discardSession } = useSession();
 	const scheme = useColorSchemeName(client);
+	const language = useLanguage();
 	const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
 	const isReady = status !== "loading" && (areFontsLoaded || fontError !== null);
 
@@ -31,7 +33,8 @@ export default function RootLayout(): ReactNode {
 					{status === "unreadable" ? (
 						<StorageRecoveryScreen onRetry={loadSession} onDiscard={discardSession} />
 					) : (
-						<Stack screenOptions={{ headerShown: false }}>
+						// The key discards dates and texts that were memoised in the previous language.
+						<Stack key={language} screenOptions={{ headerShown: false }}>
 							<Stack.Protected guard={client !== undefined}>
 								<Stack.Screen name="(main)" />
 							</Stack.Protected>

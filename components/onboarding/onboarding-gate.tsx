@@ -2,9 +2,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ProfileForm } from "@/components/account/profile-form";
 import { useClient } from "@/contexts/session-context";
+import { useAction } from "@/hooks/useAction";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useStoreValue } from "@/hooks/useStore";
+import { signOut } from "@/src/actions/session";
 import { ContactsPrompt } from "./contacts-prompt";
+import { PromptLink } from "./prompt-link";
 import { StepHeader } from "./step-header";
 
 interface OnboardingGateProps {
@@ -15,7 +18,9 @@ interface OnboardingGateProps {
 export function OnboardingGate({ children }: OnboardingGateProps): ReactNode {
 	const { t } = useTranslation();
 	const { displayName } = useCurrentUser();
-	const isContactsPromptPending = useStoreValue(useClient().stores.isContactsPromptPending);
+	const client = useClient();
+	const isContactsPromptPending = useStoreValue(client.stores.isContactsPromptPending);
+	const signingOut = useAction(() => signOut(client));
 
 	if (displayName === "")
 		return (
@@ -23,6 +28,13 @@ export function OnboardingGate({ children }: OnboardingGateProps): ReactNode {
 				header={<StepHeader step={2} />}
 				title={t("auth.profile.title")}
 				submitLabel={t("common.continue")}
+				belowButton={
+					<PromptLink
+						prompt={t("settings.signOut.setupPrompt")}
+						label={t("settings.signOut.label")}
+						onPress={signingOut.run}
+					/>
+				}
 			/>
 		);
 	if (isContactsPromptPending) return <ContactsPrompt />;

@@ -1,4 +1,8 @@
-import { ApiError } from "@tern/protocol/errors";
+import { mapValues } from "es-toolkit";
+import type { CrashReporter } from "@/src/services/crash-reporter/types";
+import { redactError, redactValue } from "./redaction";
+
+const MAX_RECENT_LINES = 500;
 
 type LogLevel = "info" | "warn" | "error";
 
@@ -7,22 +11,31 @@ type LogData = { error?: unknown } & Record<string, unknown>;
 
 type Logger = Record<LogLevel, (event: string, data?: LogData) => void>;
 
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const recentLines: string[] = [];
+let crashReporter: CrashReporter | undefined;
 
-/** Lets through only values that cannot hold user content, whatever the caller passed. */
-function redactValue(value: unknown): string | number | boolean {
-	if (typeof value === "number" || typeof value === "boolean") return value;
-	if (typeof value === "string" && UUID.test(value)) return value;
-	if (value instanceof ApiError) return value.code;
-	if (value instanceof Error) return value.name;
-	return "[redacted]";
+/** From now on, each `error` entry becomes a crash report. Reports get events without their data. */
+export function setCrashReporter(reporter: CrashReporter): void {
+	crashReporter = reporter;
+}
+
+/** The latest redacted entries since launch, oldest first. */
+export function listRecentLogLines(): readonly string[] {
+	return recentLines;
 }
 
 /** `event` is a fixed phrase; variable parts go in `data`. */
 export function getModuleLogger(moduleName: string): Logger {
 	function writeEntry(level: LogLevel, event: string, data: LogData = {}): void {
-		const entries = Object.entries(data).map(([key, value]) => [key, redactValue(value)]);
-		console[level](`[${moduleName}] ${event}`, Object.fromEntries(entries));
+		const label = `[${moduleName}] ${event}`;
+		const redactedData = mapValues(data, redactValue);
+		console[level](label, redactedData);
+
+		recentLines.push(`${new Date().toISOString()} ${level} ${label} ${JSON.stringify(redactedData)}`);
+		if (recentLines.length > MAX_RECENT_LINES) recentLines.shift();
+
+		if (level === "error") crashReporter?.recordError(redactError(data.error, label));
+		else crashReporter?.recordLogLine(label);
 	}
 	return {
 		info: (event, data) => writeEntry("info", event, data),

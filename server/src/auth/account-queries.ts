@@ -100,3 +100,8 @@ export async function updatePasswordHash(database: Database, userId: string, pas
 		[userId, passwordHash],
 	);
 }
+
+export async function isAccountDeleted(database: Database, userId: string): Promise<boolean> {
+	const { rowCount } = await database.query("SELECT FROM users WHERE id = $1 AND deleted_at IS NOT NULL", [userId]);
+	return rowCount === 1;
+}

@@ -7,7 +7,7 @@ import { isUniqueViolation } from "../core/database";
 import { getUserRoom } from "../core/rooms";
 import { getUser } from "../users/queries";
 import { findAccount, updateConfirmedEmail, updatePhoneNumber } from "./account-queries";
-import { verifyPassword } from "./passwords";
+import { requirePassword } from "./passwords";
 import { consumeCodeBudget, redeemCode, requireIdentifier, sendCode } from "./verification-codes";
 
 function createIdentifierTakenError(): ApiError {
@@ -41,9 +41,7 @@ export async function requestIdentifierCode(
 	// A new identifier can reset the password, so an unlocked phone alone must not add one.
 	if (identifier.value !== email) {
 		if (!input.password) throw createFieldError("password", "is required to add an identifier");
-		if (!(await verifyPassword(context, userId, input.password))) {
-			throw new ApiError("wrong_password", "password is wrong", { fields: { password: "is wrong" } });
-		}
+		await requirePassword(context, userId, input.password);
 	}
 	await consumeCodeBudget(context, identifier, ipAddress);
 	await requireAvailableIdentifier(context, identifier, userId);

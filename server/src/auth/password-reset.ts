@@ -28,5 +28,5 @@ export async function resetPassword(context: ServerContext, input: ResetPassword
 	}
 	await updatePasswordHash(context.database, account.userId, await hashPassword(input.password));
 	await revokeUserSessions(context, account.userId);
-	return startSession(context, account.userId);
+	return startSession(context, account.userId, input.deviceName);
 }

@@ -31,6 +31,13 @@ export async function verifyPassword(context: ServerContext, userId: string, pas
 	return isCorrect;
 }
 
+/** For a signed-in user who confirms a sensitive change. */
+export async function requirePassword(context: ServerContext, userId: string, password: string): Promise<void> {
+	if (!(await verifyPassword(context, userId, password))) {
+		throw new ApiError("wrong_password", "password is wrong", { fields: { password: "is wrong" } });
+	}
+}
+
 /** Runs under the row lock, so parallel guesses cannot exceed the attempt limit. */
 async function recordAttempt(
 	transaction: Database,

@@ -1,4 +1,5 @@
 import {
+	changePasswordSchema,
 	confirmIdentifierSchema,
 	refreshTokenSchema,
 	requestCodeSchema,
@@ -9,9 +10,12 @@ import {
 } from "@tern/protocol/auth";
 import { Router } from "express";
 import type { ServerContext } from "../context";
+import { parseIdParameter } from "../core/http";
+import { changePassword } from "./change-password";
 import { confirmIdentifier, requestIdentifierCode } from "./identifiers";
 import { requestPasswordResetCode, resetPassword } from "./password-reset";
-import { refreshSession, signOut } from "./sessions";
+import { listSessions, requireOwnSession } from "./session-queries";
+import { refreshSession, revokeOtherSessions, revokeSession, signOut } from "./sessions";
 import { signIn } from "./sign-in";
 import { requestSignUpCode, signUp } from "./sign-up";
 
@@ -70,6 +74,33 @@ export function createIdentifierRoutes(context: ServerContext): Router {
 
 	router.post("/users/me/identifiers", async (request, response) => {
 		response.json(await confirmIdentifier(context, request.userId, confirmIdentifierSchema.parse(request.body)));
+	});
+
+	return router;
+}
+
+export function createSecurityRoutes(context: ServerContext): Router {
+	const router = Router();
+
+	router.post("/auth/password", async (request, response) => {
+		await changePassword(context, request.userId, request.sessionId, changePasswordSchema.parse(request.body));
+		response.sendStatus(204);
+	});
+
+	router.get("/sessions", async (request, response) => {
+		response.json({ sessions: await listSessions(context.database, request.userId, request.sessionId) });
+	});
+
+	router.delete("/sessions", async (request, response) => {
+		await revokeOtherSessions(context, request.userId, request.sessionId);
+		response.sendStatus(204);
+	});
+
+	router.delete("/sessions/:id", async (request, response) => {
+		const sessionId = parseIdParameter(request);
+		await requireOwnSession(context.database, request.userId, sessionId);
+		await revokeSession(context, sessionId);
+		response.sendStatus(204);
 	});
 
 	return router;

@@ -1,14 +1,39 @@
-import { type Database, queryOptionalRow, queryRow } from "../core/database";
+import type { DeviceSession } from "@tern/protocol/auth";
+import { ApiError } from "@tern/protocol/errors";
+import { type Database, queryOptionalRow, queryRows } from "../core/database";
 import type { TokenClaims } from "./tokens";
 
 const CLAIM_COLUMNS = `id AS "sessionId", user_id AS "userId", generation`;
 
-export function insertSession(database: Database, userId: string, now: Date): Promise<TokenClaims> {
-	return queryRow(
+/** Returns undefined for a suspended or deleted user. The row lock orders the insert against those changes. */
+export function insertSession(
+	database: Database,
+	userId: string,
+	now: Date,
+	deviceName?: string,
+): Promise<TokenClaims | undefined> {
+	return queryOptionalRow(
 		database,
-		`INSERT INTO sessions (user_id, created_at, refreshed_at) VALUES ($1, $2, $2) RETURNING ${CLAIM_COLUMNS}`,
-		[userId, now],
+		`INSERT INTO sessions (user_id, created_at, refreshed_at, device_name)
+		SELECT id, $2, $2, $3 FROM users WHERE id = $1 AND suspended_at IS NULL AND deleted_at IS NULL FOR SHARE
+		RETURNING ${CLAIM_COLUMNS}`,
+		[userId, now, deviceName],
 	);
+}
+
+/** The current session first, then the most recently active. */
+export function listSessions(database: Database, userId: string, currentSessionId: string): Promise<DeviceSession[]> {
+	return queryRows(
+		database,
+		`SELECT id, device_name AS "deviceName", id = $2 AS "isCurrent", refreshed_at AS "lastActiveAt"
+		FROM sessions WHERE user_id = $1 ORDER BY "isCurrent" DESC, refreshed_at DESC`,
+		[userId, currentSessionId],
+	);
+}
+
+export async function requireOwnSession(database: Database, userId: string, sessionId: string): Promise<void> {
+	const { rowCount } = await database.query("SELECT FROM sessions WHERE user_id = $1 AND id = $2", [userId, sessionId]);
+	if (rowCount === 0) throw new ApiError("not_found", `sessionId=${sessionId} does not exist`);
 }
 
 /** Records the first use of the current generation. Returns whether the session exists. */

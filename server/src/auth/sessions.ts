@@ -4,14 +4,23 @@ import type { ServerContext } from "../context";
 import { addSeconds } from "../core/clock";
 import { getSessionRoom, getUserRoom } from "../core/rooms";
 import { getUser } from "../users/queries";
-import { confirmSession, deleteSession, deleteUserSessions, insertSession, rotateSession } from "./session-queries";
+import { isAccountDeleted } from "./account-queries";
+import {
+	confirmSession,
+	deleteSession,
+	deleteUserSessions,
+	insertSession,
+	listSessions,
+	rotateSession,
+} from "./session-queries";
 import { signTokens, type VerifiedClaims, verifyToken } from "./tokens";
 
 /** How long the previous refresh token stays valid after the device first uses its successor. */
 const REFRESH_GRACE_SECONDS = 60;
 
-export async function startSession(context: ServerContext, userId: string): Promise<AuthResponse> {
-	const claims = await insertSession(context.database, userId, context.clock.now());
+export async function startSession(context: ServerContext, userId: string, deviceName?: string): Promise<AuthResponse> {
+	const claims = await insertSession(context.database, userId, context.clock.now(), deviceName);
+	if (!claims) throw new ApiError("account_suspended", `userId=${userId} is suspended or deleted`);
 	return { ...(await signTokens(context, claims)), user: await getUser(context.database, userId) };
 }
 
@@ -30,6 +39,8 @@ export async function refreshSession(context: ServerContext, refreshToken: strin
 	const now = context.clock.now();
 	const nextClaims = await rotateSession(context.database, claims, now, addSeconds(now, -REFRESH_GRACE_SECONDS));
 	if (!nextClaims) {
+		if (await isAccountDeleted(context.database, claims.userId))
+			throw new ApiError("account_deleted", `userId=${claims.userId} is deleted`);
 		// A superseded token means that two parties hold this session.
 		await revokeSession(context, claims.sessionId);
 		throw new ApiError("session_revoked", "refreshToken is superseded or its session has ended");
@@ -43,12 +54,26 @@ export async function signOut(context: ServerContext, refreshToken: string): Pro
 	if (claims) await revokeSession(context, claims.sessionId);
 }
 
-async function revokeSession(context: ServerContext, sessionId: string): Promise<void> {
+export async function revokeSession(context: ServerContext, sessionId: string): Promise<void> {
 	await deleteSession(context.database, sessionId);
 	context.io.in(getSessionRoom(sessionId)).disconnectSockets(true);
 }
 
 export async function revokeUserSessions(context: ServerContext, userId: string): Promise<void> {
 	await deleteUserSessions(context.database, userId);
-	context.io.in(getUserRoom(userId)).disconnectSockets(true);
+	disconnectUser(context, userId);
+}
+
+export async function revokeOtherSessions(
+	context: ServerContext,
+	userId: string,
+	currentSessionId: string,
+): Promise<void> {
+	for (const { id, isCurrent } of await listSessions(context.database, userId, currentSessionId)) {
+		if (!isCurrent) await revokeSession(context, id);
+	}
+}
+
+export function disconnectUser({ io }: ServerContext, userId: string): void {
+	io.in(getUserRoom(userId)).disconnectSockets(true);
 }

@@ -6,12 +6,17 @@ import { hashPassword, verifyPassword } from "./passwords";
 import { startSession } from "./sessions";
 import { requireIdentifier } from "./verification-codes";
 
-export async function signIn(context: ServerContext, input: SignInInput): Promise<AuthResponse> {
+/** Returns the id of the user whom `input` identifies. */
+export async function authenticateCredentials(context: ServerContext, input: SignInInput): Promise<string> {
 	const account = await findAccount(context.database, requireIdentifier(input));
 	// Hashing makes an unknown identifier take as long as a wrong password.
 	if (!account) await hashPassword(input.password);
 	if (!account || !(await verifyPassword(context, account.userId, input.password))) {
 		throw new ApiError("invalid_credentials", "identifier or password is wrong");
 	}
-	return startSession(context, account.userId);
+	return account.userId;
+}
+
+export async function signIn(context: ServerContext, input: SignInInput): Promise<AuthResponse> {
+	return startSession(context, await authenticateCredentials(context, input), input.deviceName);
 }

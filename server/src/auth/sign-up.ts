@@ -43,5 +43,5 @@ export async function signUp(context: ServerContext, input: SignUpInput): Promis
 		timeZone: input.timeZone ?? "UTC",
 		createdAt: context.clock.now(),
 	}).catch(rethrowIdentifierConflict);
-	return startSession(context, userId);
+	return startSession(context, userId, input.deviceName);
 }

@@ -1,0 +1,48 @@
+import { screen } from "@testing-library/react-native";
+import { setAppLockEnabled, setAppLockTimeout } from "@/src/actions/app-lock";
+import { startCall } from "@/src/actions/calls";
+import { pressButton, renderApp } from "../support/render-app";
+import { createDirectChat, createSignedInDevice } from "../support/test-client";
+import { setUpServer } from "../support/test-server";
+
+const server = setUpServer();
+
+function cancelAuthentication({ services }) {
+	return jest.spyOn(services.appLock, "authenticateUser").mockResolvedValue("cancelled");
+}
+
+describe("app lock", () => {
+	it("hides the screen's content at launch", async () => {
+		const device = await createSignedInDevice(server, "Ana");
+		await setAppLockEnabled(device.client, true);
+		cancelAuthentication(device);
+		await renderApp(device, "/settings");
+		await screen.findByText("Tern is locked");
+		expect(screen.queryByText("Ana")).toBeNull();
+	});
+
+	it("covers an open dialog", async () => {
+		const device = await createSignedInDevice(server);
+		await setAppLockEnabled(device.client, true);
+		setAppLockTimeout(device.client, 0);
+		await renderApp(device, "/settings");
+		await pressButton("Sign out");
+		await screen.findByText("Sign out of Tern?");
+		cancelAuthentication(device);
+		device.setForeground(false);
+		device.setForeground(true);
+		await screen.findAllByText("Tern is locked");
+		expect(screen.queryByText("Sign out of Tern?")).toBeNull();
+	});
+
+	it("leaves an incoming call answerable", async () => {
+		const { ana, ben, conversationId } = await createDirectChat(server);
+		await setAppLockEnabled(ben.client, true);
+		cancelAuthentication(ben);
+		await renderApp(ben);
+		await screen.findByText("Tern is locked");
+		await startCall(ana.client, conversationId, "voice");
+		await pressButton("Answer");
+		expect(await screen.findByRole("button", { name: "End" })).toBeOnTheScreen();
+	});
+});
