@@ -1,4 +1,5 @@
 import { findParticipant } from "@tern/protocol/calls";
+import { eraseBillingData } from "../billing/erase-billing-data";
 import { changeCall, removeParticipants } from "../calls/change-call";
 import { listLiveCalls } from "../calls/queries";
 import type { ServerContext } from "../context";
@@ -33,6 +34,7 @@ export async function eraseAccountData(context: ServerContext, userId: string): 
 	await leaveAllGroupsAndChannels(context, userId);
 	await eraseMessages(context, userId);
 	for (const link of await listLinks(database, userId)) await disconnectCalendar(context, userId, link.id);
+	await eraseBillingData(context, userId);
 	await deleteUserRows(database, userId);
 	// Last, because media is deleted only when nothing references it.
 	await deleteUserMedia(context, userId);

@@ -4,17 +4,17 @@ const MESSAGE_BATCH_SIZE = 1_000;
 
 /** The export's lists by name. `$1` is the user's id. */
 export const SECTION_QUERIES = {
-	conversations: `
-		SELECT id, type, title, role, muted, pinned, joined_at AS "joinedAt", (
-			SELECT username FROM memberships JOIN users ON users.id = user_id
-			WHERE type = 'direct' AND conversation_id = conversations.id AND user_id <> $1
-		) AS "peerUsername"
-		FROM memberships JOIN conversations ON conversations.id = conversation_id WHERE user_id = $1 ORDER BY joined_at`,
 	reactions: `SELECT message_id AS "messageId", emoji_code AS "emojiCode" FROM reactions WHERE user_id = $1`,
 	pollVotes: `SELECT message_id AS "messageId", option_index AS "optionIndex" FROM poll_votes WHERE user_id = $1`,
 	calls: `
 		SELECT conversation_id AS "conversationId", kind, calls.state, started_at AS "startedAt", ended_at AS "endedAt"
 		FROM call_participants JOIN calls ON calls.id = call_id WHERE user_id = $1 ORDER BY started_at`,
+	meetings: `
+		SELECT title, start_at AS "startAt", duration_min AS "durationMin", state, role, response,
+			CASE WHEN can_open_results THEN summary END AS summary
+		FROM meeting_viewers JOIN meetings ON meetings.id = meeting_id WHERE user_id = $1 ORDER BY start_at`,
+	subscriptions: `SELECT store, product_id AS "productId", status, expires_at AS "expiresAt" FROM subscriptions WHERE user_id = $1`,
+	teams: `SELECT name, joined_at AS "joinedAt" FROM team_members JOIN teams ON teams.id = team_id WHERE user_id = $1`,
 	tasks: `
 		SELECT title, notes, deadline, progress, status, created_at AS "createdAt"
 		FROM tasks WHERE user_id = $1 AND NOT is_deleted ORDER BY created_at`,

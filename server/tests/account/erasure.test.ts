@@ -1,5 +1,6 @@
 import { readdir } from "node:fs/promises";
-import { beforeAll, describe, expect, it } from "vitest";
+import { once } from "es-toolkit";
+import { beforeEach, describe, expect, it } from "vitest";
 import { dumpDatabase } from "../support/database-dump";
 import { setUpServer } from "../support/test-server";
 import { createActiveUser, deleteAccount, MARKER } from "./support";
@@ -35,11 +36,14 @@ describe("erasure of a user who used every feature", () => {
 	let user;
 	let stateBeforeDeletion;
 
-	beforeAll(async () => {
-		user = await createActiveUser(server);
-		stateBeforeDeletion = { columns: await listColumnsContaining(user.id), files: await listStoredFiles() };
-		await deleteAccount(user);
-	});
+	// Not `beforeAll`: a test socket can connect only inside a test.
+	beforeEach(
+		once(async () => {
+			user = await createActiveUser(server);
+			stateBeforeDeletion = { columns: await listColumnsContaining(user.id), files: await listStoredFiles() };
+			await deleteAccount(user);
+		}),
+	);
 
 	// When this fails for a new table, fill it in `createActiveUser` and erase it in `eraseAccountData`.
 	it("starts with the user in every column that references users", async () => {

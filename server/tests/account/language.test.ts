@@ -17,7 +17,7 @@ describe("the account's language", () => {
 		await ana.api.patch(`/conversations/${conversationId}`, { disappearSeconds: 86_400 });
 		const token = await moveToBackground(ben);
 		await sendText(ana, conversationId, "Room 412");
-		expect(await listMessagePushes(server, token)).toMatchObject([{ body: expectedBody }]);
+		expect(await listMessagePushes(server, token)).toMatchObject([{ alert: { body: expectedBody } }]);
 	});
 
 	it("overrides the phone's language for Juno", async () => {

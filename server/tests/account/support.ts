@@ -1,11 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { linkCalendar } from "../planner/support";
 import { requestReply } from "../support/assistant";
+import { createTeamOf } from "../support/billing";
 import { startCall } from "../support/calls";
 import { createConnectedUser, sendText } from "../support/chats";
 import { removeMember } from "../support/groups";
 import { createHttpClient } from "../support/http-client";
 import { createTusClient, uploadPhoto } from "../support/media";
+import { scheduleMeeting } from "../support/meetings";
 import { registerPushToken } from "../support/push";
 import { addConfirmedIdentifier, createPhoneNumber, createTestUser, PASSWORD } from "../support/users";
 
@@ -94,6 +96,18 @@ async function addPersonalData(server, user) {
 	await server.context.jobQueue.send("retry-pushes", { requests: [{ userId: user.id }] }, { startAfter: 3_600 });
 }
 
+async function addMeetingsAndTeams(server, user, peer) {
+	await requireBody(scheduleMeeting(user, { title: MARKER, inviteeIds: [peer.id] }));
+	const meeting = await requireBody(scheduleMeeting(peer, { inviteeIds: [user.id] }));
+	await server.context.database.query(
+		"INSERT INTO meeting_action_items (id, meeting_id, title, owner_id) VALUES ($1, $2, 'Book a room', $3)",
+		[randomUUID(), meeting.id, user.id],
+	);
+	const peerTeam = await createTeamOf(server, peer);
+	await createTeamOf(server, user);
+	await requireBody(peer.api.post(`${peerTeam.path}/invitations`, { userIds: [user.id] }));
+}
+
 /** A user with a row in every table that references users. */
 export async function createActiveUser(server) {
 	const user = await createConnectedUser(server, { displayName: MARKER, username: MARKER, assistantConsent: true });
@@ -101,6 +115,7 @@ export async function createActiveUser(server) {
 	const { phoneE164 } = await requireBody(addConfirmedIdentifier(server, user, createPhoneNumber()));
 	await addPersonalData(server, user);
 	await addSafetyActivity(server, user);
+	await addMeetingsAndTeams(server, user, peer);
 	await addChatActivity(server, user, peer);
 	return { ...user, phoneE164, pushToken: await registerPushToken(user) };
 }
