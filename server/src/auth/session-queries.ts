@@ -5,20 +5,22 @@ import type { TokenClaims } from "./tokens";
 
 const CLAIM_COLUMNS = `id AS "sessionId", user_id AS "userId", generation`;
 
-/** Returns undefined for a suspended or deleted user. The row lock orders the insert against those changes. */
-export function insertSession(
+/** Throws for a suspended or deleted user. The row lock orders the insert against those changes. */
+export async function insertSession(
 	database: Database,
 	userId: string,
 	now: Date,
 	deviceName?: string,
-): Promise<TokenClaims | undefined> {
-	return queryOptionalRow(
+): Promise<TokenClaims> {
+	const claims = await queryOptionalRow<TokenClaims>(
 		database,
 		`INSERT INTO sessions (user_id, created_at, refreshed_at, device_name)
 		SELECT id, $2, $2, $3 FROM users WHERE id = $1 AND suspended_at IS NULL AND deleted_at IS NULL FOR SHARE
 		RETURNING ${CLAIM_COLUMNS}`,
 		[userId, now, deviceName],
 	);
+	if (!claims) throw new ApiError("account_suspended", `userId=${userId} is suspended or deleted`);
+	return claims;
 }
 
 /** The current session first, then the most recently active. */

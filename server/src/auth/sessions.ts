@@ -20,7 +20,6 @@ const REFRESH_GRACE_SECONDS = 60;
 
 export async function startSession(context: ServerContext, userId: string, deviceName?: string): Promise<AuthResponse> {
 	const claims = await insertSession(context.database, userId, context.clock.now(), deviceName);
-	if (!claims) throw new ApiError("account_suspended", `userId=${userId} is suspended or deleted`);
 	return { ...(await signTokens(context, claims)), user: await getUser(context.database, userId) };
 }
 
