@@ -6,6 +6,7 @@ import type { ServerContext } from "../context";
 import { getConversationRoom } from "../core/rooms";
 import { leaveAllGroupsAndChannels } from "../groups/leave-conversation";
 import { deleteUserMedia } from "../media/delete-user-media";
+import { eraseUserMeetings } from "../meetings/delete-meeting";
 import { broadcastMemberChange } from "../memberships/broadcasts";
 import { listLinks } from "../planner/calendars/link-queries";
 import { disconnectCalendar } from "../planner/calendars/links";
@@ -34,6 +35,7 @@ export async function eraseAccountData(context: ServerContext, userId: string): 
 	await leaveAllGroupsAndChannels(context, userId);
 	await eraseMessages(context, userId);
 	for (const link of await listLinks(database, userId)) await disconnectCalendar(context, userId, link.id);
+	await eraseUserMeetings(context, userId);
 	await eraseBillingData(context, userId);
 	await deleteUserRows(database, userId);
 	// Last, because media is deleted only when nothing references it.

@@ -16,9 +16,6 @@ const USER_ROW_STATEMENTS = [
 		AND conversation_id IN (SELECT conversation_id FROM memberships WHERE user_id = $1)`,
 	"DELETE FROM call_participants WHERE user_id = $1",
 	"UPDATE call_participants SET inviter_id = NULL WHERE inviter_id = $1",
-	"DELETE FROM meetings WHERE host_id = $1",
-	"DELETE FROM meeting_members WHERE user_id = $1",
-	"UPDATE meeting_action_items SET owner_id = NULL WHERE owner_id = $1",
 	"DELETE FROM pgboss.job WHERE strpos(data::text, $1) > 0",
 	"DELETE FROM pgboss.archive WHERE strpos(data::text, $1) > 0",
 ];
