@@ -4,6 +4,7 @@ import { ERASED_MESSAGE_ASSIGNMENTS } from "../messages/change-queries";
 /** `$1` is the user's id. Foreign keys cascade to threads, their messages and calendar mappings. */
 const USER_ROW_STATEMENTS = [
 	"DELETE FROM hidden_messages WHERE user_id = $1",
+	"DELETE FROM scheduled_messages WHERE sender_id = $1",
 	"DELETE FROM removed_members WHERE user_id = $1",
 	"DELETE FROM blocks WHERE $1 IN (blocker_id, blocked_id)",
 	"DELETE FROM reports WHERE $1 IN (reporter_id, reported_user_id)",
@@ -35,7 +36,8 @@ export async function markUserDeleted(database: Database, userId: string, now: D
 			deleted_at = $2, created_at = $2, username = '', display_name = '', password_hash = '', avatar_media_id = NULL,
 			email = NULL, email_confirmed = DEFAULT, phone_e164 = NULL, region_code = NULL, time_zone = 'UTC',
 			language_preference = DEFAULT, system_language = DEFAULT, last_seen_at = NULL, show_last_seen = false,
-			read_receipts = false, group_add_policy = DEFAULT, assistant_consent = DEFAULT, suspended_at = NULL
+			read_receipts = false, group_add_policy = DEFAULT, assistant_consent = DEFAULT, suspended_at = NULL,
+			share_availability = false
 		WHERE id = $1`,
 		[userId, now],
 	);

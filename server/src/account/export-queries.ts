@@ -4,6 +4,7 @@ const MESSAGE_BATCH_SIZE = 1_000;
 
 /** The export's lists by name. `$1` is the user's id. */
 export const SECTION_QUERIES = {
+	scheduledMessages: `SELECT conversation_id AS "conversationId", body, send_at AS "sendAt" FROM scheduled_messages WHERE sender_id = $1`,
 	reactions: `SELECT message_id AS "messageId", emoji_code AS "emojiCode" FROM reactions WHERE user_id = $1`,
 	pollVotes: `SELECT message_id AS "messageId", option_index AS "optionIndex" FROM poll_votes WHERE user_id = $1`,
 	calls: `

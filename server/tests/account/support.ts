@@ -7,7 +7,7 @@ import { createConnectedUser, sendText } from "../support/chats";
 import { removeMember } from "../support/groups";
 import { createHttpClient } from "../support/http-client";
 import { createTusClient, uploadPhoto } from "../support/media";
-import { scheduleMeeting } from "../support/meetings";
+import { getTimeInMinutes, scheduleMeeting } from "../support/meetings";
 import { registerPushToken } from "../support/push";
 import { addConfirmedIdentifier, createPhoneNumber, createTestUser, PASSWORD } from "../support/users";
 
@@ -65,6 +65,8 @@ async function addChatActivity(server, user, peer) {
 	await requireBody(
 		user.api.put(`/conversations/${group.id}/avatar`, { mediaId: (await uploadPhoto(server, user)).id }),
 	);
+	const scheduledMessage = { conversationId: direct.id, clientId: randomUUID(), body: MARKER };
+	await requireBody(user.api.post("/scheduled-messages", { ...scheduledMessage, sendAt: getTimeInMinutes(60) }));
 	await startCall(user, direct.id);
 }
 
