@@ -1,6 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
 const APPLICATION_ID = "app.tern.messenger";
+const FACE_ID_PERMISSION = "Tern uses Face ID to unlock your chats.";
 
 const config: ExpoConfig = {
 	name: "Tern",
@@ -10,8 +11,9 @@ const config: ExpoConfig = {
 	platforms: ["ios", "android"],
 	orientation: "portrait",
 	userInterfaceStyle: "automatic",
+	locales: { es: "./locales/es/native.json" },
 	icon: "./assets/icon.png",
-	ios: { bundleIdentifier: APPLICATION_ID },
+	ios: { bundleIdentifier: APPLICATION_ID, googleServicesFile: process.env.GOOGLE_SERVICES_PLIST },
 	android: {
 		package: APPLICATION_ID,
 		// Without this file, Android has no push token.
@@ -23,7 +25,7 @@ const config: ExpoConfig = {
 		},
 		// A backup cannot carry the keystore key that decrypts the stores.
 		allowBackup: false,
-		blockedPermissions: ["android.permission.WRITE_CONTACTS"],
+		blockedPermissions: ["android.permission.WRITE_CONTACTS", "android.permission.READ_MEDIA_IMAGES"],
 	},
 	plugins: [
 		"expo-router",
@@ -33,7 +35,9 @@ const config: ExpoConfig = {
 		"@config-plugins/react-native-webrtc",
 		["expo-pip", {}],
 		"expo-font",
-		"expo-localization",
+		["expo-localization", { supportedLocales: ["en", "es"] }],
+		["expo-local-authentication", { faceIDPermission: FACE_ID_PERMISSION }],
+		"./plugins/with-crashlytics",
 		[
 			"expo-audio",
 			{
@@ -61,7 +65,7 @@ const config: ExpoConfig = {
 			"expo-notifications",
 			{ icon: "./assets/splash.png", color: "#07707F", enableBackgroundRemoteNotifications: true },
 		],
-		["expo-secure-store", { configureAndroidBackup: false, faceIDPermission: false }],
+		["expo-secure-store", { configureAndroidBackup: false, faceIDPermission: FACE_ID_PERMISSION }],
 		["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 140, backgroundColor: "#06172F" }],
 		[
 			"expo-contacts",

@@ -8,10 +8,12 @@ import { SessionProvider } from "@/components/session-provider";
 import { ServicesContext } from "@/contexts/services-context";
 import { listenForDismissals } from "@/src/actions/notifications";
 import { listenForSystemCalls } from "@/src/actions/system-calls";
+import { setCrashReporter } from "@/src/logger/logger";
 import type { Services } from "@/src/services/types";
 
 /** Every entry point calls this. Routes load after `rendererReady`, when an entry must set up Skia first. */
 export function startApp(services: Services, rendererReady?: Promise<void>): void {
+	setCrashReporter(services.crashReporter);
 	listenForDismissals(services.push);
 	listenForSystemCalls(services);
 	void SplashScreen.preventAutoHideAsync();

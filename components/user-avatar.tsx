@@ -1,4 +1,5 @@
-import type { UserProfile } from "@tern/protocol/users";
+import { isDeletedUser, type UserProfile } from "@tern/protocol/users";
+import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactNode } from "react";
 import { Avatar } from "@/components/ui/avatar";
 import { useAvatarUri } from "@/hooks/useMediaFile";
@@ -12,5 +13,6 @@ interface UserAvatarProps {
 
 export function UserAvatar({ user, ...props }: UserAvatarProps): ReactNode {
 	const imageUri = useAvatarUri(user.avatarUrl);
-	return <Avatar id={user.id} imageUri={imageUri} name={getDisplayName(user)} {...props} />;
+	const icon = isDeletedUser(user) ? UserRound : undefined;
+	return <Avatar icon={icon} id={user.id} imageUri={imageUri} name={getDisplayName(user)} {...props} />;
 }

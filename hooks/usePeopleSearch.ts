@@ -1,6 +1,6 @@
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import { normalizeSearchText } from "@tern/protocol/text";
-import { normalizeUsername, type UserProfile } from "@tern/protocol/users";
+import { isDeletedUser, normalizeUsername, type UserProfile } from "@tern/protocol/users";
 import { differenceBy } from "es-toolkit";
 import { useDebounce } from "use-debounce";
 import { useClient } from "@/contexts/session-context";
@@ -39,7 +39,7 @@ export function usePeopleSearch(query: string): PeopleSearch {
 		.filter(({ contactName, user }) => matchesQuery(contactName, user.displayName, user.username))
 		.map(({ user }) => user);
 	const peers = conversations.flatMap(({ peer }) =>
-		peer && matchesQuery(peer.displayName, peer.username) ? peer : [],
+		peer && !isDeletedUser(peer) && matchesQuery(peer.displayName, peer.username) ? peer : [],
 	);
 	const foundUsers = (usernameQuery.data ?? []).filter((user) => username && user.username.startsWith(username));
 

@@ -36,6 +36,7 @@ export function useStoredSession(): Session {
 		return endReason?.subscribe(() => {
 			setClient(undefined);
 			if (endReason.get() === "revoked") showToast(t("errors.session_revoked"));
+			if (endReason.get() === "deleted") showToast(t("errors.account_deleted"));
 		});
 	}, [client]);
 

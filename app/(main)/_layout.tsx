@@ -1,9 +1,10 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { CallFrame } from "@/components/call/call-frame";
 import { NotificationRouter } from "@/components/notification-router";
 import { OnboardingGate } from "@/components/onboarding/onboarding-gate";
+import { PendingLinkRouter } from "@/components/pending-link";
+import { LockableStack } from "@/components/settings/lockable-stack";
 import { useSession } from "@/contexts/session-context";
 
 export const unstable_settings = { anchor: "(tabs)" };
@@ -16,9 +17,10 @@ export default function MainLayout(): ReactNode {
 		<QueryClientProvider client={client.queryClient}>
 			<OnboardingGate>
 				<CallFrame>
-					<Stack screenOptions={{ headerShown: false }} />
+					<LockableStack />
 				</CallFrame>
 				<NotificationRouter />
+				<PendingLinkRouter />
 			</OnboardingGate>
 		</QueryClientProvider>
 	);

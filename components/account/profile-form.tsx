@@ -20,6 +20,7 @@ interface ProfileFormProps {
 	header: ReactNode;
 	title: string;
 	submitLabel: string;
+	belowButton?: ReactNode;
 	onSaved?(): void;
 }
 

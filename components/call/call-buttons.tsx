@@ -1,5 +1,6 @@
 import { CALL_KINDS, type CallKind } from "@tern/protocol/calls";
 import type { Conversation } from "@tern/protocol/conversations";
+import { isDeletedUser } from "@tern/protocol/users";
 import Phone from "lucide-react-native/icons/phone";
 import Video from "lucide-react-native/icons/video";
 import type { ReactNode } from "react";
@@ -23,7 +24,7 @@ export function CallButtons({ conversation, variant }: CallButtonsProps): ReactN
 	const { t } = useTranslation();
 	const client = useClient();
 	const call = useAction((kind: CallKind) => startCall(client, conversation.id, kind));
-	if (conversation.type === "channel" || conversation.isPeerBlocked) return null;
+	if (conversation.type === "channel" || conversation.isPeerBlocked || isDeletedUser(conversation.peer)) return null;
 	return CALL_KINDS.map((kind) => {
 		const props = { icon: CALL_ICONS[kind], label: t(`calls.kinds.${kind}`), onPress: () => call.run(kind) };
 		return variant === "header" ? (

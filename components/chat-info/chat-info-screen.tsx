@@ -1,4 +1,5 @@
 import { isAdminRole } from "@tern/protocol/conversations";
+import { isDeletedUser } from "@tern/protocol/users";
 import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
@@ -15,7 +16,7 @@ import { ScrollContent } from "@/components/ui/scroll-content";
 import { useClient } from "@/contexts/session-context";
 import { useRecord } from "@/hooks/useStore";
 import { formatGroupSummary, getGroupType } from "@/src/utils/conversation-text";
-import { getConversationTitle } from "@/src/utils/names";
+import { formatUsername, getConversationTitle } from "@/src/utils/names";
 import { getPresenceText } from "@/src/utils/presence-text";
 import { SPACING } from "@/theme/metrics";
 import { ExitRows } from "./exit-rows";
@@ -31,7 +32,7 @@ export function ChatInfoScreen({ conversation }: ConversationProps): ReactNode {
 	const { id, peer, role } = conversation;
 	const presence = useRecord(useClient().stores.presences, peer?.id);
 	const subtitle = peer
-		? [`@${peer.username}`, getPresenceText(presence)].filter(Boolean).join(" · ")
+		? [formatUsername(peer), getPresenceText(presence)].filter(Boolean).join(" · ")
 		: formatGroupSummary(conversation);
 
 	return (
@@ -57,7 +58,7 @@ export function ChatInfoScreen({ conversation }: ConversationProps): ReactNode {
 				<InfoRows conversation={conversation} />
 				{!peer && <MembersSection conversation={conversation} />}
 				<Card>
-					{peer && <PeerSafetyRows peer={peer} isBlocked={conversation.isPeerBlocked} />}
+					{peer && !isDeletedUser(peer) && <PeerSafetyRows peer={peer} isBlocked={conversation.isPeerBlocked} />}
 					<ExitRows conversation={conversation} />
 				</Card>
 			</ScrollContent>

@@ -1,3 +1,4 @@
+import { isDeletedUser } from "@tern/protocol/users";
 import Timer from "lucide-react-native/icons/timer";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,6 +19,7 @@ export function ChatSubtitle({ conversation }: ConversationProps): ReactNode {
 	const typingUserIds = useRecord(stores.typingUserIds, id);
 	const presence = useRecord(stores.presences, peer?.id);
 
+	if (isDeletedUser(peer)) return null;
 	if (typingUserIds?.length)
 		return <TypingLabel conversation={conversation} userIds={typingUserIds} variant="caption" />;
 	return (

@@ -1,3 +1,4 @@
+import { isDeletedUser } from "@tern/protocol/users";
 import Bell from "lucide-react-native/icons/bell";
 import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactNode } from "react";
@@ -26,6 +27,7 @@ export function ComposerGate({ conversation, children }: ComposerGateProps): Rea
 	const muting = useAction(() => updateMembership(client, id, { muted: !muted }));
 	const unblocking = useAction((userId: string) => setUserBlocked(client, userId, false));
 
+	if (isDeletedUser(peer)) return <NoticeBar text={t("settings.deletion.peerNotice")} />;
 	if (role === "subscriber") {
 		return (
 			<NoticeBar text={t("groups.subscriberNotice")}>
@@ -58,7 +60,7 @@ export function ComposerGate({ conversation, children }: ComposerGateProps): Rea
 
 interface NoticeBarProps {
 	text: string;
-	children: ReactNode;
+	children?: ReactNode;
 }
 
 function NoticeBar({ text, children }: NoticeBarProps): ReactNode {

@@ -17,7 +17,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { useMessageSearch } from "@/hooks/useMessageSearch";
-import { getConversationTitle } from "@/src/utils/names";
+import { formatUsername, getConversationTitle } from "@/src/utils/names";
 import { SIZE, SPACING } from "@/theme/metrics";
 import { MessageResultRow } from "./message-result-row";
 
@@ -78,7 +78,7 @@ export function SearchResults({
 					<ListRow
 						leading={<ConversationAvatar conversation={row.conversation} size={40} />}
 						title={getConversationTitle(row.conversation)}
-						subtitle={row.conversation.peer ? `@${row.conversation.peer.username}` : undefined}
+						subtitle={row.conversation.peer ? formatUsername(row.conversation.peer) : undefined}
 						onPress={() => router.push(`/chat/${row.id}`)}
 					/>
 				);

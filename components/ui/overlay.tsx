@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { MOTION } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
+import { Coverable, CoverContext } from "./cover";
 import { ToastHost } from "./toast-host";
 
 interface OverlayProps {
@@ -21,14 +22,18 @@ const CloseHandlerContext = createContext<RefObject<(() => void) | null> | null>
 /** One native modal for overlays that replace each other. iOS cannot present a modal while it dismisses another. */
 export function OverlayModal({ onClose, children }: Omit<OverlayProps, "style">): ReactNode {
 	const closeHandlerRef = useRef<() => void>(null);
+	const { areModalsHidden } = use(CoverContext);
 	return (
 		<Modal
+			visible={!areModalsHidden}
 			transparent
 			statusBarTranslucent
 			navigationBarTranslucent
 			onRequestClose={() => (closeHandlerRef.current ?? onClose)()}
 		>
-			<CloseHandlerContext value={closeHandlerRef}>{children}</CloseHandlerContext>
+			<CloseHandlerContext value={closeHandlerRef}>
+				<Coverable>{children}</Coverable>
+			</CloseHandlerContext>
 		</Modal>
 	);
 }

@@ -72,5 +72,6 @@ export function createFakeFileService(blobs: BlobStore): FileService {
 			return uploadBody("POST", form, request);
 		},
 		async shareFile() {},
+		async shareTextFile() {},
 	};
 }

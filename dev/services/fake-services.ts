@@ -1,9 +1,11 @@
 import { nativeAppStateService } from "@/src/services/app-state/native";
 import { nativeNetworkService } from "@/src/services/network/native";
 import type { Services } from "@/src/services/types";
+import { createFakeAppLockService } from "./fake-app-lock";
 import { createPhoneAuthBrowserService } from "./fake-auth-browser";
 import { createFakeCallServices } from "./fake-call-services";
 import { createFakeContactsService } from "./fake-contacts";
+import { createFakeCrashReporter } from "./fake-crash-reporter";
 import { fakeDateTimePickerService } from "./fake-date-time-picker";
 import type { FakeDevice } from "./fake-device";
 import { createFakeDeviceCalendarService } from "./fake-device-calendar";
@@ -19,9 +21,11 @@ export function createFakeServices(apiUrl: string, device: FakeDevice): Services
 		...createFakeCallServices(device),
 		...createFakeMediaServices(device),
 		apiUrl,
+		appLock: createFakeAppLockService(device),
 		appState: nativeAppStateService,
 		authBrowser: createPhoneAuthBrowserService(apiUrl),
 		contacts: createFakeContactsService(device),
+		crashReporter: createFakeCrashReporter(),
 		dateTimePicker: fakeDateTimePickerService,
 		deviceCalendar: createFakeDeviceCalendarService(device),
 		network: nativeNetworkService,

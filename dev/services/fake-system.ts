@@ -8,6 +8,7 @@ export function createFakeSystemService(device: FakeDevice): SystemService {
 			if (await device.askUser("Stand-in for the phone's Settings. Reset Tern's permissions?"))
 				await resetFakePermissions(device);
 		},
+		setAppearance() {},
 		async shareText(text) {
 			if (await device.askUser(`Stand-in for the share sheet. Copy this?\n\n${text}`))
 				await Clipboard.setStringAsync(text);

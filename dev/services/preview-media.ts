@@ -80,7 +80,11 @@ export function createPreviewMediaServices(device: FakeDevice): Partial<MediaSer
 	return {
 		...fakes,
 		audioPlayer,
-		files: { ...fakes.files, shareFile: downloadInBrowser },
+		files: {
+			...fakes.files,
+			shareFile: downloadInBrowser,
+			shareTextFile: (text, fileName) => downloadInBrowser(URL.createObjectURL(new Blob([text])), fileName),
+		},
 		mediaPicker: { ...fakes.mediaPicker, pickFiles: pickBrowserFiles },
 		photoLibrary: { ...fakes.photoLibrary, saveFile: downloadInBrowser },
 	};

@@ -8,6 +8,8 @@ export const ERROR_STATUS = {
 	unauthenticated: 401,
 	invalid_credentials: 401,
 	session_revoked: 401,
+	account_deleted: 401,
+	account_suspended: 403,
 	forbidden: 403,
 	wrong_password: 403,
 	blocked: 403,

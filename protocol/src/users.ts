@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { LANGUAGE_PREFERENCES, LANGUAGES, type Language, type LanguagePreference } from "./languages";
 import { MAX_CONTACT_MATCH_NUMBERS, MAX_DISPLAY_NAME_LENGTH, MAX_USERNAME_LENGTH, MIN_USERNAME_LENGTH } from "./limits";
 import type { Plan } from "./plans";
 import { createNameSchema, createTextSchema, idSchema, normalizeTypedText } from "./text";
@@ -8,6 +9,7 @@ export interface UserProfile {
 	id: string;
 	/** Empty until the user finishes profile setup. */
 	displayName: string;
+	/** Empty for a deleted account. */
 	username: string;
 	avatarUrl: string | null;
 }
@@ -22,6 +24,9 @@ export interface User extends UserProfile {
 	emailConfirmed: boolean;
 	phoneE164: string | null;
 	regionCode: string | null;
+	languagePreference: LanguagePreference;
+	/** The language of the device that was last in the foreground. */
+	systemLanguage: Language;
 	timeZone: string;
 	/** The better of the user's own subscription and their team seat. */
 	plan: Plan;
@@ -47,6 +52,10 @@ export interface ContactMatch {
 	/** Every spelling of the user's number that the request had. */
 	phoneNumbers: string[];
 	user: UserProfile;
+}
+
+export function isDeletedUser(user: UserProfile | null): boolean {
+	return user?.username === "";
 }
 
 export function normalizeUsername(text: string): string {
@@ -94,6 +103,8 @@ export const updateUserSchema = profileSchema
 		showLastSeen: z.boolean(),
 		shareAvailability: z.boolean(),
 		timeZone: timeZoneSchema,
+		languagePreference: z.enum(LANGUAGE_PREFERENCES),
+		systemLanguage: z.enum(LANGUAGES),
 	})
 	.partial();
 

@@ -2,9 +2,11 @@ import { ApiError } from "@tern/protocol/errors";
 import { MAX_JSON_BODY_BYTES } from "@tern/protocol/limits";
 import express, { type Express, type RequestHandler } from "express";
 import helmet from "helmet";
+import { createDeletionPageRoutes } from "./account/page-routes";
+import { createAccountRoutes } from "./account/routes";
 import { createAssistantRoutes } from "./assistant/routes";
 import { requireAccessToken } from "./auth/middleware";
-import { createAuthRoutes, createIdentifierRoutes } from "./auth/routes";
+import { createAuthRoutes, createIdentifierRoutes, createSecurityRoutes } from "./auth/routes";
 import { createAvailabilityRoutes } from "./availability/routes";
 import { createAvatarRoutes } from "./avatars/routes";
 import { createBillingRoutes, createStoreNotificationRoutes } from "./billing/routes";
@@ -51,6 +53,7 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 		response.json({ status: "ok" });
 	});
 	app.use(createPageRoutes());
+	app.use(createDeletionPageRoutes(context));
 	app.use(createPlaybackRoutes(context));
 	app.use(createInvitePageRoutes());
 	app.use(createMeetingPageRoutes());
@@ -61,6 +64,8 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 	// Every route below this line needs an access token.
 	app.use(requireAccessToken(context));
 	app.use(createIdentifierRoutes(context));
+	app.use(createSecurityRoutes(context));
+	app.use(createAccountRoutes(context));
 	app.use(createUserRoutes(context));
 	app.use(createAssistantRoutes(context));
 	app.use(createMediaRoutes(context));

@@ -1,3 +1,4 @@
+import { registerErasureJobs } from "./account/delete-account";
 import { registerAuthJobs } from "./auth/jobs";
 import { registerBillingJobs } from "./billing/refresh-subscriptions";
 import { registerCallJobs } from "./calls/sweep-calls";
@@ -5,6 +6,7 @@ import type { ServerContext } from "./context";
 import { registerExpiryJobs } from "./expiry/jobs";
 import { registerMediaJobs } from "./media/cleanup";
 import { registerMeetingJobs } from "./meetings/jobs";
+import { registerModerationJobs } from "./moderation/commands";
 import { registerPlannerJobs } from "./planner/jobs";
 import { registerPushJobs } from "./push/send-pushes";
 import { registerScheduledMessageJobs } from "./scheduled-messages/delivery";
@@ -12,6 +14,8 @@ import { registerTeamJobs } from "./teams/analytics";
 
 export async function registerJobs(context: ServerContext): Promise<void> {
 	await registerPushJobs(context);
+	await registerErasureJobs(context);
+	await registerModerationJobs(context);
 	await registerExpiryJobs(context);
 	await registerScheduledMessageJobs(context);
 	await registerBillingJobs(context);

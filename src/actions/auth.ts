@@ -2,11 +2,15 @@ import type { AuthResponse, RequestCodeInput, ResetPasswordInput, SignInInput, S
 import { createPublicApi } from "@/src/api/http-client";
 import type { AppClient } from "@/src/client";
 import type { Services } from "@/src/services/types";
+import { getDeviceName } from "@/src/utils/device-info";
 import { getDeviceRegionCode, getDeviceTimeZone } from "@/src/utils/device-locale";
 import { startSession } from "./session";
 
 async function authenticateUser(services: Services, path: string, body: object): Promise<AppClient> {
-	const response = await createPublicApi(services.apiUrl).post<AuthResponse>(path, body);
+	const response = await createPublicApi(services.apiUrl).post<AuthResponse>(path, {
+		...body,
+		deviceName: getDeviceName(),
+	});
 	return startSession(services, response.data);
 }
 

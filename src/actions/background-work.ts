@@ -14,7 +14,9 @@ import { startPresence } from "@/src/sync/presence";
 import { startQueuedFileCleanup } from "@/src/sync/queued-files";
 import { registerScheduledMessageEvents } from "@/src/sync/scheduled-messages";
 import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";
+import { startAppLock } from "./app-lock";
 import { startDeviceCalendarSync } from "./device-calendar";
+import { startLocaleSync, startNativeAppearance } from "./device-settings";
 import { startNotifications } from "./notifications";
 import { startVoiceInterruptions } from "./voice-recording";
 
@@ -33,6 +35,9 @@ export function startBackgroundWork(client: AppClient): Unsubscribe {
 	registerScheduledMessageEvents(client);
 	registerMeetingEvents(client);
 	return combineSubscriptions(
+		startAppLock(client),
+		startLocaleSync(client),
+		startNativeAppearance(client),
 		startCalls(client),
 		startConnection(client),
 		startAssistantSync(client),

@@ -5,6 +5,7 @@ import { createSocket } from "@/src/api/socket";
 import { createTokenManager } from "@/src/api/token-manager";
 import type { AppClient } from "@/src/client";
 import type { Services } from "@/src/services/types";
+import { getAssistantKeyItemName } from "@/src/stores/assistant-key";
 import { type ClientStores, openClientStores } from "@/src/stores/client-stores";
 import { type Credentials, eraseCredentials, writeCredentials } from "@/src/stores/credentials";
 import { createEncryptedStorage, eraseEncryptedStorage } from "@/src/stores/encrypted-storage";
@@ -41,8 +42,8 @@ export function startClient(services: Services, credentials: Credentials, stores
 			if (isStopped) throw new Error("The client stopped during a token refresh");
 			await writeCredentials(services.secureStorage, { ...credentials, ...newTokens });
 		},
-		onRevoked() {
-			if (!isStopped) void destroyClient(client, "revoked");
+		onRevoked(reason) {
+			if (!isStopped) void destroyClient(client, reason);
 		},
 	});
 	const client: AppClient = {
@@ -81,6 +82,7 @@ export async function destroyClient(client: AppClient, reason: SessionEndReason)
 	await getClientSlot(client.services).lock.runExclusive(async () => {
 		await client.stop();
 		resetNotifications(client.services.push);
+		if (reason === "deleted") await client.services.secureStorage.removeItem(getAssistantKeyItemName(client.userId));
 		await eraseAccountData(client.services);
 	});
 	client.stores.sessionEndReason.set(reason);

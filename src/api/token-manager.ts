@@ -12,7 +12,7 @@ interface TokenManagerOptions {
 	apiUrl: string;
 	initialTokens: Tokens;
 	saveTokens(tokens: Tokens): Promise<void>;
-	onRevoked(): void;
+	onRevoked(reason: "revoked" | "deleted"): void;
 }
 
 export function createTokenManager({
@@ -34,7 +34,8 @@ export function createTokenManager({
 			tokens = response.data;
 			return tokens.accessToken;
 		} catch (error) {
-			if (hasErrorCode(error, "session_revoked")) onRevoked();
+			if (hasErrorCode(error, "session_revoked")) onRevoked("revoked");
+			if (hasErrorCode(error, "account_deleted")) onRevoked("deleted");
 			throw error;
 		} finally {
 			pendingRefresh = undefined;

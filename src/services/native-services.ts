@@ -1,8 +1,10 @@
+import { nativeAppLockService } from "./app-lock/native";
 import { nativeAppStateService } from "./app-state/native";
 import { nativeAudioPlayerService } from "./audio-player/native";
 import { nativeAuthBrowserService } from "./auth-browser/native";
 import { createNativeCallServices } from "./call-services/native";
 import { nativeContactsService } from "./contacts/native";
+import { createNativeCrashReporter } from "./crash-reporter/native";
 import { nativeDateTimePickerService } from "./date-time-picker/native";
 import { nativeDeviceCalendarService } from "./device-calendar/native";
 import { nativeFileService } from "./files/native";
@@ -21,10 +23,12 @@ export function createNativeServices(apiUrl: string): Services {
 	return {
 		...createNativeCallServices(),
 		apiUrl,
+		appLock: nativeAppLockService,
 		appState: nativeAppStateService,
 		audioPlayer: nativeAudioPlayerService,
 		authBrowser: nativeAuthBrowserService,
 		contacts: nativeContactsService,
+		crashReporter: createNativeCrashReporter(),
 		dateTimePicker: nativeDateTimePickerService,
 		deviceCalendar: nativeDeviceCalendarService,
 		files: nativeFileService,

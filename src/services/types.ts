@@ -1,8 +1,10 @@
+import type { AppLockService } from "./app-lock/types";
 import type { AppStateService } from "./app-state/types";
 import type { AudioPlayerService } from "./audio-player/types";
 import type { AuthBrowserService } from "./auth-browser/types";
 import type { CallServices } from "./call-services/types";
 import type { ContactsService } from "./contacts/types";
+import type { CrashReporter } from "./crash-reporter/types";
 import type { DateTimePickerService } from "./date-time-picker/types";
 import type { DeviceCalendarService } from "./device-calendar/types";
 import type { FileService } from "./files/types";
@@ -19,10 +21,12 @@ import type { VoiceRecorderService } from "./voice-recorder/types";
 /** Everything that the app needs from its environment. An entry point supplies it. */
 export interface Services extends CallServices {
 	apiUrl: string;
+	appLock: AppLockService;
 	appState: AppStateService;
 	audioPlayer: AudioPlayerService;
 	authBrowser: AuthBrowserService;
 	contacts: ContactsService;
+	crashReporter: CrashReporter;
 	dateTimePicker: DateTimePickerService;
 	deviceCalendar: DeviceCalendarService;
 	files: FileService;

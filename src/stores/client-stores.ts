@@ -3,6 +3,7 @@ import { DEFAULT_NOTIFICATION_SETTINGS, type NotificationSettings } from "@tern/
 import type { Presence, User, UserProfile } from "@tern/protocol/users";
 import { createStore } from "tinybase/store";
 import type { SkinTone } from "@/src/utils/skin-tones";
+import { type AppLockStores, createAppLockStores } from "./app-lock-stores";
 import { type AssistantStores, createAssistantStores } from "./assistant-stores";
 import { type CallStores, createCallStores } from "./call-stores";
 import { createMediaRoomStores, type MediaRoomStores } from "./media-room-stores";
@@ -22,6 +23,7 @@ export interface ClientStores {
 	/** The server's clock minus the device's, as last measured. */
 	clockOffsetMs: RecordValue<number>;
 	appearance: RecordValue<Appearance>;
+	appLock: AppLockStores;
 	assistant: AssistantStores;
 	/** Newest first. */
 	recentEmojiCodes: RecordValue<string[]>;
@@ -75,6 +77,7 @@ export async function openClientStores(persister: Persister, signedInUser?: User
 		hasPromptedForNotifications: createRecordValue(account.store, "hasPromptedForNotifications", false),
 		clockOffsetMs: createRecordValue(account.store, "clockOffsetMs", 0),
 		appearance: createRecordValue<Appearance>(account.store, "appearance", "system"),
+		appLock: createAppLockStores(account.store),
 		assistant: createAssistantStores(account.store, memoryStore),
 		recentEmojiCodes: createRecordValue<string[]>(account.store, "recentEmojiCodes", []),
 		skinTone: createRecordValue<SkinTone>(account.store, "skinTone", "default"),

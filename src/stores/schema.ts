@@ -4,7 +4,7 @@ import type { SendMessageInput } from "@tern/protocol/messages";
 
 export type Appearance = "system" | "light" | "dark";
 export type ConnectionStatus = "connecting" | "online" | "offline";
-export type SessionEndReason = "signed_out" | "revoked";
+export type SessionEndReason = "signed_out" | "revoked" | "deleted";
 
 export interface OutboxItem {
 	clientId: string;

@@ -2,6 +2,7 @@ import type { Conversation } from "@tern/protocol/conversations";
 import { hasUserContent } from "@tern/protocol/message-rules";
 import type { Message, MessageStatus, Receipt } from "@tern/protocol/messages";
 import { createEmptyPoll } from "@tern/protocol/polls";
+import { isDeletedUser } from "@tern/protocol/users";
 import type { OutboxItem } from "@/src/stores/schema";
 
 export function isUnreadMessage(message: Message, userId: string, lastReadSequence: number): boolean {
@@ -19,8 +20,8 @@ export function isActionableMessage(message: Message): boolean {
 	return hasUserContent(message) && !isUnsentMessage(message);
 }
 
-export function canPostMessages({ role, isPeerBlocked }: Conversation): boolean {
-	return role !== "subscriber" && !isPeerBlocked;
+export function canPostMessages({ role, peer, isPeerBlocked }: Conversation): boolean {
+	return role !== "subscriber" && !isPeerBlocked && !isDeletedUser(peer);
 }
 
 /** Leaves out members who joined after `message` was sent. */

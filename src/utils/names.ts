@@ -1,8 +1,14 @@
 import type { Conversation } from "@tern/protocol/conversations";
-import type { UserProfile } from "@tern/protocol/users";
+import { isDeletedUser, type UserProfile } from "@tern/protocol/users";
+import { t } from "i18next";
+
+/** Empty for a deleted account. */
+export function formatUsername(user: UserProfile): string {
+	return isDeletedUser(user) ? "" : `@${user.username}`;
+}
 
 export function getDisplayName(user: UserProfile): string {
-	return user.displayName || `@${user.username}`;
+	return user.displayName || formatUsername(user) || t("people.deletedAccount");
 }
 
 export function getConversationTitle({ peer, title }: Conversation): string {
@@ -10,5 +16,5 @@ export function getConversationTitle({ peer, title }: Conversation): string {
 }
 
 export function getFirstName(user: UserProfile): string {
-	return getDisplayName(user).replace(/ .*/, "");
+	return user.displayName.replace(/ .*/, "") || getDisplayName(user);
 }

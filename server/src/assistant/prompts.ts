@@ -6,6 +6,7 @@ import {
 	type Turn,
 } from "@tern/protocol/assistant";
 import { ApiError } from "@tern/protocol/errors";
+import { resolveLanguage } from "@tern/protocol/languages";
 import type { User } from "@tern/protocol/users";
 import { formatDataBlock } from "../language-model/data-block";
 import type { ModelRequest } from "../language-model/language-model";
@@ -84,7 +85,7 @@ function createAgendaTurns({ agenda }: ReplyRequest, { timeZone }: User, maxToke
 export function buildReplyPrompt(request: ReplyRequest, user: User, now: Date, contextTokens: number): ModelRequest {
 	const system = [
 		PERSONA_PROMPT,
-		formatUserBlock(user, request.languageTag ?? "en", now),
+		formatUserBlock(user, resolveLanguage(user.languagePreference, request.languageTag ?? user.systemLanguage), now),
 		formatMemoryBlock(request.topicSummary, contextTokens),
 	].join("\n\n");
 	const maxOutputTokens = Math.min(MAX_REPLY_TOKENS, Math.floor(contextTokens * REPLY_CONTEXT_RATIO));

@@ -12,6 +12,10 @@ import { sendPushes } from "../push/send-pushes";
 import type { Push } from "../push/types";
 
 const MISSED_CALL_TTL_SECONDS = 24 * 60 * 60;
+const MISSED_CALL_TEXTS = {
+	voice: { en: "Missed voice call", es: "Llamada perdida" },
+	video: { en: "Missed video call", es: "Videollamada perdida" },
+};
 
 export function broadcastCall({ io }: ServerContext, call: Call): void {
 	const rooms =
@@ -34,7 +38,7 @@ function createPush(call: Call, { state, inviterId, joinedAt }: CallParticipant)
 		type: "alert",
 		category: "call",
 		title,
-		body: `Missed ${call.kind} call`,
+		body: MISSED_CALL_TEXTS[call.kind],
 		ttlSeconds: MISSED_CALL_TTL_SECONDS,
 		data: { route: "/calls", tag: `call:${call.conversationId}` },
 	};

@@ -18,6 +18,7 @@ const RATE_LIMITS = {
 	receiptsPerUser: { points: 30, duration: MINUTE, isDurable: false },
 	teamInvitationsPerUser: { points: 600, duration: HOUR, isDurable: false },
 	reportsPerUser: { points: 100, duration: HOUR, isDurable: false },
+	exportsPerUser: { points: 10, duration: HOUR, isDurable: false },
 	assistantRepliesPerUser: { points: 60, duration: MINUTE, isDurable: false },
 	uploadsPerUser: { points: 1_000, duration: HOUR, isDurable: false },
 	ringsPerUser: { points: 40, duration: MINUTE, isDurable: false },

@@ -10,12 +10,12 @@ const MINUTE_SECONDS = 60;
 const DAY_SECONDS = 24 * 60 * MINUTE_SECONDS;
 
 const NOTIFICATIONS = {
-	invited: { title: "Meeting invitation", ttlSeconds: DAY_SECONDS },
-	moved: { title: "Meeting time changed", ttlSeconds: DAY_SECONDS },
-	cancelled: { title: "Meeting cancelled", ttlSeconds: DAY_SECONDS },
-	reminder: { title: "Meeting starts soon", ttlSeconds: 20 * MINUTE_SECONDS },
-	ending: { title: "Meeting ends soon", ttlSeconds: 5 * MINUTE_SECONDS },
-	started: { title: "Meeting started", ttlSeconds: 20 * MINUTE_SECONDS },
+	invited: { title: { en: "Meeting invitation", es: "Invitación a una reunión" }, ttlSeconds: DAY_SECONDS },
+	moved: { title: { en: "Meeting time changed", es: "La reunión cambió de hora" }, ttlSeconds: DAY_SECONDS },
+	cancelled: { title: { en: "Meeting cancelled", es: "Reunión cancelada" }, ttlSeconds: DAY_SECONDS },
+	reminder: { title: { en: "Meeting starts soon", es: "La reunión empieza pronto" }, ttlSeconds: 20 * MINUTE_SECONDS },
+	started: { title: { en: "Meeting started", es: "La reunión ha empezado" }, ttlSeconds: 20 * MINUTE_SECONDS },
+	ending: { title: { en: "Meeting ends soon", es: "La reunión termina pronto" }, ttlSeconds: 5 * MINUTE_SECONDS },
 };
 
 type NotificationName = keyof typeof NOTIFICATIONS;

@@ -1,5 +1,9 @@
 import { type Database, queryOptionalRow, queryRow } from "../core/database";
 
+export const ERASED_MESSAGE_ASSIGNMENTS = `
+	deleted = true, body = NULL, media_id = NULL, poll = NULL,
+	reply_to_id = NULL, forwarded_from_id = NULL, pinned = false, edited_at = NULL`;
+
 /** Takes the conversation's row lock until the transaction ends. */
 export async function assignNextChangeId(
 	transaction: Database,
@@ -22,10 +26,7 @@ export async function eraseContent(database: Database, messageId: string): Promi
 	await database.query(
 		`WITH deleted_reactions AS (DELETE FROM reactions WHERE message_id = $1),
 			deleted_votes AS (DELETE FROM poll_votes WHERE message_id = $1)
-		UPDATE messages SET
-			deleted = true, body = NULL, media_id = NULL, poll = NULL,
-			reply_to_id = NULL, forwarded_from_id = NULL, pinned = false, edited_at = NULL
-		WHERE id = $1`,
+		UPDATE messages SET ${ERASED_MESSAGE_ASSIGNMENTS} WHERE id = $1`,
 		[messageId],
 	);
 }

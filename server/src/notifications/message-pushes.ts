@@ -1,24 +1,25 @@
 import { convertToUnicodeText } from "@tern/protocol/emoji";
 import type { ServerContext } from "../context";
+import { joinTexts, type LocalizedText } from "../push/localized-text";
 import { pushToUsers, sendPushes } from "../push/send-pushes";
 import type { AlertPush } from "../push/types";
 import { listNotifiedUserIds, listUnreadMessages, type MessageDelivery, type UnreadMessage } from "./queries";
 
 const MESSAGE_TTL_SECONDS = 7 * 24 * 60 * 60;
 
-const KIND_LABELS: Record<UnreadMessage["kind"], string> = {
+const KIND_LABELS: Record<UnreadMessage["kind"], LocalizedText> = {
 	text: "",
-	voice: "Voice message",
-	image: "Photo",
-	video: "Video",
-	file: "File",
-	poll: "Poll",
+	voice: { en: "Voice message", es: "Mensaje de voz" },
+	image: { en: "Photo", es: "Foto" },
+	video: { en: "Video", es: "Vídeo" },
+	file: { en: "File", es: "Archivo" },
+	poll: { en: "Poll", es: "Encuesta" },
 };
 
-function formatContent({ kind, text, expiresAt }: UnreadMessage): string {
+function formatContent({ kind, text, expiresAt }: UnreadMessage): LocalizedText {
 	// A notification can stay in the tray for longer than its message exists.
-	if (expiresAt) return "Disappearing message";
-	return [KIND_LABELS[kind], text && convertToUnicodeText(text)].filter(Boolean).join(" · ");
+	if (expiresAt) return { en: "Disappearing message", es: "Mensaje temporal" };
+	return joinTexts([KIND_LABELS[kind], convertToUnicodeText(text ?? "")], " · ");
 }
 
 function createMessagePush(message: UnreadMessage, now: Date): AlertPush {
@@ -28,7 +29,7 @@ function createMessagePush(message: UnreadMessage, now: Date): AlertPush {
 		type: "alert",
 		category: conversationType,
 		title: message.conversationTitle ?? senderName,
-		body: conversationType === "group" ? `${senderName}: ${formatContent(message)}` : formatContent(message),
+		body: conversationType === "group" ? joinTexts([senderName, formatContent(message)], ": ") : formatContent(message),
 		badgeCount: message.badgeCount,
 		ttlSeconds: Math.min(MESSAGE_TTL_SECONDS, secondsUntilExpiry),
 		data: { route: `/chat/${conversationId}`, tag: messageId, conversationId, sequence },

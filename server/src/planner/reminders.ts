@@ -21,7 +21,7 @@ export async function sendDeadlineReminders(context: ServerContext): Promise<voi
 		await pushToUsers(context, [task.userId], {
 			type: "alert",
 			category: "task",
-			title: "Task due soon",
+			title: { en: "Task due soon", es: "Una tarea vence pronto" },
 			body: task.title,
 			ttlSeconds: GRACE_SECONDS,
 			data: { route: `/task/${task.id}`, tag: `task:${task.id}` },

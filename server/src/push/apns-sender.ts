@@ -5,7 +5,7 @@ import { text } from "node:stream/consumers";
 import { SignJWT } from "jose";
 import type { ServerConfig } from "../config";
 import { createTokenCache } from "./token-cache";
-import type { Push, PushResult, PushSender } from "./types";
+import type { PreparedPush, PushResult, PushSender } from "./types";
 
 const REQUEST_TIMEOUT_MS = 10_000;
 /** APNs refuses a provider token that is older than 60 minutes, or renewed within 20. */
@@ -19,7 +19,7 @@ interface ApnsResponse {
 	timestamp?: number;
 }
 
-function createHeaders(push: Push, bundleId: string): OutgoingHttpHeaders {
+function createHeaders(push: PreparedPush, bundleId: string): OutgoingHttpHeaders {
 	const headers = { "apns-topic": bundleId, "apns-expiration": Math.floor(Date.now() / 1000 + push.ttlSeconds) };
 	switch (push.type) {
 		case "alert":
@@ -32,7 +32,7 @@ function createHeaders(push: Push, bundleId: string): OutgoingHttpHeaders {
 }
 
 /** expo-notifications passes only the object under `body` to the app. */
-function createPayload(push: Push): object {
+function createPayload(push: PreparedPush): object {
 	switch (push.type) {
 		case "alert": {
 			const { title, body, badgeCount, data } = push;

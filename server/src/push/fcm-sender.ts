@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { ServerConfig } from "../config";
 import { fetchGoogleAccessToken, GOOGLE_TOKEN_LIFETIME_MS } from "../core/google-access-token";
 import { createTokenCache } from "./token-cache";
-import type { Push, PushResult, PushSender } from "./types";
+import type { PreparedPush, PushResult, PushSender } from "./types";
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const DEFAULT_RETRY_SECONDS = 60;
@@ -14,14 +14,14 @@ const errorResponseSchema = z.object({
 });
 
 /** The fields that expo-notifications reads. An FCM `notification` block would bypass the app's code. */
-function createDataFields(push: Push): Record<string, string | undefined> {
+function createDataFields(push: PreparedPush): Record<string, string | undefined> {
 	const body = JSON.stringify(push.data);
 	if (push.type !== "alert") return { body };
 	// No badge: Android launchers add up the numbers of an app's notifications.
 	return { body, title: push.title, message: push.body, channelId: push.category, tag: push.data.tag };
 }
 
-function createMessage(token: string, push: Push): object {
+function createMessage(token: string, push: PreparedPush): object {
 	const priority = push.type !== "silent" || push.isHighPriority ? "high" : "normal";
 	return { token, data: createDataFields(push), android: { priority, ttl: `${Math.floor(push.ttlSeconds)}s` } };
 }

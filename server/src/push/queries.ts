@@ -1,3 +1,4 @@
+import type { Language } from "@tern/protocol/languages";
 import { DEFAULT_NOTIFICATION_SETTINGS, type NotificationSettings, type PushToken } from "@tern/protocol/push";
 import { type Database, queryRows } from "../core/database";
 
@@ -5,6 +6,7 @@ export interface PushTarget extends PushToken {
 	userId: string;
 	sessionId: string;
 	settings: NotificationSettings;
+	language: Language;
 }
 
 /** Replaces the session's previous token of that kind, and takes the token from any other session. */
@@ -38,8 +40,9 @@ export async function deletePushToken(
 export function listPushTargets(database: Database, userIds: string[]): Promise<PushTarget[]> {
 	return queryRows(
 		database,
-		`SELECT user_id AS "userId", session_id AS "sessionId", kind, token, coalesce(notification_settings, $2) AS settings
-		FROM sessions JOIN push_tokens ON session_id = sessions.id
+		`SELECT user_id AS "userId", session_id AS "sessionId", kind, token, language,
+			coalesce(notification_settings, $2) AS settings
+		FROM sessions JOIN push_tokens ON session_id = sessions.id JOIN users ON users.id = user_id
 		WHERE user_id = ANY($1)`,
 		[userIds, DEFAULT_NOTIFICATION_SETTINGS],
 	);

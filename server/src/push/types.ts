@@ -1,4 +1,5 @@
 import type { NotificationCategory, NotificationData, PushData } from "@tern/protocol/push";
+import type { LocalizedText } from "./localized-text";
 
 interface ExpiringPush {
 	/** How long the provider keeps the push for an unreachable device. */
@@ -6,11 +7,11 @@ interface ExpiringPush {
 }
 
 /** A visible notification, subject to each device's notification settings. */
-export interface AlertPush extends ExpiringPush {
+export interface AlertPush<Text = LocalizedText> extends ExpiringPush {
 	type: "alert";
 	category: NotificationCategory;
-	title: string;
-	body: string;
+	title: Text;
+	body: Text;
 	data: NotificationData;
 	badgeCount?: number;
 }
@@ -31,6 +32,9 @@ interface SilentPush extends ExpiringPush {
 
 export type Push = AlertPush | CallPush | SilentPush;
 
+/** A push in the language of its recipient. */
+export type PreparedPush = AlertPush<string> | CallPush | SilentPush;
+
 export type PushResult =
 	| { status: "accepted" }
 	| { status: "unregistered"; unregisteredAt?: Date }
@@ -39,5 +43,5 @@ export type PushResult =
 
 export interface PushSender {
 	/** Rejects when the provider cannot be reached. */
-	sendPush(token: string, push: Push): Promise<PushResult>;
+	sendPush(token: string, push: PreparedPush): Promise<PushResult>;
 }

@@ -24,7 +24,7 @@ function createInvitationPush(team: Team): AlertPush {
 		type: "alert",
 		category: "group",
 		title: team.name,
-		body: "You're invited to join this team",
+		body: { en: "You're invited to join this team", es: "Te han invitado a este equipo" },
 		data: { route: "/team", tag: `team:${team.id}` },
 		ttlSeconds: PUSH_TTL_SECONDS,
 	};

@@ -11,6 +11,8 @@ const USER_COLUMNS = `${PROFILE_COLUMNS},
 	email_confirmed AS "emailConfirmed",
 	phone_e164 AS "phoneE164",
 	region_code AS "regionCode",
+	language_preference AS "languagePreference",
+	system_language AS "systemLanguage",
 	time_zone AS "timeZone",
 	plan,
 	(SELECT team_id FROM team_members WHERE user_id = users.id) AS "teamId",
@@ -50,6 +52,8 @@ export function updateUserRow(database: Database, userId: string, changes: Updat
 			group_add_policy = coalesce(changes->>'groupAddPolicy', group_add_policy),
 			show_last_seen = coalesce((changes->'showLastSeen')::boolean, show_last_seen),
 			share_availability = coalesce((changes->'shareAvailability')::boolean, share_availability),
+			language_preference = coalesce(changes->>'languagePreference', language_preference),
+			system_language = coalesce(changes->>'systemLanguage', system_language),
 			time_zone = coalesce(changes->>'timeZone', time_zone)
 		FROM CAST($2 AS jsonb) changes
 		WHERE id = $1

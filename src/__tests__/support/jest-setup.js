@@ -22,6 +22,7 @@ jest.mock("expo/fetch", () => ({ fetch: require("node:vm").runInThisContext("fet
 // jest-expo has no mock for the native video player.
 jest.mock("expo-video", () => ({}));
 jest.mock("expo-localization", () => ({
+	__esModule: true,
 	getLocales: () => [{ languageTag: "en-US", languageCode: "en", regionCode: "US" }],
 	getCalendars: () => [{ timeZone: "UTC", uses24hourClock: true, firstWeekday: 2 }],
 }));

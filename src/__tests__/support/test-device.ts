@@ -31,7 +31,11 @@ export async function createTestDevice(server, { grantsPermissions = true } = {}
 			storage: createFakeStorage(storedEntries),
 			secureStorage: createFakeStorage(keychainEntries),
 			network: { onChange: (listener) => subscribeToEvent("network", listener) },
-			appState: { isForeground: () => isForeground, onChange: (listener) => subscribeToEvent("appState", listener) },
+			appState: {
+				isForeground: () => isForeground,
+				isActive: () => isForeground,
+				onChange: (listener) => subscribeToEvent("appState", listener),
+			},
 		},
 		setOnline(isOnline) {
 			proxy.isOnline = isOnline;

@@ -76,6 +76,14 @@ function getSafeFileName(fileName: string): string {
 	return characters.join("");
 }
 
+/** The receiving app may read after the sheet closes, so the file stays until the next share or launch. */
+function prepareSharedFile(fileName: string): File {
+	const directory = new Directory(Paths.cache, "shared");
+	deleteIfPresent(directory);
+	directory.create();
+	return new File(`${directory.uri.replace(/\/$/, "")}/${encodeURIComponent(getSafeFileName(fileName))}`);
+}
+
 export const nativeFileService: FileService = {
 	async findFile(path) {
 		const file = getFile(path);
@@ -118,12 +126,14 @@ export const nativeFileService: FileService = {
 	uploadForm: (uri, parameters, request) =>
 		uploadFile(new File(uri), request, { uploadType: UploadType.MULTIPART, fieldName: "file", parameters }),
 	async shareFile(uri, fileName) {
-		// The receiving app may read after the sheet closes, so the copy stays until the next share or launch.
-		const directory = new Directory(Paths.cache, "shared");
-		deleteIfPresent(directory);
-		directory.create();
-		const copy = new File(`${directory.uri.replace(/\/$/, "")}/${encodeURIComponent(getSafeFileName(fileName))}`);
+		const copy = prepareSharedFile(fileName);
 		await new File(uri).copy(copy);
 		await Sharing.shareAsync(copy.uri);
+	},
+	async shareTextFile(text, fileName) {
+		const file = prepareSharedFile(fileName);
+		file.create();
+		file.write(text);
+		await Sharing.shareAsync(file.uri);
 	},
 };

@@ -43,4 +43,5 @@ export interface FileService {
 	uploadForm(uri: string, fields: Record<string, string>, request: TransferRequest): Promise<TransferResponse>;
 	/** Opens the share sheet, which also saves to Files. */
 	shareFile(uri: string, fileName: string): Promise<void>;
+	shareTextFile(text: string, fileName: string): Promise<void>;
 }

@@ -1,8 +1,9 @@
-import { Linking, Share } from "react-native";
+import { Appearance, Linking, Share } from "react-native";
 import type { SystemService } from "./types";
 
 export const nativeSystemService: SystemService = {
 	openSettings: () => Linking.openSettings(),
+	setAppearance: (appearance) => Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
 	async shareText(text) {
 		await Share.share({ message: text });
 	},
