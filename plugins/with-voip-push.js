@@ -6,6 +6,7 @@ const LAUNCH_METHOD_START = /didFinishLaunchingWithOptions launchOptions:[^{]+\{
 const HEADER_IMPORTS = `
 #import <RNCallKeep/RNCallKeep.h>
 #import <RNVoipPushNotification/RNVoipPushNotificationManager.h>
+#import "WebRTCModuleOptions.h"
 `;
 
 /** @type {import("expo/config-plugins").ConfigPlugin} */

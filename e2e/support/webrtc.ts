@@ -54,6 +54,7 @@ export async function expectFlowingStreams(page: Page, kind: "audio" | "video", 
 	await expect
 		.poll(
 			async () => (await listReceivedStreams(page, kind)).filter((entry) => getIncrease(entry) > minIncrease).length,
+			{ message: `flowing ${kind} streams` },
 		)
 		.toBe(expectedCount);
 }

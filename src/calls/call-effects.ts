@@ -33,11 +33,15 @@ function playCallTones({ services, stores }: AppClient): Unsubscribe {
 	function updateTone(): void {
 		const { callId = "", phase } = currentCall.get() ?? {};
 		const isCalling = phase === "joined" && recentCalls.get(callId)?.state === "ringing";
-		if (phase === "ringingInApp") services.callAudio.setTone("ringtone");
+		if (phase === "ringingInApp" && services.appState.isForeground()) services.callAudio.setTone("ringtone");
 		else services.callAudio.setTone(isCalling ? "ringback" : null);
 	}
 
-	return combineSubscriptions(currentCall.subscribe(updateTone), recentCalls.subscribe(updateTone));
+	return combineSubscriptions(
+		currentCall.subscribe(updateTone),
+		recentCalls.subscribe(updateTone),
+		services.appState.onChange(updateTone),
+	);
 }
 
 /** Keeps the timer, mute button and audio route of the phone's call screen in step with the app. */

@@ -21,6 +21,12 @@ describe("the iOS project", () => {
 		expect(readGeneratedFile("ios/Tern/Tern-Bridging-Header.h")).toContain(`/${header}>`);
 	});
 
+	it("bundles the ringback tone", () => {
+		expect(readGeneratedFile("ios/Tern.xcodeproj/project.pbxproj")).toContain(
+			"incallmanager_ringback.mp3 in Resources",
+		);
+	});
+
 	it.each(["audio", "voip"])("has the background mode %s", (mode) => {
 		const [modes] = readGeneratedFile("ios/Tern/Info.plist").match(/UIBackgroundModes.+?<\/array>/s);
 		expect(modes).toContain(`<string>${mode}</string>`);

@@ -71,6 +71,14 @@ describe("the system call adapter", () => {
 		expect(callKeep.answerIncomingCall).not.toHaveBeenCalled();
 	});
 
+	it("ignores the echo of the app's own mute, but not the user's unmute", () => {
+		const events = recordEvents();
+		systemCalls.setMuted(CALL_ID, true);
+		for (const muted of [true, false])
+			DeviceEventEmitter.emit("RNCallKeepDidPerformSetMutedCallAction", { callUUID: CALL_ID, muted });
+		expect(events).toEqual([{ type: "unmute", callId: CALL_ID }]);
+	});
+
 	it("reports why a call ended", () => {
 		systemCalls.reportEnded(CALL_ID, "answeredElsewhere");
 		expect(callKeep.reportEndCallWithUUID).toHaveBeenCalledWith(CALL_ID, 4);

@@ -3,11 +3,14 @@ import { sendRequest } from "@/src/api/socket";
 import type { AppClient } from "@/src/client";
 import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";
 
-/** From the highest layer to the lowest, the order that Janus expects. */
+/**
+ * Lowest first. An overloaded encoder drops layers from the end of this list, and Janus
+ * falls back only to a lower layer, so in the other order viewers of the low layer would freeze.
+ */
 const SIMULCAST_ENCODINGS = [
-	{ rid: "h", scaleResolutionDownBy: 1, maxBitrate: 1_200_000 },
-	{ rid: "m", scaleResolutionDownBy: 2, maxBitrate: 400_000 },
 	{ rid: "l", scaleResolutionDownBy: 4, maxBitrate: 140_000 },
+	{ rid: "m", scaleResolutionDownBy: 2, maxBitrate: 400_000 },
+	{ rid: "h", scaleResolutionDownBy: 1, maxBitrate: 1_200_000 },
 ];
 
 export interface FeedOptions {

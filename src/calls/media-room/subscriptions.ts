@@ -13,6 +13,14 @@ export function rankParticipants(participants: RoomParticipant[], recentSpeakerI
 	return sortBy(participants, ["isMuted", getSpeakerIndex]);
 }
 
+/** Whom to show where only one video fits: the latest speaker among those whose camera is on. */
+export function findMainParticipant(
+	participants: RoomParticipant[],
+	recentSpeakerIds: string[],
+): RoomParticipant | undefined {
+	return rankParticipants(participants, recentSpeakerIds).find(({ isCameraOn }) => isCameraOn);
+}
+
 /** Returns the tracks to receive, in a stable order. A video that is on screen twice gets the higher of its layers. */
 export function selectSubscriptions(
 	participants: RoomParticipant[],
@@ -23,8 +31,14 @@ export function selectSubscriptions(
 	const audio = feedIds
 		.slice(0, MAX_AUDIO_SUBSCRIPTIONS)
 		.map((feedId): Subscription => ({ feedId, source: "microphone" }));
+	// Until a tile has mounted, the main video is assumed. That saves a renegotiation before the first frame.
+	const mainFeedId = findMainParticipant(participants, recentSpeakerIds)?.feedId;
+	const requests: Subscription[] =
+		videoRequests.length === 0 && mainFeedId
+			? [{ feedId: mainFeedId, source: "camera", layer: "high" }]
+			: videoRequests;
 	const video = orderBy(
-		videoRequests.filter(({ feedId }) => feedIds.includes(feedId)),
+		requests.filter(({ feedId }) => feedIds.includes(feedId)),
 		[({ layer = "high" }) => VIDEO_LAYERS.indexOf(layer)],
 		["desc"],
 	);

@@ -51,7 +51,8 @@ export function createNativeCallAudioService(): CallAudioService {
 			if (currentTone === "ringback") InCallManager.stopRingback();
 			if (tone === "ringtone")
 				InCallManager.startRingtone("_DEFAULT_", VIBRATION_PATTERN_MS, "default", UNLIMITED_SECONDS);
-			if (tone === "ringback") InCallManager.startRingback("_DTMF_");
+			// Plays assets/sounds/incallmanager_ringback.mp3. The default on iOS is a ringtone.
+			if (tone === "ringback") InCallManager.startRingback("_BUNDLE_");
 			currentTone = tone;
 		},
 	};

@@ -3,7 +3,7 @@ import { AppRegistry, Platform } from "react-native";
 import RNCallKeep, { CONSTANTS } from "react-native-callkeep";
 import VoipPushNotification from "react-native-voip-push-notification";
 import { subscribeToCallKeep } from "./callkeep-events";
-import type { CallEndReason, SystemCallService } from "./types";
+import type { CallEndReason, SystemCallEvent, SystemCallService } from "./types";
 
 /** Android treats a handle as a phone number and writes it to the call log, so it never identifies a user. */
 const HANDLE = "Tern";
@@ -55,7 +55,25 @@ function registerAndroidAccount(): void {
 export function createNativeSystemCallService(): SystemCallService {
 	let answeredCallId: string | undefined;
 	let outgoingCallId: string | undefined;
+	let isSystemMuted = false;
+	/** CallKeep reports the app's own mute changes back to it. Acting on a late one would undo a newer change. */
+	let expectedEchoes: SystemCallEvent["type"][] = [];
 	if (Platform.OS === "android") registerAndroidAccount();
+
+	function handleEvent(event: SystemCallEvent, listener: (event: SystemCallEvent) => void): void {
+		if (event.type === expectedEchoes[0]) {
+			expectedEchoes.shift();
+			return;
+		}
+		if (event.type === "mute" || event.type === "unmute") isSystemMuted = event.type === "mute";
+		if (event.type === "answer") {
+			answeredCallId = event.callId;
+			// Android keeps ringing, and stays on its own screen, until it is told otherwise.
+			RNCallKeep.setCurrentCallActive(event.callId);
+			RNCallKeep.backToForeground();
+		}
+		listener(event);
+	}
 
 	return {
 		isEnabled: () => RNCallKeep.hasPhoneAccount(),
@@ -77,19 +95,21 @@ export function createNativeSystemCallService(): SystemCallService {
 			if (callId === outgoingCallId) RNCallKeep.reportConnectedOutgoingCallWithUUID(callId);
 		},
 		reportEnded(callId, reason) {
-			if (callId === answeredCallId) answeredCallId = undefined;
+			if (callId === answeredCallId || callId === outgoingCallId) {
+				answeredCallId = undefined;
+				isSystemMuted = false;
+				expectedEchoes = [];
+			}
 			RNCallKeep.reportEndCallWithUUID(callId, END_REASON_CODES[reason]);
 		},
-		setMuted: (callId, isMuted) => RNCallKeep.setMutedCall(callId, isMuted),
+		setMuted(callId, isMuted) {
+			if (isMuted === isSystemMuted) return;
+			isSystemMuted = isMuted;
+			expectedEchoes.push(isMuted ? "mute" : "unmute");
+			RNCallKeep.setMutedCall(callId, isMuted);
+		},
 		setSpeakerOn: (callId, isSpeakerOn) => RNCallKeep.toggleAudioRouteSpeaker(callId, isSpeakerOn),
-		onEvent: (listener) =>
-			subscribeToCallKeep((event) => {
-				if (event.type === "answer") {
-					answeredCallId = event.callId;
-					RNCallKeep.backToForeground();
-				}
-				listener(event);
-			}),
+		onEvent: (listener) => subscribeToCallKeep((event) => handleEvent(event, listener)),
 		onVoipToken(listener) {
 			if (Platform.OS !== "ios") return () => {};
 			VoipPushNotification.addEventListener("register", listener);

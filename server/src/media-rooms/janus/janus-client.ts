@@ -66,7 +66,7 @@ async function joinRoom(
 	return {
 		async publishTracks(sdp) {
 			const response = await publisher
-				.sendMessage({ request: "configure" }, { type: "offer", sdp })
+				.sendMessage({ request: "configure" }, { type: "offer", sdp, rid_order: "lmh" })
 				.catch(rethrowAsSdpError);
 			if (!response.sdp) throw createFieldError("sdp", "produced no answer from the SFU");
 			return response.sdp;

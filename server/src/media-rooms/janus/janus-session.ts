@@ -29,6 +29,8 @@ export function ignoreJanusErrors(...codes: number[]): (error: unknown) => undef
 interface Jsep {
 	type: "offer" | "answer";
 	sdp: string;
+	/** The order of the simulcast layers in `sdp`: low, medium, high. */
+	rid_order?: "lmh";
 }
 
 /** The fields of VideoRoom's responses and events that this server reads. */
