@@ -3,7 +3,15 @@ import { ApiError } from "@tern/protocol/errors";
 import { requireAdapter, type ServerContext } from "../context";
 import type { ClientSocket } from "../core/socket-types";
 import { getParticipantsRoom } from "./membership";
-import { type FeedChanges, findMember, listParticipants, replaceFeed, updateFeed, updateRoomInstance } from "./queries";
+import {
+	type FeedChanges,
+	findMember,
+	hasRoom,
+	listParticipants,
+	replaceFeed,
+	updateFeed,
+	updateRoomInstance,
+} from "./queries";
 import { type FeedListeners, type MediaRoom, type SfuFeed, SfuUnreachableError } from "./sfu-client";
 
 interface FeedLocation {
@@ -78,6 +86,8 @@ export async function openFeed(context: ServerContext, socket: ClientSocket, roo
 		return { ...sfuFeed, ...location };
 	} catch (error) {
 		sfuFeed?.close();
+		// A join that overlaps the closing of its room has created the room on the SFU again.
+		if (sfuFeed && !(await hasRoom(context.database, roomId))) await sfu.destroyRoom(member.room);
 		if (!(error instanceof SfuUnreachableError)) throw error;
 		context.logger.error({ error: error.cause, roomId }, "SFU is unreachable");
 		await moveToNextInstance(context, member.room);

@@ -1,5 +1,6 @@
 import { createHmac } from "node:crypto";
 import { describe, expect, it, onTestFinished } from "vitest";
+import { createTemporaryDatabase, dropDatabase } from "../../../dev/server/databases";
 import { startDevServer } from "../../../dev/server/dev-server";
 import { startFakeJanus } from "../../../dev/server/fakes/fake-janus";
 import { startTestServer } from "../../../dev/server/test-server";
@@ -61,6 +62,23 @@ describe("several server processes", () => {
 		const { server, ben, callId } = await createSplitRoom();
 		await (await signInAgain(server, ben)).api.post(`/calls/${callId}/join`);
 		await expect.poll(() => server.fakes.janus.listFeedIds(callId)).toEqual([]);
+	});
+});
+
+describe("a server restart", () => {
+	it("keeps a call that its participants rejoin", async () => {
+		const databaseUrl = await createTemporaryDatabase();
+		onTestFinished(() => dropDatabase(databaseUrl));
+		const environment = { DATABASE_URL: databaseUrl, PORT: "0", LOG_LEVEL: "silent" };
+		const firstServer = await startDevServer(environment);
+		const { ana, callId } = await createActiveCall(firstServer);
+		await publishFeed(ana, callId);
+		await firstServer.stop();
+
+		const server = await stopAfterTest(startDevServer(environment));
+		const feedId = await publishFeed(await connectSocket(server, ana), callId);
+
+		expect(server.fakes.janus.listFeedIds(callId)).toEqual([feedId]);
 	});
 });
 

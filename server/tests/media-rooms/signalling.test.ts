@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import {
 	createActiveCall,
 	createRingingCall,
@@ -40,6 +40,18 @@ describe("admission", () => {
 	])("refuses %s on another participant's feed", async (eventName, payload) => {
 		const { ben, anaFeedId } = await createConnectedRoom();
 		expect((await ben.sendRequest(eventName, { ...payload, feedId: anaFeedId })).error.code).toBe("not_found");
+	});
+
+	it("leaves no room on the SFU when the call ends during a join", async () => {
+		const { ana, callId } = await createRingingCall(server);
+		const { sfu } = server.context.adapters;
+		const { openFeed } = sfu;
+		vi.spyOn(sfu, "openFeed").mockImplementationOnce(async (...parameters) => {
+			await ana.api.post(`/calls/${callId}/leave`);
+			return openFeed(...parameters);
+		});
+		await ana.sendRequest("room:join", { roomId: callId });
+		expect(janus.hasRoom(callId)).toBe(false);
 	});
 
 	it("ends with the call", async () => {

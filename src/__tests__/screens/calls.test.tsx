@@ -4,6 +4,7 @@ import { placeCall, waitForPhase } from "../support/calls";
 import { pressButton, renderApp } from "../support/render-app";
 import { createDirectChat, createSignedInDevice } from "../support/test-client";
 import { setUpServer } from "../support/test-server";
+import { waitUntil } from "../support/wait-until";
 
 const server = setUpServer();
 
@@ -49,6 +50,19 @@ describe("the call screen", () => {
 		await endCall(ana.client, callId);
 
 		await screen.findByRole("heading", { name: "Chats" });
+	});
+
+	it("downloads only the video on the visible page of a large call", async () => {
+		const { ana, conversationId } = await createDirectChat(server);
+		await renderApp(ana, `/chat/${conversationId}`);
+		await pressButton("Video call");
+		await screen.findByText("Ringing…");
+		const { participants, videoRequests } = ana.client.stores.mediaRoom;
+		participants.set([..."ABCDEFG"].map((id) => ({ user: { id, displayName: id }, feedId: id, isCameraOn: true })));
+
+		await pressButton("Next page");
+
+		await waitUntil(() => expect(videoRequests.get().map(({ feedId }) => feedId)).toEqual(["F", "G"]));
 	});
 
 	it("links to Settings when the microphone is denied", async () => {
