@@ -4,14 +4,14 @@ import type { CurrentCall } from "@/src/stores/call-stores";
 import { useRecord, useStoreValue } from "./useStore";
 
 export interface DisplayedCall extends Call {
-	phase: Exclude<CurrentCall["phase"], "ringingOnSystem">;
+	phase: CurrentCall["phase"];
 }
 
-/** The call that the app's own screens show. */
+/** Includes a call that rings on the system's screen, so that the app's is already mounted at the answer. */
 export function useCurrentCall(): DisplayedCall | undefined {
 	const { calls } = useClient().stores;
 	const currentCall = useStoreValue(calls.currentCall);
 	const call = useRecord(calls.recentCalls, currentCall?.callId);
-	if (!call || !currentCall || currentCall.phase === "ringingOnSystem") return undefined;
+	if (!call || !currentCall) return undefined;
 	return { ...call, phase: currentCall.phase };
 }

@@ -11,7 +11,7 @@ interface CallStatusProps {
 /** For use inside `Text`. */
 export function CallStatus({ call }: CallStatusProps): ReactNode {
 	const { t } = useTranslation();
-	if (call.phase === "ringingInApp") return t(`calls.incoming.${call.kind}`);
+	if (call.phase !== "joined") return t(`calls.incoming.${call.kind}`);
 	const isRinging = listParticipantIds(call, "ringing").length > 0;
 	const waitingText = t(isRinging ? "calls.participantStates.ringing" : "calls.waiting");
 	return <RoomStatus>{call.answeredAt ? <ElapsedTime startedAt={call.answeredAt} /> : waitingText}</RoomStatus>;

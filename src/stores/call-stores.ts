@@ -6,7 +6,7 @@ import { createRecordTable, createRecordValue, type RecordTable, type RecordValu
 
 export interface CurrentCall {
 	callId: string;
-	/** A call rings in the app only when the phone's own call screen is unavailable. */
+	/** The app plays the ringtone itself only when the phone's own call screen is unavailable. */
 	phase: "ringingOnSystem" | "ringingInApp" | "joined";
 }
 

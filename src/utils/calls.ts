@@ -11,7 +11,7 @@ export type CallHistoryRow =
 	/** `missedCount` is above 1 when the row stands for consecutive missed calls from one conversation. */
 	| { type: "call"; id: string; call: Call; missedCount: number };
 
-export function listOtherUsers(call: Call, viewerId: string): UserProfile[] {
+function listOtherUsers(call: Call, viewerId: string): UserProfile[] {
 	return call.participants.map(({ user }) => user).filter(({ id }) => id !== viewerId);
 }
 
@@ -32,7 +32,7 @@ export function isMissedCall(call: Call, viewerId: string): boolean {
 }
 
 /** "45 s", "12 min" or "1 h 5 min". */
-export function formatCallDuration(seconds: number): string {
+function formatCallDuration(seconds: number): string {
 	if (seconds < 60) return t("calls.duration.seconds", { seconds });
 	const minutes = Math.round(seconds / 60);
 	if (minutes < 60) return t("calls.duration.minutes", { minutes });

@@ -23,7 +23,7 @@ async function sweepCall(context: ServerContext, summary: LiveCallSummary): Prom
 	});
 }
 
-/** Applies the ring and reconnect timeouts. Repeats for as long as any call is live. */
+/** Applies the ring and reconnect timeouts. Repeats while a call is live. */
 export async function sweepCalls(context: ServerContext): Promise<void> {
 	const summaries = await listLiveCallSummaries(context.database, context.clock.now());
 	if (summaries.length > 0) await scheduleCallSweep(context);

@@ -6,7 +6,7 @@ import {
 	createRingingCall,
 	getPeer,
 	listOpenTracks,
-	placeCall,
+	startTestCall,
 	waitForPhase,
 } from "../support/calls";
 import { createDirectChat } from "../support/test-client";
@@ -74,7 +74,7 @@ describe("a denied permission", () => {
 	it("for the camera leaves a voice call", async () => {
 		const { ana, conversationId } = await createDirectChat(server);
 		denyDevice(ana, "camera");
-		await placeCall(ana, conversationId, "video");
+		await startTestCall(ana, conversationId, "video");
 		await waitUntil(() => expect(ana.client.stores.mediaRoom.deniedDevice.get()).toBe("camera"));
 		expect(listOpenTracks(ana)).toEqual(["microphone"]);
 	});
@@ -82,7 +82,7 @@ describe("a denied permission", () => {
 	it("for the microphone rings nobody", async () => {
 		const { ana, conversationId } = await createDirectChat(server);
 		denyDevice(ana, "microphone");
-		await placeCall(ana, conversationId);
+		await startTestCall(ana, conversationId);
 		expect((await ana.client.api.get("/calls/live")).data.calls).toEqual([]);
 	});
 });

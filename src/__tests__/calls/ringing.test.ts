@@ -6,7 +6,7 @@ import {
 	enableSystemCalls,
 	getPeer,
 	listOpenTracks,
-	placeCall,
+	startTestCall,
 	waitForSystemCallState,
 } from "../support/calls";
 import { registerCleanup } from "../support/cleanup";
@@ -22,7 +22,7 @@ async function callStoppedApp() {
 	await chat.ben.client.stores.persister.saveAllStores();
 	await chat.ben.client.stop();
 	registerCleanup(async () => (await restoreSession(chat.ben.services))?.stop());
-	return { ...chat, callId: await placeCall(chat.ana, chat.conversationId) };
+	return { ...chat, callId: await startTestCall(chat.ana, chat.conversationId) };
 }
 
 /** What iOS does with a VoIP push before JavaScript runs. */
@@ -71,8 +71,8 @@ describe("an incoming call", () => {
 	it("merges with a simultaneous voice call, whose camera stays off", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
 		const callIds = await Promise.all([
-			placeCall(ana, conversationId, "video"),
-			placeCall(ben, conversationId, "voice"),
+			startTestCall(ana, conversationId, "video"),
+			startTestCall(ben, conversationId, "voice"),
 		]);
 		await waitUntil(() => expect(getPeer(ben)).toMatchObject({ isCameraOn: true }));
 		expect(callIds[0]).toBe(callIds[1]);
@@ -98,7 +98,7 @@ describe("a call to an app that is not running", () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
 		await ben.client.stop();
 		await server.callMethod("clock.advanceSeconds", 16 * 60);
-		const callId = await placeCall(ana, conversationId);
+		const callId = await startTestCall(ana, conversationId);
 		ringNatively(ben, callId);
 		ben.services.systemCalls.emitEvent({ type: "answer", callId });
 

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { endCall } from "@/src/actions/calls";
-import { placeCall, waitForPhase } from "../support/calls";
+import { startTestCall, waitForPhase } from "../support/calls";
 import { pressButton, renderApp } from "../support/render-app";
 import { createDirectChat, createSignedInDevice } from "../support/test-client";
 import { setUpServer } from "../support/test-server";
@@ -9,7 +9,7 @@ import { waitUntil } from "../support/wait-until";
 const server = setUpServer();
 
 async function leaveMissedCall(caller, conversationId) {
-	await caller.client.api.post(`/calls/${await placeCall(caller, conversationId)}/leave`);
+	await caller.client.api.post(`/calls/${await startTestCall(caller, conversationId)}/leave`);
 	await waitForPhase(caller, undefined);
 }
 
@@ -32,7 +32,7 @@ describe("the Calls tab", () => {
 describe("the call screen", () => {
 	it("rings in the app when the system screen is unavailable", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
-		await placeCall(ana, conversationId, "video");
+		await startTestCall(ana, conversationId, "video");
 		await renderApp(ben);
 
 		await screen.findByText("Incoming video call");
@@ -44,7 +44,7 @@ describe("the call screen", () => {
 	it("closes when the other person hangs up", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
 		await renderApp(ben);
-		const callId = await placeCall(ana, conversationId);
+		const callId = await startTestCall(ana, conversationId);
 		await screen.findByText("Incoming voice call");
 
 		await endCall(ana.client, callId);
@@ -80,8 +80,8 @@ describe("the call screen", () => {
 		const cleo = await createSignedInDevice(server, "Cleo");
 		const memberIds = [ben.client.userId, cleo.client.userId];
 		const { data: group } = await ana.client.api.post("/conversations", { type: "group", title: "Choir", memberIds });
-		await cleo.client.api.post(`/calls/${await placeCall(ana, group.id)}/decline`);
-		await placeCall(ben, group.id);
+		await cleo.client.api.post(`/calls/${await startTestCall(ana, group.id)}/decline`);
+		await startTestCall(ben, group.id);
 		await renderApp(cleo, `/chat/${group.id}`);
 
 		await screen.findByText("Call in progress · 2 people");

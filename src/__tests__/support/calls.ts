@@ -27,7 +27,7 @@ export function getPeer({ client }) {
 }
 
 /** Resolves to the call's id. */
-export async function placeCall({ client }, conversationId, kind = "voice") {
+export async function startTestCall({ client }, conversationId, kind = "voice") {
 	await startCall(client, conversationId, kind);
 	return client.stores.calls.currentCall.get()?.callId;
 }
@@ -36,7 +36,7 @@ export async function placeCall({ client }, conversationId, kind = "voice") {
 export async function createRingingCall(server, kind = "voice") {
 	const chat = await createDirectChat(server);
 	enableSystemCalls(chat.ben);
-	const callId = await placeCall(chat.ana, chat.conversationId, kind);
+	const callId = await startTestCall(chat.ana, chat.conversationId, kind);
 	await waitForPhase(chat.ben, "ringingOnSystem");
 	return { ...chat, callId };
 }

@@ -19,7 +19,9 @@ export function startSubscriber(client: AppClient, { feedId, iceServers, onFailu
 
 	async function answerOffer(offerSdp: string): Promise<void> {
 		await connection.setRemoteDescription({ type: "offer", sdp: offerSdp });
-		const { sdp = "" } = await connection.createAnswer();
+		const answer = await connection.createAnswer();
+		// Janus starts the DTLS handshake. A device that started it would be early, and wait for a retransmission.
+		const sdp = answer.sdp?.replaceAll("a=setup:active", "a=setup:passive") ?? "";
 		await Promise.all([
 			sendRequest(client.socket, "room:answer", { feedId, sdp }),
 			connection.setLocalDescription({ type: "answer", sdp }),
