@@ -32,7 +32,7 @@ export function isMissedCall(call: Call, viewerId: string): boolean {
 }
 
 /** "45 s", "12 min" or "1 h 5 min". */
-function formatCallDuration(seconds: number): string {
+export function formatCallDuration(seconds: number): string {
 	if (seconds < 60) return t("calls.duration.seconds", { seconds });
 	const minutes = Math.round(seconds / 60);
 	if (minutes < 60) return t("calls.duration.minutes", { minutes });

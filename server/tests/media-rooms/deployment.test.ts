@@ -69,7 +69,8 @@ describe("a server restart", () => {
 	it("keeps a call that its participants rejoin", async () => {
 		const databaseUrl = await createTemporaryDatabase();
 		onTestFinished(() => dropDatabase(databaseUrl));
-		const environment = { DATABASE_URL: databaseUrl, PORT: "0", LOG_LEVEL: "silent" };
+		const janus = await stopAfterTest(startFakeJanus());
+		const environment = { ...janus.environment, DATABASE_URL: databaseUrl, PORT: "0", LOG_LEVEL: "silent" };
 		const firstServer = await startDevServer(environment);
 		const { ana, callId } = await createActiveCall(firstServer);
 		await publishFeed(ana, callId);
@@ -78,7 +79,7 @@ describe("a server restart", () => {
 		const server = await stopAfterTest(startDevServer(environment));
 		const feedId = await publishFeed(await connectSocket(server, ana), callId);
 
-		expect(server.fakes.janus.listFeedIds(callId)).toEqual([feedId]);
+		expect(janus.listFeedIds(callId)).toEqual([feedId]);
 	});
 });
 
