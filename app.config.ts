@@ -34,6 +34,7 @@ const config: ExpoConfig = {
 		"@config-plugins/react-native-callkeep",
 		"@config-plugins/react-native-webrtc",
 		["expo-pip", {}],
+		["expo-asset", { assets: ["./assets/sounds/incallmanager_ringback.mp3"] }],
 		"expo-font",
 		["expo-localization", { supportedLocales: ["en", "es"] }],
 		["expo-local-authentication", { faceIDPermission: FACE_ID_PERMISSION }],
