@@ -6,6 +6,8 @@ export type Database = Pick<pg.Pool, "query">;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const UNIQUE_VIOLATION = "23505";
+/** SQLSTATE codes for a connection exception, too many connections, and a server that is stopping or starting. */
+const CONNECTION_ERROR_CODES = /^(08|53300|57P)/;
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -87,6 +89,13 @@ export async function runTransaction<Result>(
 	} finally {
 		client.release();
 	}
+}
+
+/** Whether `error` means that PostgreSQL was unreachable, as opposed to refusing the statement. */
+export function isConnectionError(error: unknown): boolean {
+	if (error instanceof pg.DatabaseError) return CONNECTION_ERROR_CODES.test(error.code ?? "");
+	// The driver reports a lost connection as a plain Error, and a value that it cannot serialise as a TypeError.
+	return !(error instanceof TypeError);
 }
 
 /** Whether `error` violates the unique constraint `constraintName`, or any when it is omitted. */

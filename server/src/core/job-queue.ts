@@ -1,10 +1,27 @@
+import { delay } from "es-toolkit";
 import type pg from "pg";
 import PgBoss from "pg-boss";
 import type { Logger } from "pino";
 import type { ServerContext } from "../context";
+import { isConnectionError } from "./database";
+import type { Lifecycle } from "./lifecycle";
 
-export async function startJobQueue(database: pg.Pool, logger: Logger): Promise<PgBoss> {
-	const jobQueue = new PgBoss({ db: { executeSql: (sql, values) => database.query(sql, values) } });
+const RETRY_DELAY_MS = 1_000;
+
+export async function startJobQueue(database: pg.Pool, lifecycle: Lifecycle, logger: Logger): Promise<PgBoss> {
+	/** Waits out an outage: pg-boss does not await the query that ends a job, so its rejection would end the process. */
+	async function executeSql(sql: string, values: unknown[]): Promise<pg.QueryResult> {
+		for (;;) {
+			try {
+				return await database.query(sql, values);
+			} catch (error) {
+				if (!isConnectionError(error) || lifecycle.isStopping) throw error;
+				await delay(RETRY_DELAY_MS);
+			}
+		}
+	}
+
+	const jobQueue = new PgBoss({ db: { executeSql } });
 	jobQueue.on("error", (error) => logger.error({ error }, "job queue failed"));
 	return jobQueue.start();
 }

@@ -1,6 +1,13 @@
 import { ApiError } from "@tern/protocol/errors";
+import type { Redis } from "ioredis";
 import type pg from "pg";
-import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
+import {
+	type RateLimiterAbstract,
+	RateLimiterMemory,
+	RateLimiterPostgres,
+	RateLimiterRedis,
+	RateLimiterRes,
+} from "rate-limiter-flexible";
 import type { ServerConfig } from "../config";
 import { hashWithSecret } from "./keys";
 
@@ -37,21 +44,21 @@ export interface RateLimiter {
 	consumePoints(name: RateLimitName, key: string, points?: number): Promise<void>;
 }
 
-export function createRateLimiter(database: pg.Pool, config: ServerConfig): RateLimiter {
-	const limiters: Partial<Record<RateLimitName, RateLimiterMemory | RateLimiterPostgres>> = {};
+/** With `redis`, processes share their budgets. Each counts for itself while Redis is unreachable. */
+export function createRateLimiter(database: pg.Pool, config: ServerConfig, redis?: Redis): RateLimiter {
+	const limiters: Partial<Record<RateLimitName, RateLimiterAbstract>> = {};
 
-	function createLimiter(name: RateLimitName): RateLimiterMemory | RateLimiterPostgres {
+	function createLimiter(name: RateLimitName): RateLimiterAbstract {
 		const { points, duration, isDurable } = RATE_LIMITS[name];
 		const options = { keyPrefix: name, duration, points: Math.ceil(points * config.RATE_LIMIT_MULTIPLIER) };
-		return isDurable
-			? new RateLimiterPostgres({
-					...options,
-					storeClient: database,
-					storeType: "pool",
-					tableName: "rate_limits",
-					tableCreated: true,
-				})
-			: new RateLimiterMemory(options);
+		if (isDurable) {
+			const tableOptions = { storeType: "pool", tableName: "rate_limits", tableCreated: true };
+			return new RateLimiterPostgres({ ...options, ...tableOptions, storeClient: database });
+		}
+		const memoryLimiter = new RateLimiterMemory(options);
+		// The socket event limit protects this process, and sharing it would add a round trip to every message.
+		if (!redis || name === "socketEventsPerUser") return memoryLimiter;
+		return new RateLimiterRedis({ ...options, storeClient: redis, insuranceLimiter: memoryLimiter });
 	}
 
 	return {
@@ -59,7 +66,8 @@ export function createRateLimiter(database: pg.Pool, config: ServerConfig): Rate
 			limiters[name] ??= createLimiter(name);
 			const limiter = limiters[name];
 			// Keys include phone numbers and IP addresses, which must not be stored.
-			const storedKey = RATE_LIMITS[name].isDurable ? hashWithSecret(config.SERVER_SECRET, "rate-limit", key) : key;
+			const storedKey =
+				limiter instanceof RateLimiterMemory ? key : hashWithSecret(config.SERVER_SECRET, "rate-limit", key);
 			try {
 				await limiter.consume(storedKey, points);
 			} catch (error) {

@@ -1,3 +1,5 @@
+const CONVERSATION_PREFIX = "conversation:";
+
 /** Every socket of one user. */
 export function getUserRoom(userId: string): string {
 	return `user:${userId}`;
@@ -10,5 +12,10 @@ export function getSessionRoom(sessionId: string): string {
 
 /** Every socket of every current member. */
 export function getConversationRoom(conversationId: string): string {
-	return `conversation:${conversationId}`;
+	return CONVERSATION_PREFIX + conversationId;
+}
+
+/** Returns the conversation's id, or undefined for any other kind of room. */
+export function parseConversationRoom(room: string): string | undefined {
+	return room.startsWith(CONVERSATION_PREFIX) ? room.slice(CONVERSATION_PREFIX.length) : undefined;
 }

@@ -13,6 +13,11 @@ export function handleEvent<Name extends ClientEventName>(
 	handlePayload: (payload: EventPayload<Name>) => Promise<AckData<Name>> | AckData<Name>,
 ): void {
 	socket.on<ClientEventName>(name, async (payload, sendAck) => {
+		const { lifecycle, metrics } = context;
+		// The socket is about to close, which fails the request on the client.
+		if (lifecycle.isStopping) return;
+		lifecycle.pendingTaskCount += 1;
+		const stopTimer = metrics?.socketEventDuration.startTimer();
 		let ack: Ack<AckData<Name>>;
 		try {
 			await context.rateLimiter.consumePoints("socketEventsPerUser", socket.data.userId);
@@ -20,6 +25,8 @@ export function handleEvent<Name extends ClientEventName>(
 		} catch (error) {
 			ack = { ok: false, error: convertToApiError(error, context.logger).toBody() };
 		}
+		lifecycle.pendingTaskCount -= 1;
+		stopTimer?.({ event: name, result: ack.ok ? "ok" : ack.error.code });
 		// The ack callback is optional, and is the first argument of an event sent without a payload.
 		const callback = sendAck ?? payload;
 		if (typeof callback === "function") callback(ack);

@@ -1,5 +1,5 @@
 import type { ClientEvents, ServerEvents } from "@tern/protocol/events";
-import type { DefaultEventsMap, Server, Socket } from "socket.io";
+import type { Server, Socket } from "socket.io";
 
 interface SocketData {
 	userId: string;
@@ -9,5 +9,10 @@ interface SocketData {
 	isForeground: boolean;
 }
 
-export type SocketServer = Server<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>;
-export type ClientSocket = Socket<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>;
+/** Requests from one server process to the others. */
+interface ProcessEvents {
+	"presence:find": (userIds: string[], sendAck: (onlineUserIds: string[]) => void) => void;
+}
+
+export type SocketServer = Server<ClientEvents, ServerEvents, ProcessEvents, SocketData>;
+export type ClientSocket = Socket<ClientEvents, ServerEvents, ProcessEvents, SocketData>;

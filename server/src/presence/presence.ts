@@ -1,13 +1,34 @@
 import type { Presence } from "@tern/protocol/users";
+import { partition } from "es-toolkit";
 import type { ServerContext } from "../context";
+import { listLocalSockets } from "../core/local-sockets";
 import { getUserRoom } from "../core/rooms";
+import type { SocketServer } from "../core/socket-types";
 import { getLastSeen, type LastSeen, listPresenceViewerIds, listVisibleLastSeen, updateLastSeen } from "./queries";
 
+function isOnlineLocally(io: SocketServer, userId: string): boolean {
+	return listLocalSockets(io, userId).some(({ data }) => data.isForeground);
+}
+
+/** Users of an unreachable process count as offline, so they get a push in place of the live event. */
+function listRemoteOnlineUserIds({ io }: ServerContext, userIds: string[]): Promise<string[]> {
+	return new Promise((resolve) => {
+		const handleResponses = (_error: Error | null, responses: string[][]): void => resolve(responses.flat());
+		// `io.serverSideEmit` drops the adapter's promise, which rejects while Redis is unreachable.
+		Promise.resolve(io.sockets.adapter.serverSideEmit(["presence:find", userIds, handleResponses])).catch(() =>
+			resolve([]),
+		);
+	});
+}
+
+export function answerPresenceRequests(io: SocketServer): void {
+	io.on("presence:find", (userIds, sendAck) => sendAck(userIds.filter((id) => isOnlineLocally(io, id))));
+}
+
 export async function findOnlineUserIds(context: ServerContext, userIds: string[]): Promise<Set<string>> {
-	// Socket.IO reads an empty room list as "every socket".
-	if (userIds.length === 0) return new Set();
-	const sockets = await context.io.in(userIds.map(getUserRoom)).fetchSockets();
-	return new Set(sockets.filter(({ data }) => data.isForeground).map(({ data }) => data.userId));
+	const [localIds, otherIds] = partition(userIds, (id) => isOnlineLocally(context.io, id));
+	const remoteIds = context.cluster && otherIds.length > 0 ? await listRemoteOnlineUserIds(context, otherIds) : [];
+	return new Set([...localIds, ...remoteIds]);
 }
 
 function createPresence({ userId, showLastSeen, lastSeenAt }: LastSeen, onlineUserIds: Set<string>): Presence {
@@ -28,15 +49,19 @@ export async function listPresences(context: ServerContext, viewerId: string): P
 export async function broadcastPresence(context: ServerContext, userId: string): Promise<void> {
 	const viewerIds = await listPresenceViewerIds(context.database, userId);
 	if (viewerIds.length === 0) return;
-	const presence = createPresence(
-		await getLastSeen(context.database, userId),
-		await findOnlineUserIds(context, [userId]),
-	);
+	const lastSeen = await getLastSeen(context.database, userId);
+	const presence = createPresence(lastSeen, await findOnlineUserIds(context, [userId]));
 	context.io.to(viewerIds.map(getUserRoom)).emit("presence", presence);
+	if (!context.cluster || !lastSeen.showLastSeen) return;
+	// While the other processes answered, one of them may have announced a newer state.
+	const onlineUserIds = await findOnlineUserIds(context, [userId]);
+	if (onlineUserIds.has(userId) !== presence.online) await broadcastPresence(context, userId);
 }
 
 /** Updates last seen. Never throws: presence must not fail the action that changed it. */
 export async function recordActivity(context: ServerContext, userId: string): Promise<void> {
+	if (!context.lifecycle.isDatabaseConnected) return;
+	context.lifecycle.pendingTaskCount += 1;
 	try {
 		const { showLastSeen } = await updateLastSeen(context.database, userId, context.clock.now());
 		// Even a blank event would reveal, by its timing, when a hidden user comes and goes.
@@ -44,4 +69,5 @@ export async function recordActivity(context: ServerContext, userId: string): Pr
 	} catch (error) {
 		context.logger.warn({ error, userId }, "presence update failed");
 	}
+	context.lifecycle.pendingTaskCount -= 1;
 }

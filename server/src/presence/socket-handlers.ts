@@ -12,7 +12,9 @@ export function registerPresenceHandlers(context: ServerContext, socket: ClientS
 	if (socket.data.isForeground) void recordActivity(context, userId);
 
 	socket.on("disconnect", (reason) => {
-		if (socket.data.isForeground && reason !== "server shutting down") void recordActivity(context, userId);
+		// When the only process stops, no viewer remains.
+		if (reason === "server shutting down" && !context.cluster) return;
+		if (socket.data.isForeground) void recordActivity(context, userId);
 	});
 
 	handleEvent(context, socket, "presence", updatePresenceSchema, async ({ online }) => {
