@@ -59,7 +59,7 @@ export async function startServer(
 		io,
 		cluster,
 		lifecycle,
-		jobQueue: await startJobQueue(database, lifecycle, logger),
+		jobQueue: await startJobQueue(database, logger, () => !lifecycle.isStopping),
 		rateLimiter: createRateLimiter(database, config, cluster?.redis),
 		messageNotifier: createMessageNotifier(() => context),
 		messageWriter: createMessageWriter(config.DATABASE_URL, clock, logger),

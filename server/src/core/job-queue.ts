@@ -4,18 +4,18 @@ import PgBoss from "pg-boss";
 import type { Logger } from "pino";
 import type { ServerContext } from "../context";
 import { isConnectionError } from "./database";
-import type { Lifecycle } from "./lifecycle";
 
 const RETRY_DELAY_MS = 1_000;
 
-export async function startJobQueue(database: pg.Pool, lifecycle: Lifecycle, logger: Logger): Promise<PgBoss> {
-	/** Waits out an outage: pg-boss does not await the query that ends a job, so its rejection would end the process. */
+/** A query that finds PostgreSQL unreachable is repeated for as long as `canRetry` returns true. */
+export async function startJobQueue(database: pg.Pool, logger: Logger, canRetry?: () => boolean): Promise<PgBoss> {
+	/** pg-boss does not await the query that ends a job, so its rejection would end the process. */
 	async function executeSql(sql: string, values: unknown[]): Promise<pg.QueryResult> {
 		for (;;) {
 			try {
 				return await database.query(sql, values);
 			} catch (error) {
-				if (!isConnectionError(error) || lifecycle.isStopping) throw error;
+				if (!isConnectionError(error) || !canRetry?.()) throw error;
 				await delay(RETRY_DELAY_MS);
 			}
 		}
