@@ -22,6 +22,7 @@ export async function startDevServer(environment: NodeJS.ProcessEnv, options: Se
 	);
 	const config = parseConfig({
 		SERVER_SECRET: "development-only-secret-development-only",
+		SHUTDOWN_TIMEOUT_MS: "200",
 		...Object.assign({}, ...activeFakes.map((fake) => fake.environment)),
 		...environment,
 	});

@@ -15,6 +15,10 @@ const configSchema = z.object({
 	TRUST_PROXY: z.coerce.number().int().nonnegative().default(0),
 	RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
 	LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
+	REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
+	METRICS_HOST: z.string().default("127.0.0.1"),
+	METRICS_PORT: z.coerce.number().int().min(0).max(65_535).optional(),
+	SHUTDOWN_TIMEOUT_MS: z.coerce.number().int().nonnegative().default(20_000),
 
 	APNS_URL: httpUrlSchema.default("https://api.push.apple.com"),
 	APNS_TEAM_ID: z.string().optional(),

@@ -25,6 +25,7 @@ import { createMediaRoutes, createPlaybackRoutes } from "./media/routes";
 import { createChatMeetingRoutes } from "./meetings/chat-meetings";
 import { createMeetingPageRoutes, createMeetingRoutes } from "./meetings/routes";
 import { createMessageRoutes } from "./messages/routes";
+import { createReadinessRoutes } from "./operations/routes";
 import { createPageRoutes } from "./pages/routes";
 import { createCalendarCallbackRoutes, createCalendarRoutes } from "./planner/calendars/routes";
 import { createPlannerRoutes } from "./planner/routes";
@@ -52,6 +53,7 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 		await context.database.query("SELECT 1");
 		response.json({ status: "ok" });
 	});
+	app.use(createReadinessRoutes(context));
 	app.use(createPageRoutes());
 	app.use(createDeletionPageRoutes(context));
 	app.use(createPlaybackRoutes(context));

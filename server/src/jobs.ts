@@ -6,6 +6,7 @@ import type { ServerContext } from "./context";
 import { registerExpiryJobs } from "./expiry/jobs";
 import { registerMediaJobs } from "./media/cleanup";
 import { registerMeetingJobs } from "./meetings/jobs";
+import { registerTombstoneJobs } from "./messages/tombstones";
 import { registerModerationJobs } from "./moderation/commands";
 import { registerPlannerJobs } from "./planner/jobs";
 import { registerPushJobs } from "./push/send-pushes";
@@ -18,6 +19,7 @@ export async function registerJobs(context: ServerContext): Promise<void> {
 	await registerModerationJobs(context);
 	await registerExpiryJobs(context);
 	await registerScheduledMessageJobs(context);
+	await registerTombstoneJobs(context);
 	await registerBillingJobs(context);
 	await registerTeamJobs(context);
 	await registerPlannerJobs(context);

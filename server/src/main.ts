@@ -5,8 +5,7 @@ import { startServer } from "./start-server";
 try {
 	const config = parseConfig(process.env);
 	const server = await startServer(config, createProductionAdapters(config));
-	process.once("SIGINT", server.stop);
-	process.once("SIGTERM", server.stop);
+	for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => server.stop().then(() => process.exit(0)));
 } catch (error) {
 	process.stderr.write(`${error instanceof Error ? error.message : error}\n`);
 	process.exit(1);

@@ -74,7 +74,12 @@ export async function closeRoom(transaction: RoomTransaction, roomId: string): P
  * whole reconnect timeout after a server restart, however long the server was down.
  */
 export async function listTimedOutUserIds({ io, database, clock }: ServerContext, roomId: string): Promise<string[]> {
-	const sockets = await io.in(getParticipantsRoom(roomId)).fetchSockets();
+	const sockets = await io
+		.in(getParticipantsRoom(roomId))
+		.fetchSockets()
+		.catch(() => undefined);
+	// Without an answer from every process, nobody is known to be absent.
+	if (!sockets) return [];
 	const sessionIds = sockets.map(({ data }) => data.sessionId);
 	const now = clock.now();
 	const absences = await updateAbsences(database, roomId, sessionIds, now);

@@ -22,9 +22,11 @@ export interface InsertResult {
 	sequence: number;
 	createdAt: string;
 	expiresAt: string | null;
-	/** The sender already used this `clientId`: `id` and `sequence` are those of the first message. */
+	/** The sender already used this `clientId`: `id` is that of the first message, or the nil UUID if it was erased. */
 	isDuplicate: boolean;
 	isFirstPost: boolean;
+	/** Former members whose sockets may not have left the room yet. */
+	departedUserIds: string[] | null;
 }
 
 // Authorises, deduplicates, numbers and inserts a batch in one round trip.
@@ -47,7 +49,11 @@ const INSERT_MESSAGES = `
 			LIMIT 1
 		) membership
 		LEFT JOIN LATERAL (
-			SELECT id, sequence FROM messages WHERE sender_id = "senderId" AND client_id = "clientId" LIMIT 1
+			SELECT id, sequence FROM messages WHERE sender_id = "senderId" AND client_id = "clientId"
+			UNION ALL
+			SELECT '00000000-0000-0000-0000-000000000000', 0 FROM message_tombstones
+			WHERE sender_id = "senderId" AND client_id = "clientId"
+			LIMIT 1
 		) existing ON true
 	), locked_conversations AS (
 		SELECT counts.*
@@ -56,9 +62,10 @@ const INSERT_MESSAGES = `
 	), updated_counters AS (
 		UPDATE conversations SET last_change_id = last_change_id + message_count
 		FROM locked_conversations WHERE id = "conversationId"
-		RETURNING "conversationId", last_change_id - message_count AS base_sequence, disappear_seconds
+		RETURNING "conversationId", last_change_id - message_count AS base_sequence, disappear_seconds,
+			get_recent_departures(departed_user_ids, last_departure_at) AS departed_user_ids
 	), numbered_messages AS (
-		SELECT authorized_messages.*,
+		SELECT authorized_messages.*, departed_user_ids,
 			gen_random_uuid() AS new_id,
 			base_sequence + row_number() OVER (PARTITION BY "conversationId" ORDER BY ordinality) AS new_sequence,
 			CASE WHEN kind <> 'system' THEN $2::timestamptz + make_interval(secs => disappear_seconds) END AS expires_at
@@ -76,10 +83,10 @@ const INSERT_MESSAGES = `
 		WHERE NOT numbered_messages.has_posted AND conversation_id = "conversationId" AND user_id = "senderId"
 	)
 	SELECT ordinality, new_id AS id, new_sequence AS sequence, expires_at AS "expiresAt",
-		false AS "isDuplicate", NOT has_posted AS "isFirstPost"
+		false AS "isDuplicate", NOT has_posted AS "isFirstPost", departed_user_ids AS "departedUserIds"
 	FROM numbered_messages
 	UNION ALL
-	SELECT ordinality, id, sequence, NULL, true, false FROM authorized_messages WHERE id IS NOT NULL`;
+	SELECT ordinality, id, sequence, NULL, true, false, NULL FROM authorized_messages WHERE id IS NOT NULL`;
 
 /** Returns one result per message, in order: undefined where the sender may not post. */
 export async function insertMessages(

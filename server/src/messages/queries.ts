@@ -110,12 +110,14 @@ export function findBroadcastMessage(database: Database, now: Date, messageId: s
 	);
 }
 
-/** Returns the members who may not see `message`: they joined after it or deleted it for themselves. */
+/** Returns the members who may not see `message`: they joined after it, deleted it for themselves or just left. */
 export async function listExcludedMemberIds(database: Database, now: Date, message: Message): Promise<string[]> {
 	const rows = await queryRows<{ id: string }>(
 		database,
 		`SELECT user_id AS id FROM memberships member
-		WHERE conversation_id = $1 AND NOT EXISTS (SELECT FROM visible_messages(member.user_id, $3) WHERE id = $2)`,
+		WHERE conversation_id = $1 AND NOT EXISTS (SELECT FROM visible_messages(member.user_id, $3) WHERE id = $2)
+		UNION ALL
+		SELECT unnest(get_recent_departures(departed_user_ids, last_departure_at)) FROM conversations WHERE id = $1`,
 		[message.conversationId, message.id, now],
 	);
 	return rows.map((row) => row.id);

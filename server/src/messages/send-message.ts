@@ -2,7 +2,7 @@ import { ApiError, createFieldError } from "@tern/protocol/errors";
 import type { Message, SendMessageInput } from "@tern/protocol/messages";
 import { createEmptyPoll } from "@tern/protocol/polls";
 import type { ServerContext } from "../context";
-import { getConversationRoom } from "../core/rooms";
+import { getConversationRoom, getUserRoom } from "../core/rooms";
 import { createCannotPostError, requireUnblockedMembership } from "../memberships/queries";
 import { recordActivity } from "../presence/presence";
 import { broadcastMessage } from "./broadcast-message";
@@ -25,10 +25,9 @@ export async function sendMessage(
 	if (result.isDuplicate) return repeatMessage(context, newMessage, result.id);
 
 	const message = createMessage(newMessage, result);
-	context.io
-		.to(getConversationRoom(message.conversationId))
-		.except(senderSocketId ?? [])
-		.emit("message:new", message);
+	const excludedRooms = result.departedUserIds?.map(getUserRoom) ?? [];
+	if (senderSocketId) excludedRooms.push(senderSocketId);
+	context.io.to(getConversationRoom(message.conversationId)).except(excludedRooms).emit("message:new", message);
 	context.messageNotifier.queueMessage(message);
 	if (result.isFirstPost) void recordActivity(context, senderId);
 	// Spreads come last on the send path: in Node 20, adding a property after one costs several microseconds.
