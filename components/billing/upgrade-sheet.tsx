@@ -1,32 +1,16 @@
-import { PLAN_RULES, type Plan, type PlanRules } from "@tern/protocol/plans";
-import { t } from "i18next";
+import { findUpgradePlan, PLANS, type PlanRules } from "@tern/protocol/plans";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
-import { formatFileSize } from "@/src/utils/media-text";
+import { formatAllowance } from "@/src/utils/plan-text";
 import { SPACING } from "@/theme/metrics";
-
-const PLANS: Plan[] = ["free", "pro", "business"];
-
-function formatAllowance(plan: Plan, limit: keyof PlanRules): string {
-	const value = PLAN_RULES[plan][limit];
-	if (typeof value === "boolean") return t(value ? "billing.allowance.included" : "billing.allowance.notIncluded");
-	switch (limit) {
-		case "dailyAssistantReplies":
-			return t("billing.allowance.perDay", { value });
-		case "maxFileBytes":
-			return formatFileSize(value);
-		case "maxMeetingDurationMin":
-			return value < 60 ? t("common.minutes", { count: value }) : t("billing.allowance.hours", { value: value / 60 });
-		default:
-			return t("billing.allowance.people", { value });
-	}
-}
+import { UpgradeButton } from "./upgrade-button";
 
 interface UpgradeSheetProps {
 	/** The plan rule that the user has run into. */
@@ -36,6 +20,7 @@ interface UpgradeSheetProps {
 
 /** Names the limit and compares it across the plans. */
 export function UpgradeSheet({ limit, onClose }: UpgradeSheetProps): ReactNode {
+	const { t } = useTranslation();
 	const currentPlan = useCurrentUser().plan;
 	return (
 		<Sheet title={t(`billing.limits.${limit}.title`)} onClose={onClose}>
@@ -43,11 +28,7 @@ export function UpgradeSheet({ limit, onClose }: UpgradeSheetProps): ReactNode {
 				<Text color="textSecondary" style={styles.message}>
 					{t(`billing.limits.${limit}.message`)}
 				</Text>
-				<Card
-					title={
-						PLAN_RULES[currentPlan][limit] === PLAN_RULES.business[limit] ? undefined : t("billing.upgradeForMore")
-					}
-				>
+				<Card title={findUpgradePlan(currentPlan, limit) && t("billing.upgradeForMore")}>
 					{PLANS.map((plan) => (
 						<ListRow
 							key={plan}
@@ -57,7 +38,10 @@ export function UpgradeSheet({ limit, onClose }: UpgradeSheetProps): ReactNode {
 						/>
 					))}
 				</Card>
-				<Button label={t("billing.close")} variant="secondary" onPress={onClose} />
+				<View style={styles.buttons}>
+					<UpgradeButton limit={limit} onPaywallClose={onClose} />
+					<Button label={t("billing.close")} variant="secondary" onPress={onClose} />
+				</View>
 			</ScrollView>
 		</Sheet>
 	);
@@ -65,5 +49,6 @@ export function UpgradeSheet({ limit, onClose }: UpgradeSheetProps): ReactNode {
 
 const styles = StyleSheet.create({
 	content: { gap: SPACING.xl, paddingHorizontal: SPACING.xl },
+	buttons: { gap: SPACING.md },
 	message: { paddingHorizontal: SPACING.xs },
 });

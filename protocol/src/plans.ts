@@ -1,4 +1,6 @@
-export type Plan = "free" | "pro" | "business";
+/** In ascending rank. */
+export const PLANS = ["free", "pro", "business"] as const;
+export type Plan = (typeof PLANS)[number];
 
 export interface PlanRules {
 	dailyAssistantReplies: number;
@@ -42,3 +44,8 @@ export const PLAN_RULES: Record<Plan, PlanRules> = {
 		hasTeamManagement: true,
 	},
 };
+
+/** The lowest plan that allows more than `currentPlan` under `limit`. */
+export function findUpgradePlan(currentPlan: Plan, limit: keyof PlanRules): Plan | undefined {
+	return PLANS.find((plan) => PLAN_RULES[plan][limit] > PLAN_RULES[currentPlan][limit]);
+}

@@ -42,9 +42,14 @@ export async function countTeamActivity(database: Database, teamId: string, now:
 			FROM members JOIN call_participants USING (user_id) JOIN calls ON calls.id = call_id
 			WHERE ended_at >= members.start_at AND left_at > answered_at
 			GROUP BY calls.id
+		), held_meetings AS (
+			SELECT started_at AS occurred_at
+			FROM members JOIN meetings ON host_id = members.user_id
+			WHERE started_at >= members.start_at
 		), events (occurred_at, message_count, call_seconds, meeting_count) AS (
 			SELECT occurred_at, 1, 0, 0 FROM sent_messages
 			UNION ALL SELECT occurred_at, 0, seconds, 0 FROM ended_calls
+			UNION ALL SELECT occurred_at, 0, 0, 1 FROM held_meetings
 		), stored_totals AS (
 			INSERT INTO team_activity (team_id, bucket_start, message_count, call_seconds, meeting_count)
 			SELECT $1, date_bin('15 minutes', occurred_at, 'epoch') AS bucket_start,
