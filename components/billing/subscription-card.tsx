@@ -33,7 +33,7 @@ export function SubscriptionCard({ subscription }: SubscriptionCardProps): React
 				title={t("billing.subscriptionTitle", { plan: t(`billing.plans.${plan}`) })}
 				footer={t(isFromDeviceStore ? "billing.cancelHint" : "billing.otherStoreHint", { store })}
 			>
-				<ListRow title={t("billing.status")} subtitle={getSubscriptionStatusText(subscription)} />
+				<ListRow title={t("billing.status")} value={getSubscriptionStatusText(subscription)} />
 				{seatCount > 0 && <ListRow title={t("teams.seats")} value={String(seatCount)} />}
 				<ListRow title={t("billing.billedBy")} value={store} />
 				{isFromDeviceStore && (

@@ -11,6 +11,7 @@ import {
 	subscribeUser,
 } from "../support/billing";
 import { createConnectedUser } from "../support/chats";
+import { scheduleMeeting } from "../support/meetings";
 import { setUpServer } from "../support/test-server";
 import { createTestUser } from "../support/users";
 
@@ -139,4 +140,9 @@ describe("Google Play", () => {
 it("lifts Juno's quota for an access token issued before the purchase", async () => {
 	const { user } = await createSubscriber(server);
 	expect((await user.api.get("/assistant/usage")).body.dailyLimit).toBe(1000);
+});
+
+it("lifts the meeting limits for an access token issued before the purchase", async () => {
+	const { user } = await createSubscriber(server);
+	expect((await scheduleMeeting(user, { durationMin: 300, allowRecording: true })).body.durationMin).toBe(300);
 });

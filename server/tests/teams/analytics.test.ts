@@ -4,6 +4,7 @@ import { countAllTeamActivity } from "../../src/teams/analytics";
 import { changeSubscription, createTeamOf, createTestTeam, joinTeam } from "../support/billing";
 import { createActiveCall } from "../support/calls";
 import { createDirectChat, sendNumberedTexts } from "../support/chats";
+import { scheduleMeeting } from "../support/meetings";
 import { setUpServer } from "../support/test-server";
 import { signInAgain } from "../support/users";
 
@@ -68,6 +69,17 @@ describe("team analytics", () => {
 		server.clock.advanceSeconds(5 * 60);
 		await ana.api.post(`/calls/${callId}/leave`);
 		expect(await getTotal(team, "callMinutes")).toBe(5);
+	});
+
+	it("counts a meeting only once it has started", async () => {
+		const team = await createTestTeam(server, { memberCount: 0 });
+		await scheduleMeeting(team.admin);
+		const { body: meeting } = await scheduleMeeting(team.admin);
+		await server.context.database.query("UPDATE meetings SET started_at = $2 WHERE id = $1", [
+			meeting.id,
+			server.clock.now(),
+		]);
+		expect(await getTotal(team, "meetingCount")).toBe(1);
 	});
 
 	it("splits days at the admin's midnight", async () => {
