@@ -36,6 +36,7 @@ const config: ExpoConfig = {
 		["expo-pip", {}],
 		["expo-asset", { assets: ["./assets/sounds/incallmanager_ringback.mp3"] }],
 		"expo-font",
+		"expo-iap",
 		["expo-localization", { supportedLocales: ["en", "es"] }],
 		["expo-local-authentication", { faceIDPermission: FACE_ID_PERMISSION }],
 		"./plugins/with-crashlytics",

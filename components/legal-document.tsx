@@ -9,14 +9,15 @@ import { SPACING } from "@/theme/metrics";
 
 interface LegalDocumentProps {
 	name: "terms" | "privacy";
+	onBack?(): void;
 }
 
-export function LegalDocument({ name }: LegalDocumentProps): ReactNode {
+export function LegalDocument({ name, onBack }: LegalDocumentProps): ReactNode {
 	const { t } = useTranslation();
 	const sections = Object.values(t(`legal.${name}.sections`, { returnObjects: true }));
 	return (
 		<Screen>
-			<ScreenHeader title={t(`legal.${name}.title`)} />
+			<ScreenHeader onBack={onBack} title={t(`legal.${name}.title`)} />
 			<ScrollContent>
 				{sections.map(({ heading, body }) => (
 					<View key={heading} style={styles.section}>

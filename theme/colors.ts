@@ -10,6 +10,8 @@ const fixedColors = {
 	mediaOverlay: "rgba(11, 13, 16, 0.65)",
 	/** A secondary button on the brand gradient. */
 	translucent: "rgba(255, 255, 255, 0.72)",
+	/** A button on the dark end of the brand gradient. */
+	translucentSubtle: "rgba(255, 255, 255, 0.16)",
 };
 
 const lightColors = {

@@ -1,3 +1,4 @@
+import { hasErrorCode } from "@tern/protocol/errors";
 import { MAX_MESSAGE_LENGTH } from "@tern/protocol/limits";
 import { hasVisibleCharacter } from "@tern/protocol/text";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
@@ -5,6 +6,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { UpgradeButton } from "@/components/billing/upgrade-button";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ComposerInput } from "@/components/ui/composer-input";
@@ -84,6 +86,13 @@ export function AttachmentSheet({
 					<Banner variant="danger" icon={CircleAlert} style={styles.inset}>
 						{errorTexts.join("\n")}
 					</Banner>
+				)}
+				{selection.refusals.some(({ error }) => hasErrorCode(error, "file_too_large")) && (
+					<UpgradeButton
+						limit="maxFileBytes"
+						style={styles.inset}
+						onPaywallClose={files.length === 0 ? onClose : undefined}
+					/>
 				)}
 				{files.length > 0 && (
 					<AttachmentPreviews files={files} onRemove={files.length > 1 ? handleRemove : handleClose} />

@@ -6,6 +6,7 @@ import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { InviteTeamRow } from "@/components/team/invite-team-row";
 import { Card } from "@/components/ui/card";
 import { DateTimeField } from "@/components/ui/date-time-field";
 import { FormField } from "@/components/ui/form-field";
@@ -76,6 +77,7 @@ export function MeetingFields({ form, hasStarted, onPickInvitees }: MeetingField
 					hasChevron
 					onPress={onPickInvitees}
 				/>
+				<InviteTeamRow invitees={invitees} onChange={form.setInvitees} />
 				{!hasStarted && (
 					<SwitchRow
 						title={t("meetings.form.allowRecording")}

@@ -17,8 +17,15 @@ function Grain(): ReactNode {
 	);
 }
 
-/** Fills its parent with the brand's dawn gradient, rising from the bottom centre. */
-export function BrandGradient(): ReactNode {
+const BOTTOM_CENTER_ELLIPSE = { centerX: 0.5, centerY: 1, radiusX: 1.7, radiusY: 0.92 };
+
+interface BrandGradientProps {
+	/** In fractions of the parent's width and height. */
+	ellipse?: typeof BOTTOM_CENTER_ELLIPSE;
+}
+
+/** Fills its parent with the brand's dawn gradient. */
+export function BrandGradient({ ellipse = BOTTOM_CENTER_ELLIPSE }: BrandGradientProps): ReactNode {
 	const [layout, setLayout] = useState<LayoutRectangle>();
 	return (
 		<View aria-hidden style={styles.container} onLayout={(event) => setLayout(event.nativeEvent.layout)}>
@@ -30,10 +37,10 @@ export function BrandGradient(): ReactNode {
 							c={vec(0, 0)}
 							r={1}
 							transform={[
-								{ translateX: layout.width / 2 },
-								{ translateY: layout.height },
-								{ scaleX: layout.width * 1.7 },
-								{ scaleY: layout.height * 0.92 },
+								{ translateX: layout.width * ellipse.centerX },
+								{ translateY: layout.height * ellipse.centerY },
+								{ scaleX: layout.width * ellipse.radiusX },
+								{ scaleY: layout.height * ellipse.radiusY },
 							]}
 						/>
 					</Fill>

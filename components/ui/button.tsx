@@ -13,6 +13,7 @@ export const BUTTON_COLORS = {
 	secondary: { background: "surface", content: "textPrimary" },
 	elevated: { background: "surfaceElevated", content: "textPrimary" },
 	translucent: { background: "translucent", content: "black" },
+	onBrand: { background: "translucentSubtle", content: "white" },
 	overlay: { background: "mediaOverlay", content: "white" },
 	danger: { background: "dangerSolid", content: "white" },
 	plain: { background: "transparent", content: "textPrimary" },

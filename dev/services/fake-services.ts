@@ -3,6 +3,7 @@ import { nativeNetworkService } from "@/src/services/network/native";
 import type { Services } from "@/src/services/types";
 import { createFakeAppLockService } from "./fake-app-lock";
 import { createPhoneAuthBrowserService } from "./fake-auth-browser";
+import { createFakeBillingService } from "./fake-billing";
 import { createFakeCallServices } from "./fake-call-services";
 import { createFakeContactsService } from "./fake-contacts";
 import { createFakeCrashReporter } from "./fake-crash-reporter";
@@ -24,6 +25,7 @@ export function createFakeServices(apiUrl: string, device: FakeDevice): Services
 		appLock: createFakeAppLockService(device),
 		appState: nativeAppStateService,
 		authBrowser: createPhoneAuthBrowserService(apiUrl),
+		billing: createFakeBillingService(apiUrl, device),
 		contacts: createFakeContactsService(device),
 		crashReporter: createFakeCrashReporter(),
 		dateTimePicker: fakeDateTimePickerService,

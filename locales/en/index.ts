@@ -23,6 +23,7 @@ import safety from "./safety.json";
 import search from "./search.json";
 import settings from "./settings.json";
 import systemMessages from "./system-messages.json";
+import teams from "./teams.json";
 
 export const en = {
 	assistant,
@@ -49,4 +50,5 @@ export const en = {
 	planning,
 	settings,
 	systemMessages,
+	teams,
 };

@@ -60,6 +60,9 @@ export const ERROR_STATUS = {
 	code_delivery_failed: 502,
 	feature_unavailable: 503,
 	sfu_unavailable: 503,
+	/** These two are raised by the client, around the store's payment sheet. */
+	purchase_failed: 402,
+	subscribed_in_other_store: 409,
 	/** Raised by the client when no response arrives. */
 	network_error: 503,
 } as const;

@@ -15,6 +15,7 @@ import { startQueuedFileCleanup } from "@/src/sync/queued-files";
 import { registerScheduledMessageEvents } from "@/src/sync/scheduled-messages";
 import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";
 import { startAppLock } from "./app-lock";
+import { startBilling } from "./billing";
 import { startDeviceCalendarSync } from "./device-calendar";
 import { startLocaleSync, startNativeAppearance } from "./device-settings";
 import { startNotifications } from "./notifications";
@@ -41,6 +42,7 @@ export function startBackgroundWork(client: AppClient): Unsubscribe {
 		startCalls(client),
 		startConnection(client),
 		startAssistantSync(client),
+		startBilling(client),
 		startOutbox(client),
 		startCatchUp(client),
 		startExpiry(client),

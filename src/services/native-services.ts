@@ -2,6 +2,7 @@ import { nativeAppLockService } from "./app-lock/native";
 import { nativeAppStateService } from "./app-state/native";
 import { nativeAudioPlayerService } from "./audio-player/native";
 import { nativeAuthBrowserService } from "./auth-browser/native";
+import { nativeBillingService } from "./billing/native";
 import { createNativeCallServices } from "./call-services/native";
 import { nativeContactsService } from "./contacts/native";
 import { createNativeCrashReporter } from "./crash-reporter/native";
@@ -27,6 +28,7 @@ export function createNativeServices(apiUrl: string): Services {
 		appState: nativeAppStateService,
 		audioPlayer: nativeAudioPlayerService,
 		authBrowser: nativeAuthBrowserService,
+		billing: nativeBillingService,
 		contacts: nativeContactsService,
 		crashReporter: createNativeCrashReporter(),
 		dateTimePicker: nativeDateTimePickerService,

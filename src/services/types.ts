@@ -2,6 +2,7 @@ import type { AppLockService } from "./app-lock/types";
 import type { AppStateService } from "./app-state/types";
 import type { AudioPlayerService } from "./audio-player/types";
 import type { AuthBrowserService } from "./auth-browser/types";
+import type { BillingService } from "./billing/types";
 import type { CallServices } from "./call-services/types";
 import type { ContactsService } from "./contacts/types";
 import type { CrashReporter } from "./crash-reporter/types";
@@ -25,6 +26,7 @@ export interface Services extends CallServices {
 	appState: AppStateService;
 	audioPlayer: AudioPlayerService;
 	authBrowser: AuthBrowserService;
+	billing: BillingService;
 	contacts: ContactsService;
 	crashReporter: CrashReporter;
 	dateTimePicker: DateTimePickerService;

@@ -6,6 +6,8 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { BillingRows } from "@/components/billing/billing-rows";
+import { PlanCard } from "@/components/billing/plan-card";
 import { CalendarsRow } from "@/components/planner/calendars-row";
 import { AppearanceRow } from "@/components/settings/appearance-row";
 import { LanguageRow } from "@/components/settings/language-row";
@@ -24,6 +26,7 @@ export default function SettingsRoute(): ReactNode {
 			<TabHeader title={t("settings.title")} />
 			<ScrollContent hasTabBar>
 				<ProfileCard />
+				<PlanCard />
 				<Card>
 					<LinkRow icon={KeyRound} title={t("settings.account")} href="/settings/account" />
 					<LinkRow icon={ShieldCheck} title={t("settings.privacy")} href="/settings/privacy" />
@@ -32,6 +35,7 @@ export default function SettingsRoute(): ReactNode {
 				</Card>
 				<Card>
 					<CalendarsRow />
+					<BillingRows />
 					<AppearanceRow />
 					<LanguageRow />
 					<LinkRow icon={Info} title={t("settings.about.title")} href="/settings/about" />
