@@ -50,12 +50,15 @@ export function LockableStack(): ReactNode {
 	const hasPromptedRef = useRef(false);
 	const isLocked = status === "locked";
 
+	useEffect(() => {
+		if (isLocked) Keyboard.dismiss();
+	}, [isLocked]);
+
 	// Prompts once per lock: the prompt itself changes the app state, so a cancellation would otherwise reopen it.
 	useEffect(() => {
 		if (!isLocked) hasPromptedRef.current = false;
 		else if (isActive && !hasCall && !hasPromptedRef.current) {
 			hasPromptedRef.current = true;
-			Keyboard.dismiss();
 			void requestUnlock();
 		}
 	}, [isLocked, isActive, hasCall, requestUnlock]);

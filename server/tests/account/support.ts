@@ -71,11 +71,11 @@ async function addChatActivity(server, user, peer) {
 }
 
 async function addSafetyActivity(server, user) {
-	const stranger = await createTestUser(server);
-	await requireBody(user.api.put(`/blocks/${stranger.id}`));
-	await requireBody(stranger.api.put(`/blocks/${user.id}`));
+	const otherUser = await createTestUser(server);
+	await requireBody(user.api.put(`/blocks/${otherUser.id}`));
+	await requireBody(otherUser.api.put(`/blocks/${user.id}`));
 	await requireBody(
-		user.api.post("/reports", { targetType: "user", userId: stranger.id, reason: "spam", details: MARKER }),
+		user.api.post("/reports", { targetType: "user", userId: otherUser.id, reason: "spam", details: MARKER }),
 	);
 }
 

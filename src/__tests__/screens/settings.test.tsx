@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { setAppLockEnabled, setAppLockTimeout } from "@/src/actions/app-lock";
 import { startCall } from "@/src/actions/calls";
-import { pressButton, renderApp } from "../support/render-app";
-import { createDirectChat, createSignedInDevice } from "../support/test-client";
+import { fillField, pressButton, renderApp } from "../support/render-app";
+import { createDirectChat, createSignedInDevice, PASSWORD, sendTexts } from "../support/test-client";
+import { createTestDevice } from "../support/test-device";
 import { setUpServer } from "../support/test-server";
 
 const server = setUpServer();
@@ -44,5 +45,21 @@ describe("app lock", () => {
 		await startCall(ana.client, conversationId, "voice");
 		await pressButton("Answer");
 		expect(await screen.findByRole("button", { name: "End" })).toBeOnTheScreen();
+	});
+});
+
+describe("a notification tapped while signed out", () => {
+	it("opens its screen after sign-in", async () => {
+		const { ana, ben, conversationId } = await createDirectChat(server);
+		await sendTexts(ana, conversationId, ["First message", "Latest message"]);
+		const device = await createTestDevice(server);
+		await renderApp(device, "/sign-in");
+		device.services.push.tapNotification({
+			data: { route: `/chat/${conversationId}`, tag: "message", conversationId },
+		});
+		await fillField("Password", PASSWORD);
+		await fillField("Email", ben.client.stores.currentUser.get().email);
+		await pressButton("Sign in");
+		expect(await screen.findByText("First message", { exact: false })).toBeOnTheScreen();
 	});
 });
