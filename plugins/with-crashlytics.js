@@ -15,7 +15,6 @@ function withFirebasePods(config) {
 module.exports = function withCrashlytics(config) {
 	return withPlugins(config, [
 		withFirebasePods,
-		["expo-build-properties", { ios: { useFrameworks: "static", forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"] } }],
 		// On Android, Expo itself applies the Google services file.
 		...(config.ios.googleServicesFile ? ["@react-native-firebase/app"] : []),
 		...(config.android.googleServicesFile ? ["@react-native-firebase/crashlytics"] : []),
