@@ -39,6 +39,7 @@ const config: ExpoConfig = {
 		"expo-iap",
 		["expo-localization", { supportedLocales: ["en", "es"] }],
 		["expo-local-authentication", { faceIDPermission: FACE_ID_PERMISSION }],
+		["expo-build-properties", { ios: { useFrameworks: "static", forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"] } }],
 		"./plugins/with-crashlytics",
 		[
 			"expo-audio",

@@ -5,6 +5,10 @@ import { setUpPrebuild } from "../support/prebuild";
 const readGeneratedFile = setUpPrebuild();
 
 describe("the iOS project", () => {
+	it("installs Firebase as pods", () => {
+		expect(readGeneratedFile("ios/Podfile")).toContain("$RNFirebaseDisableSPM = true");
+	});
+
 	it("sets CallKeep up before React Native starts", () => {
 		expect(readGeneratedFile("ios/Tern/AppDelegate.swift")).toMatch(
 			/-> Bool \{\n\s+setUpCalls\(\)\n.+startReactNative/s,

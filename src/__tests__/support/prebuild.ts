@@ -8,7 +8,7 @@ export function setUpPrebuild() {
 	const directory = mkdtempSync(join(tmpdir(), "tern-prebuild-"));
 
 	beforeAll(() => {
-		for (const name of ["app.config.ts", "package.json", "assets", "plugins"])
+		for (const name of ["app.config.ts", "package.json", "assets", "locales", "plugins"])
 			cpSync(name, join(directory, name), { recursive: true });
 		symlinkSync(resolve("node_modules"), join(directory, "node_modules"));
 		execFileSync("npx", ["expo", "prebuild", "--no-install"], {
