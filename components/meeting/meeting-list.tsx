@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import type { MeetingPeriod } from "@tern/protocol/meetings";
+import { partition } from "es-toolkit";
 import { router } from "expo-router";
 import Video from "lucide-react-native/icons/video";
 import type { ReactElement, ReactNode } from "react";
@@ -18,6 +19,8 @@ import { useCurrentMinute } from "@/hooks/useCurrentMinute";
 import { getMeetingListQuery } from "@/src/api/meeting-queries";
 import { buildMeetingSections, type MeetingSection } from "@/src/utils/meetings";
 import { SIZE, SPACING } from "@/theme/metrics";
+import { LiveMeetingCard } from "./live-meeting-card";
+import { MeetNowButton } from "./meet-now-button";
 import { MeetingRow } from "./meeting-row";
 
 function renderSection({ title, meetings }: MeetingSection): ReactElement {
@@ -47,6 +50,7 @@ export function MeetingList({ period }: MeetingListProps): ReactNode {
 	if (meetings.length === 0) {
 		return (
 			<ScrollContent hasTabBar>
+				{period === "upcoming" && <MeetNowButton />}
 				<EmptyState
 					icon={Video}
 					title={t(`meetings.empty.${period}.title`)}
@@ -57,9 +61,19 @@ export function MeetingList({ period }: MeetingListProps): ReactNode {
 			</ScrollContent>
 		);
 	}
+	const [liveMeetings, otherMeetings] = partition(meetings, ({ state }) => state === "live");
+	const header = (
+		<View style={styles.header}>
+			{liveMeetings.map((meeting) => (
+				<LiveMeetingCard key={meeting.id} meeting={meeting} />
+			))}
+			<MeetNowButton />
+		</View>
+	);
 	return (
 		<FlashList
-			data={buildMeetingSections(meetings, period, now)}
+			data={buildMeetingSections(otherMeetings, period, now)}
+			ListHeaderComponent={period === "upcoming" ? header : null}
 			keyExtractor={({ title }) => title}
 			renderItem={({ item }) => renderSection(item)}
 			onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
@@ -70,5 +84,6 @@ export function MeetingList({ period }: MeetingListProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+	header: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
 	section: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg },
 });

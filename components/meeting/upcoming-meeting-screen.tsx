@@ -1,18 +1,14 @@
 import type { InvitationResponse } from "@tern/protocol/meetings";
 import { router } from "expo-router";
-import CalendarX from "lucide-react-native/icons/calendar-x";
 import Check from "lucide-react-native/icons/check";
 import Pencil from "lucide-react-native/icons/pencil";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ConnectionBanner } from "@/components/connection-banner";
 import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
-import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { IconButton } from "@/components/ui/icon-button";
-import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
@@ -23,8 +19,11 @@ import { useAction } from "@/hooks/useAction";
 import { cancelMeeting, respondToInvitation } from "@/src/actions/meetings";
 import { findMeetingMember, formatMeetingDate, formatMeetingTimes } from "@/src/utils/meetings";
 import { SPACING } from "@/theme/metrics";
+import { JoinButtons } from "./join-buttons";
 import type { MeetingProps } from "./meeting-gate";
 import { MembersCard } from "./members-card";
+import { RemovalCard } from "./removal-card";
+import { RecordingSection } from "./results/recording-section";
 
 function ResponseButton({ meeting, response }: MeetingProps & { response: InvitationResponse }): ReactNode {
 	const { t } = useTranslation();
@@ -45,36 +44,11 @@ function ResponseButton({ meeting, response }: MeetingProps & { response: Invita
 	);
 }
 
-function CancelCard({ meeting }: MeetingProps): ReactNode {
-	const { t } = useTranslation();
-	const client = useClient();
-	const [isConfirming, setIsConfirming] = useState(false);
-	return (
-		<Card>
-			<ListRow
-				title={t("meetings.cancel.action")}
-				icon={CalendarX}
-				color="danger"
-				onPress={() => setIsConfirming(true)}
-			/>
-			{isConfirming && (
-				<ConfirmDialog
-					title={t("meetings.cancel.title")}
-					message={t("meetings.cancel.message")}
-					confirmLabel={t("meetings.cancel.confirm")}
-					isDestructive
-					onConfirm={() => cancelMeeting(client, meeting.id)}
-					onClose={() => setIsConfirming(false)}
-				/>
-			)}
-		</Card>
-	);
-}
-
 /** A scheduled or live meeting. */
 export function UpcomingMeetingScreen({ meeting }: MeetingProps): ReactNode {
 	const { t } = useTranslation();
-	const { userId } = useClient();
+	const client = useClient();
+	const { userId } = client;
 	const isHost = meeting.hostId === userId;
 	return (
 		<Screen>
@@ -101,8 +75,12 @@ export function UpcomingMeetingScreen({ meeting }: MeetingProps): ReactNode {
 						<ResponseButton meeting={meeting} response="declined" />
 					</View>
 				)}
+				<JoinButtons meeting={meeting} />
+				{meeting.recordingMediaId && <RecordingSection meeting={meeting} />}
 				<MembersCard meeting={meeting} />
-				{isHost && meeting.state === "scheduled" && <CancelCard meeting={meeting} />}
+				{isHost && meeting.state === "scheduled" && (
+					<RemovalCard kind="cancel" onConfirm={() => cancelMeeting(client, meeting.id)} />
+				)}
 			</ScrollContent>
 		</Screen>
 	);

@@ -134,13 +134,14 @@ export type ListMeetingsInput = z.infer<typeof listMeetingsSchema>;
 export type MeetingPeriod = ListMeetingsInput["period"];
 export type InvitationResponse = z.infer<typeof invitationResponseSchema>["response"];
 
+export type MeetingStatus = Pick<Meeting, "recordingStartedAt" | "presenterId" | "timeLimitAt" | "isNearTimeLimit">;
 export type ExitReason = "ended" | "time_limit" | "removed";
 
 export interface MeetingEvents {
 	/** Each recipient fetches their own view of the meeting. */
 	"meeting:update": (event: { meetingId: string }) => void;
-	/** Carries the state itself, so that the banner does not wait for a fetch. */
-	"meeting:recording": (event: { meetingId: string; recordingStartedAt: string | null }) => void;
+	/** Sent to participants. It carries the change itself, so that a full room does not refetch at once. */
+	"meeting:status": (event: { meetingId: string } & Partial<MeetingStatus>) => void;
 	/** The host has muted the recipient. */
 	"meeting:mute": (event: { meetingId: string }) => void;
 	/** Precedes the recipient's `room:removed`, and says why. */

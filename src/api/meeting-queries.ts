@@ -1,5 +1,5 @@
 import type { InfiniteData, UseInfiniteQueryOptions, UseQueryOptions } from "@tanstack/react-query";
-import type { Meeting, MeetingPage, MeetingPeriod, TranscriptLine } from "@tern/protocol/meetings";
+import type { Meeting, MeetingLobby, MeetingPage, MeetingPeriod, TranscriptLine } from "@tern/protocol/meetings";
 import type { AppClient } from "@/src/client";
 
 // Every key starts with "meetings", which `meeting:update` refetches.
@@ -37,5 +37,14 @@ export function getTranscriptQuery({ api }: AppClient, meetingId: string): UseQu
 	return {
 		queryKey: [...getMeetingKey(meetingId), "transcript"],
 		queryFn: async () => (await api.get<{ lines: TranscriptLine[] }>(`/meetings/${meetingId}/transcript`)).data.lines,
+	};
+}
+
+export function getLobbyQuery({ api }: AppClient, linkCode: string): UseQueryOptions<MeetingLobby> {
+	return {
+		queryKey: ["meetings", "lobby", linkCode],
+		queryFn: async () => (await api.get<MeetingLobby>(`/meeting-links/${linkCode}`)).data,
+		// A cached copy could open the camera for a meeting that has ended.
+		gcTime: 0,
 	};
 }

@@ -2,7 +2,7 @@ import type { Meeting } from "@tern/protocol/meetings";
 import { getMeetingKey } from "@/src/api/meeting-queries";
 import type { AppClient } from "@/src/client";
 
-function refetchMeetings({ queryClient }: AppClient): void {
+export function refetchMeetings({ queryClient }: AppClient): void {
 	void queryClient.invalidateQueries({ queryKey: ["meetings"] });
 	void queryClient.invalidateQueries({ queryKey: ["agenda", "server"] });
 }

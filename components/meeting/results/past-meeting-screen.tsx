@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ConnectionBanner } from "@/components/connection-banner";
-import { BackButton } from "@/components/ui/back-button";
+import { BackButton, navigateBack } from "@/components/ui/back-button";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
@@ -15,11 +15,14 @@ import { HeaderRow } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { Text } from "@/components/ui/text";
 import { useServices } from "@/contexts/services-context";
+import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
+import { deleteMeeting } from "@/src/actions/meetings";
 import { describeMeetingLength, formatMeetingDate, formatSummaryText, getMeetingStart } from "@/src/utils/meetings";
 import { SIZE } from "@/theme/metrics";
 import type { MeetingProps } from "../meeting-gate";
 import { MembersCard } from "../members-card";
+import { RemovalCard } from "../removal-card";
 import { RecordingSection } from "./recording-section";
 import { SummarySection } from "./summary-section";
 
@@ -55,12 +58,13 @@ function PastMeetingHeader({ meeting }: MeetingProps): ReactNode {
 
 export function PastMeetingScreen({ meeting }: MeetingProps): ReactNode {
 	const { t } = useTranslation();
+	const client = useClient();
 	return (
 		<Screen>
 			<PastMeetingHeader meeting={meeting} />
 			<ConnectionBanner />
 			<ScrollContent>
-				<RecordingSection meeting={meeting} />
+				{meeting.startedAt && <RecordingSection meeting={meeting} />}
 				<SummarySection meeting={meeting} />
 				{meeting.summaryState && meeting.summaryState !== "no_speech" && (
 					<Card>
@@ -73,6 +77,9 @@ export function PastMeetingScreen({ meeting }: MeetingProps): ReactNode {
 					</Card>
 				)}
 				<MembersCard meeting={meeting} />
+				{meeting.hostId === client.userId && (
+					<RemovalCard kind="delete" onConfirm={() => deleteMeeting(client, meeting.id).then(navigateBack)} />
+				)}
 			</ScrollContent>
 		</Screen>
 	);

@@ -8,11 +8,14 @@ import { Icon } from "@/components/ui/icon";
 import { LocalImage } from "@/components/ui/local-image";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { Text } from "@/components/ui/text";
+import { useClient } from "@/contexts/session-context";
 import { useMediaFile } from "@/hooks/useMediaFile";
 import { formatMediaDuration } from "@/src/utils/media-text";
+import { findMeetingMember } from "@/src/utils/meetings";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 import type { MeetingProps } from "../meeting-gate";
+import { ResultStatusCard } from "./result-status-card";
 
 const PLAY_BUTTON_SIZE = 56;
 
@@ -51,8 +54,25 @@ function RecordingPlayer({ mediaId, durationMs }: RecordingPlayerProps): ReactNo
 }
 
 export function RecordingSection({ meeting }: MeetingProps): ReactNode {
-	const { recordingMediaId, recordingDurationMs } = meeting;
-	return recordingMediaId && <RecordingPlayer mediaId={recordingMediaId} durationMs={recordingDurationMs ?? 0} />;
+	const { t } = useTranslation();
+	const { id, recordingState, recordingMediaId, recordingDurationMs } = meeting;
+	const isGuest = findMeetingMember(meeting, useClient().userId)?.role === "guest";
+	if (recordingState === "processing" || recordingState === "failed")
+		return (
+			<ResultStatusCard
+				meetingId={id}
+				state={recordingState}
+				title={t(`meetings.results.recordingStates.${recordingState}`)}
+			/>
+		);
+	if (recordingMediaId) return <RecordingPlayer mediaId={recordingMediaId} durationMs={recordingDurationMs ?? 0} />;
+	return (
+		<ResultStatusCard
+			meetingId={id}
+			state={null}
+			title={t(isGuest ? "meetings.results.guestNotice" : "meetings.results.notRecorded")}
+		/>
+	);
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -14,6 +14,7 @@ import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 import type { MeetingProps } from "../meeting-gate";
 import { ActionItemsCard } from "./action-items-card";
+import { ResultStatusCard } from "./result-status-card";
 
 function SummaryCard({ meeting }: MeetingProps): ReactNode {
 	const { t } = useTranslation();
@@ -49,7 +50,12 @@ function SummaryCard({ meeting }: MeetingProps): ReactNode {
 
 export function SummarySection({ meeting }: MeetingProps): ReactNode {
 	const { t } = useTranslation();
-	if (meeting.summaryState !== "ready") return null;
+	const state = meeting.summaryState;
+	if (!state) return null;
+	if (state !== "ready")
+		return (
+			<ResultStatusCard meetingId={meeting.id} state={state} title={t(`meetings.results.summaryStates.${state}`)} />
+		);
 	return (
 		<>
 			<SummaryCard meeting={meeting} />

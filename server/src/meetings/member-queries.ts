@@ -11,6 +11,19 @@ export function listMemberIds(database: Database, meetingId: string): Promise<st
 	return queryUserIds(database, "SELECT user_id FROM meeting_members WHERE meeting_id = $1", meetingId);
 }
 
+export function listParticipantIds(database: Database, meetingId: string): Promise<string[]> {
+	return queryUserIds(database, "SELECT user_id FROM media_room_members WHERE room_id = $1", meetingId);
+}
+
+/** Participants who have lost access because they and the host have blocked each other. */
+export function listBlockedParticipantIds(database: Database, meetingId: string): Promise<string[]> {
+	return queryUserIds(
+		database,
+		"SELECT user_id FROM media_room_members WHERE room_id = $1 EXCEPT SELECT user_id FROM meeting_viewers WHERE meeting_id = $1",
+		meetingId,
+	);
+}
+
 /** The host, and the invitees who have not declined. */
 export function listExpectedUserIds(database: Database, meetingId: string): Promise<string[]> {
 	return queryUserIds(

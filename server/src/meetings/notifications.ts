@@ -1,9 +1,10 @@
+import type { MeetingStatus } from "@tern/protocol/meetings";
 import { without } from "es-toolkit";
 import type { ServerContext } from "../context";
 import { getUserRoom } from "../core/rooms";
 import type { RoomTransaction } from "../media-rooms/membership";
 import { pushToUsers } from "../push/send-pushes";
-import { listExpectedUserIds, listMemberIds } from "./member-queries";
+import { listExpectedUserIds, listMemberIds, listParticipantIds } from "./member-queries";
 import type { MeetingRow } from "./queries";
 
 const MINUTE_SECONDS = 60;
@@ -31,6 +32,16 @@ export async function broadcastMeetingUpdate(context: ServerContext, meetingId: 
 
 export function broadcastAfterCommit({ context, runAfterCommit }: RoomTransaction, meetingId: string): void {
 	runAfterCommit(() => broadcastMeetingUpdate(context, meetingId));
+}
+
+/** Uses user rooms, which also reach a participant who is admitted but not yet connected to the media room. */
+export async function announceStatus(
+	{ context, database, runAfterCommit }: RoomTransaction,
+	meetingId: string,
+	changes: Partial<MeetingStatus>,
+): Promise<void> {
+	const rooms = (await listParticipantIds(database, meetingId)).map(getUserRoom);
+	if (rooms.length > 0) runAfterCommit(() => context.io.to(rooms).emit("meeting:status", { meetingId, ...changes }));
 }
 
 /** A meeting's notifications share a tag, so each replaces the previous one. */

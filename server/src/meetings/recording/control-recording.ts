@@ -5,12 +5,12 @@ import type { Meeting } from "@tern/protocol/meetings";
 import { PLAN_RULES } from "@tern/protocol/plans";
 import { requireAdapter, type ServerContext } from "../../context";
 import { addSeconds } from "../../core/clock";
-import { getParticipantsRoom, type RoomTransaction } from "../../media-rooms/membership";
+import type { RoomTransaction } from "../../media-rooms/membership";
 import { findRoom } from "../../media-rooms/queries";
 import type { RecorderCommand } from "../../media-rooms/sfu-client";
 import { getUser } from "../../users/queries";
 import { changeLiveMeeting, changeMeeting, requireHost, requireParticipant } from "../change-meeting";
-import { broadcastAfterCommit } from "../notifications";
+import { announceStatus } from "../notifications";
 import { COMPOSITION_QUEUE, enqueueProcessing } from "../processing-queues";
 import { getRoomDirectory, getSegmentDirectory, listTrackFileNames } from "../working-files";
 import { findOpenSegment, insertSegment, markRecording, markRecordingStopped, markSegmentClosed } from "./queries";
@@ -30,12 +30,6 @@ async function sendRecorderCommand(
 	} catch (error) {
 		context.logger.warn({ error, meetingId, command }, "recorder command failed");
 	}
-}
-
-function announceRecording(transaction: RoomTransaction, meetingId: string, recordingStartedAt: string | null): void {
-	const participants = transaction.context.io.to(getParticipantsRoom(meetingId));
-	transaction.runAfterCommit(() => participants.emit("meeting:recording", { meetingId, recordingStartedAt }));
-	broadcastAfterCommit(transaction, meetingId);
 }
 
 /** Makes the SFU close its files, and hands them to the composition job. "restart" also opens the next segment. */
@@ -82,7 +76,7 @@ export async function finishRecording(transaction: RoomTransaction, meetingId: s
 	if (!segment) return;
 	await closeSegment(transaction, meetingId, segment.id, "stop");
 	await markRecordingStopped(transaction.database, meetingId);
-	announceRecording(transaction, meetingId, null);
+	await announceStatus(transaction, meetingId, { recordingStartedAt: null });
 }
 
 export async function startRecording(context: ServerContext, userId: string, meetingId: string): Promise<Meeting> {
@@ -100,7 +94,7 @@ export async function startRecording(context: ServerContext, userId: string, mee
 		await discardStrayTracks(transaction, meetingId);
 		await markRecording(database, meetingId, PLAN_RULES[plan].hasMeetingSummaries, now);
 		await insertSegment(database, meetingId, now);
-		announceRecording(transaction, meetingId, now.toISOString());
+		await announceStatus(transaction, meetingId, { recordingStartedAt: now.toISOString() });
 	});
 	// The SFU starts only after the banner has been committed and sent.
 	await changeLiveMeeting(context, meetingId, (transaction) => syncRecorder(transaction, meetingId));

@@ -10,14 +10,15 @@ import type { Device } from "../../media-rooms/queries";
 import { createRoomAccess } from "../../media-rooms/room-access";
 import { getUser } from "../../users/queries";
 import { changeMeeting, requireLive } from "../change-meeting";
+import { listParticipantIds } from "../member-queries";
 import { broadcastAfterCommit, notifyInvitees } from "../notifications";
-import { listRoomUsers, markJoined, markLive } from "./queries";
+import { markJoined, markLive } from "./queries";
 import { endScreenShare } from "./share-screen";
 
 /** The host always has a seat, and a participant who rejoins keeps theirs. */
 async function requireSeat(database: Database, meeting: Meeting, userId: string, plan: Plan): Promise<void> {
 	const { maxMeetingParticipants } = PLAN_RULES[plan];
-	const roomUserIds = (await listRoomUsers(database, meeting.id)).map((user) => user.userId);
+	const roomUserIds = await listParticipantIds(database, meeting.id);
 	if (union(roomUserIds, [meeting.hostId, userId]).length > maxMeetingParticipants)
 		throw new ApiError("meeting_full", `meeting has maxParticipants=${maxMeetingParticipants} for plan "${plan}"`);
 }

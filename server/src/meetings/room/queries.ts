@@ -53,19 +53,6 @@ export async function markJoined(database: Database, meetingId: string, userId: 
 	);
 }
 
-/** Who is in the room. `hasAccess` turns false when a participant and the host block each other. */
-export function listRoomUsers(
-	database: Database,
-	meetingId: string,
-): Promise<{ userId: string; hasAccess: boolean }[]> {
-	return queryRows(
-		database,
-		`SELECT user_id AS "userId", user_id IN (SELECT user_id FROM meeting_viewers WHERE meeting_id = $1) AS "hasAccess"
-		FROM media_room_members WHERE room_id = $1`,
-		[meetingId],
-	);
-}
-
 export async function listLiveMeetingIds(database: Database): Promise<string[]> {
 	const rows = await queryRows<{ id: string }>(database, "SELECT id FROM meetings WHERE state = 'live'", []);
 	return rows.map(({ id }) => id);

@@ -3,12 +3,12 @@ import type { Meeting } from "@tern/protocol/meetings";
 import type { ServerContext } from "../../context";
 import type { RoomTransaction } from "../../media-rooms/membership";
 import { changeMeeting, requireParticipant } from "../change-meeting";
-import { broadcastAfterCommit } from "../notifications";
+import { announceStatus } from "../notifications";
 import { closeScreenShare, insertScreenShare } from "./queries";
 
 export async function endScreenShare(transaction: RoomTransaction, meetingId: string): Promise<void> {
 	await closeScreenShare(transaction.database, meetingId, transaction.context.clock.now());
-	broadcastAfterCommit(transaction, meetingId);
+	await announceStatus(transaction, meetingId, { presenterId: null });
 }
 
 /** A meeting has one presenter at a time. */
@@ -18,7 +18,7 @@ export function startScreenShare(context: ServerContext, userId: string, meeting
 		if (meeting.presenterId === userId) return;
 		if (meeting.presenterId) throw new ApiError("screen_share_busy", `userId=${meeting.presenterId} is presenting`);
 		await insertScreenShare(transaction.database, meetingId, userId, context.clock.now());
-		broadcastAfterCommit(transaction, meetingId);
+		await announceStatus(transaction, meetingId, { presenterId: userId });
 	});
 }
 

@@ -5,11 +5,12 @@ import { addSeconds } from "../../core/clock";
 import { closeRoom, listTimedOutUserIds, type RoomTransaction } from "../../media-rooms/membership";
 import { getUser } from "../../users/queries";
 import { changeLiveMeeting } from "../change-meeting";
-import { broadcastAfterCommit, pushNotification } from "../notifications";
+import { listBlockedParticipantIds } from "../member-queries";
+import { announceStatus, broadcastAfterCommit, pushNotification } from "../notifications";
 import type { MeetingRow } from "../queries";
 import { syncRecorder } from "../recording/control-recording";
 import { closeMeeting, removeParticipant } from "./leave-meeting";
-import { listLiveMeetingIds, listRoomUsers, markScheduled, updateEmptySince, updateTimeLimit } from "./queries";
+import { listLiveMeetingIds, markScheduled, updateEmptySince, updateTimeLimit } from "./queries";
 
 export const ROOM_SWEEP_JOB = "sweep-meeting-rooms";
 const SWEEP_INTERVAL_SECONDS = 3;
@@ -34,7 +35,7 @@ async function announceTimeLimit(transaction: RoomTransaction, meeting: MeetingR
 	const isNear = addSeconds(context.clock.now(), TIME_LIMIT_WARNING_SECONDS) >= timeLimitAt;
 	if (isNear === meeting.isNearTimeLimit && timeLimitAt.toISOString() === meeting.timeLimitAt) return;
 	await updateTimeLimit(database, meeting.id, timeLimitAt, isNear);
-	broadcastAfterCommit(transaction, meeting.id);
+	await announceStatus(transaction, meeting.id, { timeLimitAt: timeLimitAt.toISOString(), isNearTimeLimit: isNear });
 	// A host who is presenting from another app does not see the banner.
 	if (isNear) runAfterCommit(() => void pushNotification(context, meeting, "ending", [meeting.hostId]));
 }
@@ -56,8 +57,7 @@ async function sweepRoom(context: ServerContext, meetingId: string): Promise<voi
 		if (now >= timeLimitAt) return closeMeeting(transaction, meeting, "time_limit");
 		await announceTimeLimit(transaction, meeting, timeLimitAt);
 
-		const roomUsers = await listRoomUsers(database, meetingId);
-		const blockedIds = roomUsers.filter(({ hasAccess }) => !hasAccess).map(({ userId }) => userId);
+		const blockedIds = await listBlockedParticipantIds(database, meetingId);
 		for (const userId of union(timedOutIds, blockedIds)) await removeParticipant(transaction, meeting, userId);
 		if (meeting.recordingState) await syncRecorder(transaction, meetingId);
 

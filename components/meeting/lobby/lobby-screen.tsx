@@ -1,0 +1,90 @@
+import { useQuery } from "@tanstack/react-query";
+import { hasErrorCode } from "@tern/protocol/errors";
+import { isMeetingOver } from "@tern/protocol/meetings";
+import { Redirect, useFocusEffect } from "expo-router";
+import CircleDot from "lucide-react-native/icons/circle-dot";
+import Link2Off from "lucide-react-native/icons/link-2-off";
+import VideoOff from "lucide-react-native/icons/video-off";
+import { type ReactNode, useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { CameraControl, FlipControl, MuteControl } from "@/components/media-room/media-controls";
+import { LocalTile } from "@/components/media-room/video-tile";
+import { Banner } from "@/components/ui/banner";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ErrorState } from "@/components/ui/error-state";
+import { ScrollContent } from "@/components/ui/scroll-content";
+import { SkeletonRows } from "@/components/ui/skeleton-rows";
+import { Text } from "@/components/ui/text";
+import { useClient } from "@/contexts/session-context";
+import { useStoreValue } from "@/hooks/useStore";
+import { startPreview } from "@/src/actions/meeting-room";
+import { getLobbyQuery } from "@/src/api/meeting-queries";
+import { formatMeetingTimes } from "@/src/utils/meetings";
+import { HostLabel } from "../host-label";
+import { JoinAction, type LobbyProps } from "./join-action";
+
+function PreJoinCheck({ lobby, linkCode }: LobbyProps): ReactNode {
+	const { t } = useTranslation();
+	const client = useClient();
+	useFocusEffect(useCallback(() => startPreview(client), [client]));
+	return (
+		<ScrollContent>
+			<View>
+				<Text role="heading" variant="title" isCentered numberOfLines={2}>
+					{lobby.title}
+				</Text>
+				<Text variant="bodySmall" color="textSecondary" isCentered>
+					{formatMeetingTimes(lobby)} · <HostLabel hostId={lobby.hostId} />
+				</Text>
+			</View>
+			<View style={styles.preview}>
+				<LocalTile variant="grid" />
+			</View>
+			<View style={styles.controls}>
+				<MuteControl />
+				<CameraControl />
+				<FlipControl />
+			</View>
+			{lobby.allowRecording && (
+				<Banner variant={lobby.recordingStartedAt ? "danger" : "warning"} icon={CircleDot}>
+					{t(lobby.recordingStartedAt ? "meetings.lobby.isRecorded" : "meetings.lobby.mayBeRecorded")}{" "}
+					{t("meetings.lobby.recordingNotice")}
+				</Banner>
+			)}
+			<JoinAction lobby={lobby} linkCode={linkCode} />
+		</ScrollContent>
+	);
+}
+
+export function LobbyScreen({ linkCode }: Pick<LobbyProps, "linkCode">): ReactNode {
+	const { t } = useTranslation();
+	const client = useClient();
+	const { data: lobby, error, refetch } = useQuery(getLobbyQuery(client, linkCode));
+	const joinedMeetingId = useStoreValue(client.stores.joinedMeetingId);
+	const isAudioReserved = useStoreValue(client.stores.mediaRoom.isAudioReserved);
+
+	function renderRefusal(reason: "over" | "denied" | "busy"): ReactNode {
+		return (
+			<EmptyState
+				icon={VideoOff}
+				title={t(`meetings.lobby.${reason}.title`)}
+				message={t(`meetings.lobby.${reason}.message`)}
+			/>
+		);
+	}
+
+	if (hasErrorCode(error, "not_found") || hasErrorCode(error, "invalid_input"))
+		return <EmptyState icon={Link2Off} title={t("common.notFoundTitle")} message={t("common.notFoundMessage")} />;
+	if (!lobby) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+	if (lobby.id === joinedMeetingId) return <Redirect href="/meeting/room" />;
+	if (isMeetingOver(lobby)) return renderRefusal("over");
+	if (lobby.admission === "denied") return renderRefusal("denied");
+	if (isAudioReserved) return renderRefusal("busy");
+	return <PreJoinCheck lobby={lobby} linkCode={linkCode} />;
+}
+
+const styles = StyleSheet.create({
+	preview: { flex: 1, minHeight: 200 },
+	controls: { flexDirection: "row", alignSelf: "center", width: 240 },
+});
