@@ -75,11 +75,21 @@ export async function runProcessingJob(
 	}
 }
 
+/** A job can outlast a shutdown, after which the queue could not record its result. The next process continues it. */
+function abandonOnShutdown({ jobQueue }: ServerContext, runningJob: Promise<void>): Promise<void> {
+	return new Promise((resolve, reject) => {
+		jobQueue.once("stopped", resolve);
+		runningJob.finally(() => jobQueue.off("stopped", resolve)).then(resolve, reject);
+	});
+}
+
 export async function registerProcessor(context: ServerContext, processor: Processor): Promise<void> {
 	const name = processor.queueName;
 	// The "short" policy keeps at most one waiting job for each meeting.
 	await context.jobQueue.createQueue(name, { name, policy: "short" });
 	for (let workerIndex = 0; workerIndex < WORKERS_PER_QUEUE; workerIndex += 1) {
-		await registerJobHandler<ProcessingJob>(context, name, (job) => runProcessingJob(context, processor, job));
+		await registerJobHandler<ProcessingJob>(context, name, (job) =>
+			abandonOnShutdown(context, runProcessingJob(context, processor, job)),
+		);
 	}
 }
