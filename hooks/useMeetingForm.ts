@@ -11,13 +11,11 @@ import { useState } from "react";
 import type { Control } from "react-hook-form";
 import { z } from "zod";
 import { useClient } from "@/contexts/session-context";
-import { createMeeting, updateMeeting } from "@/src/actions/meetings";
+import { createMeeting, DEFAULT_MEETING_DURATION_MIN, updateMeeting } from "@/src/actions/meetings";
 import { playHaptic } from "@/src/utils/haptics";
 import { convertToLocalDateTime, localDateTimeSchema } from "@/src/utils/local-date-time";
 import { useCurrentUser } from "./useCurrentUser";
 import { type FormSubmission, useValidatedForm } from "./useValidatedForm";
-
-const DEFAULT_DURATION_MIN = 30;
 
 const formSchema = meetingFieldsSchema
 	.omit({ inviteeIds: true })
@@ -48,7 +46,7 @@ function getDefaultValues(meeting: Meeting | undefined, draft: MeetingDraft): Fo
 	return {
 		title: title ?? "",
 		startAt: convertToLocalDateTime(startAt ?? dayjs().add(70, "minute").startOf("hour")),
-		durationMin: durationMin ?? DEFAULT_DURATION_MIN,
+		durationMin: durationMin ?? DEFAULT_MEETING_DURATION_MIN,
 		invitees: meeting?.members.filter(({ role }) => role === "invitee").map(({ user }) => user) ?? draft.invitees ?? [],
 		allowRecording: meeting?.allowRecording ?? false,
 	};

@@ -32,7 +32,8 @@ const SELECT_MEETINGS = `
 		) AS members,
 		ARRAY(
 			SELECT ${MEMBER_PROFILE} FROM meeting_members member
-			WHERE meeting_id = meetings.id AND admission = 'waiting' AND host_id = $1 ORDER BY sequence
+			WHERE meeting_id = meetings.id AND admission = 'waiting' AND host_id = $1 AND NOT is_blocked(host_id, user_id)
+			ORDER BY sequence
 		) AS "waitingUsers",
 		recording_media_id AS "recordingMediaId",
 		(SELECT duration_ms FROM media WHERE media.id = recording_media_id) AS "recordingDurationMs",

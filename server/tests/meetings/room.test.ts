@@ -62,6 +62,13 @@ describe("joining", () => {
 		expect(rejoinedMeeting).toMatchObject({ hostId: ana.id, timeLimitAt });
 	});
 
+	it("lets a participant back in after a downgrade leaves the room over its limit", async () => {
+		const fixture = await createLiveMeeting(server);
+		await Promise.all(range(9).map(async () => joinMeeting(await createAdmittedGuest(fixture), fixture.path)));
+		await server.context.database.query("UPDATE users SET plan = 'free' WHERE id = $1", [fixture.ana.id]);
+		expect((await joinMeeting(fixture.ben, fixture.path)).status).toBe(200);
+	});
+
 	it("ignores a leave from the device that was replaced", async () => {
 		const { ben, path, meeting } = await createLiveMeeting(server);
 		const tablet = await signInAgain(server, ben);
@@ -78,6 +85,13 @@ describe("the link", () => {
 		await cleo.api.put(`${linkPath}/request`);
 		expect((await ana.api.get(path)).body.waitingUsers).toMatchObject([{ displayName: "Cleo" }]);
 		expect((await ben.api.get(path)).body.waitingUsers).toEqual([]);
+	});
+
+	it("drops the request of someone whom the host then blocks", async () => {
+		const { ana, cleo, path, linkPath } = await createLiveMeeting(server);
+		await cleo.api.put(`${linkPath}/request`);
+		await ana.api.put(`/blocks/${cleo.id}`);
+		expect((await ana.api.get(path)).body.waitingUsers).toEqual([]);
 	});
 
 	it("does not let a waiting guest in", async () => {

@@ -18,8 +18,8 @@ import { endScreenShare } from "./share-screen";
 /** The host always has a seat, and a participant who rejoins keeps theirs. */
 async function requireSeat(database: Database, meeting: Meeting, userId: string, plan: Plan): Promise<void> {
 	const { maxMeetingParticipants } = PLAN_RULES[plan];
-	const roomUserIds = await listParticipantIds(database, meeting.id);
-	if (union(roomUserIds, [meeting.hostId, userId]).length > maxMeetingParticipants)
+	const seatedIds = union(await listParticipantIds(database, meeting.id), [meeting.hostId]);
+	if (!seatedIds.includes(userId) && seatedIds.length >= maxMeetingParticipants)
 		throw new ApiError("meeting_full", `meeting has maxParticipants=${maxMeetingParticipants} for plan "${plan}"`);
 }
 
