@@ -75,6 +75,8 @@ const config: ExpoConfig = {
 			{ contactsPermission: "Tern checks your contacts' phone numbers to find people you know. It doesn't keep them." },
 		],
 		"./plugins/with-storage-size",
+		"./plugins/with-broadcast-extension",
+		"./plugins/with-media-projection",
 	],
 	experiments: { typedRoutes: true, reactCompiler: true },
 };

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { RoomFrame } from "@/components/media-room/room-frame";
+import { useMinimizedMeeting } from "@/components/meeting/room/minimized-meeting";
 import { useCurrentCall } from "@/hooks/useCurrentCall";
 import { CallStatus } from "./call-status";
 
@@ -22,6 +23,7 @@ export function CallFrame({ children }: CallFrameProps): ReactNode {
 	const { t } = useTranslation();
 	const call = useCurrentCall();
 	const isCallScreenOpen = CALL_PATHS.includes(usePathname());
+	const minimizedMeeting = useMinimizedMeeting();
 	const callId = call?.id;
 
 	useEffect(() => {
@@ -32,5 +34,5 @@ export function CallFrame({ children }: CallFrameProps): ReactNode {
 		call && !isCallScreenOpen
 			? { label: t("calls.returnToCall"), status: <CallStatus call={call} />, onReturn: openCallScreen }
 			: undefined;
-	return <RoomFrame minimizedRoom={minimizedCall}>{children}</RoomFrame>;
+	return <RoomFrame minimizedRoom={minimizedCall ?? minimizedMeeting}>{children}</RoomFrame>;
 }

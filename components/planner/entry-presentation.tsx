@@ -5,6 +5,7 @@ import Calendar from "lucide-react-native/icons/calendar";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Video from "lucide-react-native/icons/video";
 import type { ReactNode } from "react";
+import { AgendaJoinButton } from "@/components/meeting/join-buttons";
 import type { IconComponent } from "@/components/ui/icon";
 import type { ColorToken } from "@/theme/colors";
 import { ProgressRing } from "./progress-ring";
@@ -38,6 +39,7 @@ export function getEntryPresentation(entry: AgendaEntry): EntryPresentation {
 				color: "accent",
 				icon: Video,
 				caption: t(entry.state === "live" ? "meetings.agenda.live" : "meetings.agenda.caption"),
+				trailing: entry.state === "live" && <AgendaJoinButton linkCode={entry.linkCode} />,
 				onPress: () => router.push(`/meeting/${entry.id}`),
 			};
 		case "event":

@@ -1,10 +1,12 @@
 import { noop } from "es-toolkit";
 import type { CallServices } from "@/src/services/call-services/types";
 import type { FakeDevice } from "./fake-device";
+import { createFakeScreenCaptureService } from "./fake-screen-capture";
 import { createFakeSystemCallService } from "./fake-system-calls";
 import { createFakeWebRtcService } from "./fake-webrtc";
 
 export function createFakeCallServices(device: FakeDevice): CallServices {
+	const webRtc = createFakeWebRtcService(device);
 	return {
 		callAudio: {
 			startSession: noop,
@@ -15,6 +17,7 @@ export function createFakeCallServices(device: FakeDevice): CallServices {
 		},
 		pictureInPicture: { setAutoEnter: noop, isActive: () => false, onChange: () => noop },
 		systemCalls: createFakeSystemCallService(),
-		webRtc: createFakeWebRtcService(device),
+		screenCapture: createFakeScreenCaptureService(webRtc.openTracks),
+		webRtc,
 	};
 }

@@ -2,6 +2,7 @@ import type { CreateGroupInput, MemberRole } from "@tern/protocol/conversations"
 import { ApiError } from "@tern/protocol/errors";
 import type { UserProfile } from "@tern/protocol/users";
 import type { AppClient } from "@/src/client";
+import { parseLinkCode } from "@/src/utils/links";
 import { createConversation } from "./conversations";
 
 interface AdditionResult<Result> {
@@ -83,6 +84,5 @@ export function getInviteUrl({ api }: AppClient, code: string): string {
 
 /** Returns the code when `url` is an invite link of this server. */
 export function parseInviteUrl(client: AppClient, url: string): string | undefined {
-	const prefix = getInviteUrl(client, "");
-	return url.startsWith(prefix) ? /^\w+/.exec(url.slice(prefix.length))?.[0] : undefined;
+	return parseLinkCode(getInviteUrl(client, ""), url);
 }

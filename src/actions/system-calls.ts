@@ -8,12 +8,13 @@ import type { Services } from "@/src/services/types";
 import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";
 import { showErrorToast } from "@/src/utils/toast";
 import { answerCall, endCall } from "./calls";
+import { leaveMeeting } from "./meeting-room";
 import { restoreSession } from "./session";
 
 const logger = getModuleLogger("system-calls");
 
 function isCurrentCall({ stores }: AppClient, callId: string): boolean {
-	return stores.calls.currentCall.get()?.callId === callId;
+	return stores.calls.currentCall.get()?.callId === callId || stores.joinedMeetingId.get() === callId;
 }
 
 async function applyEvent(client: AppClient, { type, callId }: SystemCallEvent): Promise<void> {
@@ -30,7 +31,7 @@ async function applyEvent(client: AppClient, { type, callId }: SystemCallEvent):
 				return endCall(client, callId);
 			});
 		case "end":
-			return endCall(client, callId);
+			return client.stores.joinedMeetingId.get() === callId ? leaveMeeting(client, callId) : endCall(client, callId);
 		case "mute":
 		case "unmute":
 			// The answer that came just before may still be joining.

@@ -4,6 +4,7 @@ import { getModuleLogger } from "@/src/logger/logger";
 import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";
 import { finishCall, refreshLiveCalls, runCallTransition, storeCall } from "./call-state";
 import { startRoomConnection } from "./media-room/room-connection";
+import { startMeetingEffects } from "./meeting-effects";
 
 const logger = getModuleLogger("calls");
 
@@ -46,18 +47,18 @@ function playCallTones({ services, stores }: AppClient): Unsubscribe {
 
 /** Keeps the timer, mute button and audio route of the phone's call screen in step with the app. */
 function updateSystemCall({ services: { systemCalls }, stores }: AppClient): Unsubscribe {
-	const { currentCall, recentCalls } = stores.calls;
-	const { localMedia, isSpeakerOn, status } = stores.mediaRoom;
+	const { recentCalls } = stores.calls;
+	const { access, localMedia, isSpeakerOn, status } = stores.mediaRoom;
 	const initialState = { isAnswered: false, isMuted: false, isSpeakerOn: false };
 	let reportedState = initialState;
 
 	function reportChanges(): void {
-		const { callId } = currentCall.get() ?? {};
+		const callId = access.get()?.roomId;
 		if (!callId) reportedState = initialState;
 		// By the time that media flows, the system has finished creating its call.
-		if (!callId || currentCall.get()?.phase !== "joined" || status.get() !== "connected") return;
+		if (!callId || status.get() !== "connected") return;
 		const state = {
-			isAnswered: Boolean(recentCalls.get(callId)?.answeredAt),
+			isAnswered: callId === stores.joinedMeetingId.get() || Boolean(recentCalls.get(callId)?.answeredAt),
 			isMuted: localMedia.get().isMuted,
 			isSpeakerOn: isSpeakerOn.get(),
 		};
@@ -67,7 +68,7 @@ function updateSystemCall({ services: { systemCalls }, stores }: AppClient): Uns
 		reportedState = state;
 	}
 
-	const sources = [currentCall, recentCalls, localMedia, isSpeakerOn, status];
+	const sources = [access, recentCalls, localMedia, isSpeakerOn, status];
 	return combineSubscriptions(...sources.map((source) => source.subscribe(reportChanges)));
 }
 
@@ -105,6 +106,7 @@ export function startCalls(client: AppClient): Unsubscribe {
 	return combineSubscriptions(
 		finishCurrentCall,
 		startRoomConnection(client),
+		startMeetingEffects(client),
 		followServerCalls(client),
 		limitRinging(client),
 		playCallTones(client),

@@ -8,6 +8,7 @@ import { type AssistantStores, createAssistantStores } from "./assistant-stores"
 import { type CallStores, createCallStores } from "./call-stores";
 import { createMediaRoomStores, type MediaRoomStores } from "./media-room-stores";
 import { type MediaStores, openMediaStores } from "./media-stores";
+import { createMemoryValue } from "./memory-value";
 import { type MessageCache, openMessageCache } from "./message-cache";
 import type { Persister } from "./persister";
 import { openPlannerStores, type PlannerStores } from "./planner-stores";
@@ -45,6 +46,8 @@ export interface ClientStores {
 
 	calls: CallStores;
 	mediaRoom: MediaRoomStores;
+	/** Set while the media room is a meeting's. */
+	joinedMeetingId: RecordValue<string | null>;
 	planner: PlannerStores;
 
 	connectionStatus: RecordValue<ConnectionStatus>;
@@ -97,6 +100,7 @@ export async function openClientStores(persister: Persister, signedInUser?: User
 
 		calls: createCallStores(account.store),
 		mediaRoom: createMediaRoomStores(),
+		joinedMeetingId: createMemoryValue<string | null>(null),
 		planner: await openPlannerStores(persister),
 
 		connectionStatus: createRecordValue<ConnectionStatus>(memoryStore, "connectionStatus", "connecting"),

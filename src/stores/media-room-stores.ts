@@ -8,6 +8,7 @@ export interface LocalMedia extends MediaState {
 	cameraFacing: CameraFacing;
 	microphoneTrack: MediaTrack | null;
 	cameraTrack: MediaTrack | null;
+	screenTrack: MediaTrack | null;
 }
 
 export const IDLE_LOCAL_MEDIA: LocalMedia = {
@@ -16,6 +17,7 @@ export const IDLE_LOCAL_MEDIA: LocalMedia = {
 	cameraFacing: "user",
 	microphoneTrack: null,
 	cameraTrack: null,
+	screenTrack: null,
 };
 
 type RoomStatus = "connecting" | "connected" | "reconnecting";

@@ -15,3 +15,8 @@ export function splitLinks(text: string): TextSegment[] {
 		return { text: token.toString(), startIndex: token.startIndex(), url: SAFE_URL.test(url) ? url : undefined };
 	});
 }
+
+/** Returns the code that follows `prefix`, when `url` starts with it. */
+export function parseLinkCode(prefix: string, url: string): string | undefined {
+	return url.startsWith(prefix) ? /^\w+/.exec(url.slice(prefix.length))?.[0] : undefined;
+}

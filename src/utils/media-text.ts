@@ -10,10 +10,13 @@ export function formatFileSize(bytes: number): string {
 	return t(`media.size.${SIZE_UNITS[exponent] ?? "bytes"}`, { size: Number(size.toFixed(size < 10 ? 1 : 0)) });
 }
 
-/** "0:09" */
+/** "0:09" or "1:02:09". */
 export function formatMediaDuration(durationMs: number): string {
 	const seconds = Math.floor(durationMs / 1000);
-	return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+	const minutes = Math.floor(seconds / 60);
+	const formatPart = (value: number): string => String(value % 60).padStart(2, "0");
+	if (minutes < 60) return `${minutes}:${formatPart(seconds)}`;
+	return `${Math.floor(minutes / 60)}:${formatPart(minutes)}:${formatPart(seconds)}`;
 }
 
 /** "pdf", or "" for a name without a plain extension. */

@@ -3,6 +3,7 @@ import type { CallServices } from "@/src/services/call-services/types";
 import { createMemoryValue } from "@/src/stores/memory-value";
 import type { FakeDevice } from "../fake-device";
 import { createFakeSystemCallService } from "../fake-system-calls";
+import { browserScreenCaptureService } from "./browser-screen-capture";
 import { createBrowserWebRtcService } from "./browser-webrtc";
 import { type PhoneScreen, PhoneShell } from "./phone-shell";
 
@@ -27,6 +28,7 @@ export function createBrowserCallServices(device: FakeDevice): Omit<CallServices
 			isActive: () => screen.get() === "pictureInPicture",
 			onChange: screen.subscribe,
 		},
+		screenCapture: browserScreenCaptureService,
 		webRtc: createBrowserWebRtcService(device),
 	};
 }

@@ -6,7 +6,7 @@ import { getParticipantsRoom } from "./membership";
 import {
 	type FeedChanges,
 	findMember,
-	hasRoom,
+	findRoom,
 	listParticipants,
 	replaceFeed,
 	updateFeed,
@@ -87,7 +87,7 @@ export async function openFeed(context: ServerContext, socket: ClientSocket, roo
 	} catch (error) {
 		sfuFeed?.close();
 		// A join that overlaps the closing of its room has created the room on the SFU again.
-		if (sfuFeed && !(await hasRoom(context.database, roomId))) await sfu.destroyRoom(member.room);
+		if (sfuFeed && !(await findRoom(context.database, roomId))) await sfu.destroyRoom(member.room);
 		if (!(error instanceof SfuUnreachableError)) throw error;
 		context.logger.error({ error: error.cause, roomId }, "SFU is unreachable");
 		await moveToNextInstance(context, member.room);

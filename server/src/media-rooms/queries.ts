@@ -45,11 +45,6 @@ export async function updateRoomInstance(database: Database, room: MediaRoom, sf
 	return rowCount === 1;
 }
 
-export async function hasRoom(database: Database, roomId: string): Promise<boolean> {
-	const { rowCount } = await database.query("SELECT FROM media_rooms WHERE id = $1", [roomId]);
-	return rowCount === 1;
-}
-
 export function deleteRoom(database: Database, roomId: string): Promise<MediaRoom | undefined> {
 	return queryOptionalRow(database, `DELETE FROM media_rooms WHERE id = $1 RETURNING id, sfu_url AS "sfuUrl"`, [
 		roomId,

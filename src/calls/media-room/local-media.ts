@@ -16,7 +16,7 @@ function updateLocalMedia(client: AppClient, changes: Partial<LocalMedia>): void
 	const media = { ...previousMedia, ...changes };
 	if (media.microphoneTrack) media.microphoneTrack.enabled = !media.isMuted;
 	client.stores.mediaRoom.localMedia.set(media);
-	for (const name of ["microphoneTrack", "cameraTrack"] as const) {
+	for (const name of ["microphoneTrack", "cameraTrack", "screenTrack"] as const) {
 		const previousTrack = previousMedia[name];
 		if (previousTrack && previousTrack !== media[name]) client.services.webRtc.stopTrack(previousTrack);
 	}
@@ -93,6 +93,10 @@ export async function switchCamera(client: AppClient): Promise<void> {
 	const cameraFacing = getLocalMedia(client).cameraFacing === "user" ? "environment" : "user";
 	updateLocalMedia(client, { cameraFacing, cameraTrack: null });
 	await openCamera(client);
+}
+
+export function setScreenTrack(client: AppClient, screenTrack: LocalMedia["screenTrack"]): void {
+	updateLocalMedia(client, { screenTrack });
 }
 
 export function stopLocalMedia(client: AppClient): void {

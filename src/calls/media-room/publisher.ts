@@ -19,7 +19,7 @@ export interface FeedOptions {
 	onFailure(error: unknown): void;
 }
 
-/** Sends the local tracks. Both senders exist from the start, so switching the camera on needs no renegotiation. */
+/** Sends the local tracks. All senders exist from the start, so switching the camera on needs no renegotiation. */
 export function startPublisher(client: AppClient, { feedId, iceServers, onFailure }: FeedOptions): Unsubscribe {
 	const { localMedia, status } = client.stores.mediaRoom;
 	const connection = client.services.webRtc.createPeerConnection(iceServers, () => {
@@ -30,12 +30,14 @@ export function startPublisher(client: AppClient, { feedId, iceServers, onFailur
 	// In the order of TRACK_SOURCES.
 	const microphone = connection.addTransceiver("audio", { direction: "sendonly" });
 	const camera = connection.addTransceiver("video", { direction: "sendonly", sendEncodings: SIMULCAST_ENCODINGS });
+	const screen = connection.addTransceiver("video", { direction: "sendonly" });
 
 	async function sendLocalMedia(): Promise<void> {
-		const { microphoneTrack, cameraTrack, isMuted } = localMedia.get();
+		const { microphoneTrack, cameraTrack, screenTrack, isMuted } = localMedia.get();
 		await Promise.all([
 			microphone.sender.replaceTrack(microphoneTrack),
 			camera.sender.replaceTrack(cameraTrack),
+			screen.sender.replaceTrack(screenTrack),
 			sendRequest(client.socket, "room:update", { feedId, isMuted, isCameraOn: cameraTrack !== null }),
 		]);
 	}

@@ -1,5 +1,6 @@
 import type { CallAudioService } from "../call-audio/types";
 import type { PictureInPictureService } from "../picture-in-picture/types";
+import type { ScreenCaptureService } from "../screen-capture/types";
 import type { SystemCallService } from "../system-calls/types";
 import type { WebRtcService } from "../webrtc/types";
 
@@ -7,6 +8,7 @@ import type { WebRtcService } from "../webrtc/types";
 export interface CallServices {
 	callAudio: CallAudioService;
 	pictureInPicture: PictureInPictureService;
+	screenCapture: ScreenCaptureService;
 	systemCalls: SystemCallService;
 	webRtc: WebRtcService;
 }

@@ -1,4 +1,10 @@
-import { type MediaStreamTrack, mediaDevices, permissions, RTCPeerConnection } from "react-native-webrtc";
+import {
+	type MediaStream,
+	type MediaStreamTrack,
+	mediaDevices,
+	permissions,
+	RTCPeerConnection,
+} from "react-native-webrtc";
 import type { Permission } from "../permission";
 import { NativeVideoView } from "./native-video-view";
 import { CAMERA_FORMAT, type CaptureDevice, type WebRtcService } from "./types";
@@ -13,18 +19,17 @@ function createPermission(name: CaptureDevice): Permission {
 	};
 }
 
-async function openTrack(constraints: Parameters<typeof mediaDevices.getUserMedia>[0]): Promise<MediaStreamTrack> {
-	const stream = await mediaDevices.getUserMedia(constraints);
+export function extractTrack(stream: MediaStream): MediaStreamTrack {
 	const [track] = stream.getTracks();
 	stream.release(false);
-	if (!track) throw new Error("getUserMedia returned trackCount=0");
+	if (!track) throw new Error("The stream has trackCount=0");
 	return track;
 }
 
 export const nativeWebRtcService: WebRtcService = {
 	permissions: { microphone: createPermission("microphone"), camera: createPermission("camera") },
-	openMicrophone: () => openTrack({ audio: true }),
-	openCamera: (facingMode) => openTrack({ video: { ...CAMERA_FORMAT, facingMode } }),
+	openMicrophone: () => mediaDevices.getUserMedia({ audio: true }).then(extractTrack),
+	openCamera: (facingMode) => mediaDevices.getUserMedia({ video: { ...CAMERA_FORMAT, facingMode } }).then(extractTrack),
 	stopTrack(track: MediaStreamTrack) {
 		// `stop` only disables the track; `release` frees its capturer.
 		track.stop();
