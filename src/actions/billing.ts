@@ -45,7 +45,11 @@ export async function purchaseProduct(
 	await requireUsableStore(client);
 	// A purchase replaces the store account's subscription. Redeeming that one first fails if it is another user's.
 	for (const purchase of await billing.getEntitlements()) {
-		if ((await redeemPurchase(client, purchase)).productId === productId) return "purchased";
+		const subscription = await redeemPurchase(client, purchase).catch((error) => {
+			// The store's on-device cache can still list a subscription that has ended.
+			if (!hasErrorCode(error, "subscription_inactive")) throw error;
+		});
+		if (subscription?.productId === productId) return "purchased";
 	}
 
 	const result = await billing.purchasePlan(productId, client.userId);

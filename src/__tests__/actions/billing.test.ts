@@ -1,5 +1,6 @@
 import { FAKE_BILLING_KEYS } from "@/dev/services/fake-billing";
 import { purchaseProduct, restorePurchases } from "@/src/actions/billing";
+import { configureBilling } from "../support/billing";
 import { createSecondDevice, createSignedInDevice } from "../support/test-client";
 import { setUpServer } from "../support/test-server";
 import { waitUntil } from "../support/wait-until";
@@ -33,7 +34,7 @@ test("an upgrade replaces the subscription", async () => {
 
 test.each(["cancelled", "pending"])("a %s purchase leaves the plan free", async (failure) => {
 	const device = await createSignedInDevice(server);
-	device.storedEntries[FAKE_BILLING_KEYS.failure] = failure;
+	configureBilling(device, { [FAKE_BILLING_KEYS.failure]: failure });
 	expect([await purchaseProduct(device.client, PRO), getPlan(device)]).toEqual([failure, "free"]);
 });
 
@@ -47,6 +48,19 @@ test("a purchase that the server missed is delivered on reconnection", async () 
 	await waitUntil(() => expect(getPlan(device)).toBe("pro"));
 });
 
+test("an ended subscription in the store's cache does not prevent a purchase", async () => {
+	const { client } = await createSignedInDevice(server);
+	const fields = { store: "google", productId: PRO, status: "expired" };
+	const { id } = await server.callMethod("fakes.stores.table.addSubscription", fields);
+	Object.assign(client.services.billing, {
+		store: "google",
+		getEntitlements: async () => [{ productId: PRO, receipt: id }],
+		purchasePlan: jest.fn(async () => ({ status: "cancelled" })),
+	});
+	await purchaseProduct(client, PRO);
+	expect(client.services.billing.purchasePlan).toHaveBeenCalledTimes(1);
+});
+
 test("a subscriber of one store cannot also pay in the other", async () => {
 	const device = await createProDevice();
 	device.services.billing.store = "google";
@@ -57,8 +71,10 @@ test.each([
 	["restore", restorePurchases],
 	["replace", (client) => purchaseProduct(client, BUSINESS)],
 ])("a second user of one store account cannot %s its subscription", async (_verb, runAction) => {
-	const subscriber = await createProDevice();
-	const device = await createSignedInDevice(server);
-	device.storedEntries[FAKE_BILLING_KEYS.storeAccountId] = subscriber.storedEntries[FAKE_BILLING_KEYS.storeAccountId];
+	const [subscriber, device] = [await createSignedInDevice(server), await createSignedInDevice(server)];
+	const entries = { [FAKE_BILLING_KEYS.storeAccountId]: subscriber.client.userId };
+	configureBilling(subscriber, entries);
+	configureBilling(device, entries);
+	await purchaseProduct(subscriber.client, PRO);
 	await expect(runAction(device.client)).rejects.toMatchObject({ code: "subscription_taken" });
 });

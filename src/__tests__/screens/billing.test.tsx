@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { FAKE_BILLING_KEYS } from "@/dev/services/fake-billing";
 import { purchaseProduct } from "@/src/actions/billing";
 import { acceptTeamInvitation, createTeam, inviteToTeam } from "@/src/actions/teams";
+import { configureBilling } from "../support/billing";
 import { fillField, pressButton, renderApp } from "../support/render-app";
 import { createDirectChat, createSignedInDevice } from "../support/test-client";
 import { setUpServer } from "../support/test-server";
@@ -11,7 +12,7 @@ const BUY_PRO = "Get Pro for $7.99 a month";
 
 async function renderPaywall(storedEntries = {}) {
 	const device = await createSignedInDevice(server);
-	Object.assign(device.storedEntries, storedEntries);
+	configureBilling(device, storedEntries);
 	await renderApp(device, "/paywall");
 }
 

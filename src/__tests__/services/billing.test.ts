@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { Platform } from "react-native";
 import { nativeBillingService as service } from "@/src/services/billing/native";
 
@@ -24,9 +25,11 @@ function createOffer(offerTokenAndroid, displayPrice, phaseCount) {
 }
 
 function createPurchase(fields = {}) {
+	// On iOS the library drops an event whose transaction id it has seen.
+	const id = randomUUID();
 	return {
-		id: "1",
-		transactionId: "1",
+		id,
+		transactionId: id,
 		productId: PRO,
 		purchaseState: "purchased",
 		purchaseToken: "receipt",
