@@ -12,7 +12,7 @@ import { AnnotationStoreContext } from "@/contexts/annotation-context";
 import { useClient } from "@/contexts/session-context";
 import { useRecord } from "@/hooks/useStore";
 import { annotateMessage, removeAnnotation } from "@/src/actions/message-annotations";
-import { type Annotation, getAnnotationKey } from "@/src/stores/annotation-store";
+import { type Annotation, getAnnotationKey, getAnnotationKind } from "@/src/stores/annotation-store";
 import { BUBBLE_PADDING, RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 import { JunoAvatar } from "./juno-avatar";
@@ -27,7 +27,7 @@ function AnnotationCard({ message, text, errorText }: MessageAnnotationProps & A
 	const styles = useStyles();
 	const client = useClient();
 	const store = use(AnnotationStoreContext);
-	const kind = "translation";
+	const kind = getAnnotationKind(message);
 	return (
 		<View style={styles.card}>
 			<View style={styles.header}>

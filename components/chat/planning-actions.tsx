@@ -2,6 +2,7 @@ import type { Message } from "@tern/protocol/messages";
 import { router } from "expo-router";
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import Captions from "lucide-react-native/icons/captions";
 import Languages from "lucide-react-native/icons/languages";
 import { type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,7 +12,7 @@ import { AnnotationStoreContext } from "@/contexts/annotation-context";
 import { useClient } from "@/contexts/session-context";
 import { useRecord } from "@/hooks/useStore";
 import { annotateMessage } from "@/src/actions/message-annotations";
-import { getAnnotationKey } from "@/src/stores/annotation-store";
+import { getAnnotationKey, getAnnotationKind } from "@/src/stores/annotation-store";
 import { canCreateTask } from "@/src/utils/message-tasks";
 import { isActionableMessage } from "@/src/utils/messages";
 import type { MessageAction } from "./message-actions";
@@ -22,6 +23,7 @@ export function usePlanningActions(message: Message): MessageAction[] {
 	const client = useClient();
 	const store = use(AnnotationStoreContext);
 	const annotation = useRecord(store.annotations, getAnnotationKey(message));
+	const annotationKind = getAnnotationKind(message);
 	const canAnnotate = isActionableMessage(message) && !annotation;
 
 	function renderAnnotationPrompt(onClose: () => void): ReactNode {
@@ -34,9 +36,9 @@ export function usePlanningActions(message: Message): MessageAction[] {
 
 	return [
 		{
-			label: t("planning.annotations.translation.action"),
-			icon: Languages,
-			isAvailable: canAnnotate && Boolean(message.body),
+			label: t(`planning.annotations.${annotationKind}.action`),
+			icon: annotationKind === "transcript" ? Captions : Languages,
+			isAvailable: canAnnotate && (annotationKind === "transcript" || Boolean(message.body)),
 			renderOverlay: renderAnnotationPrompt,
 		},
 		{

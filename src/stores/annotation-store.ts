@@ -18,6 +18,10 @@ export function createAnnotationStore(): AnnotationStore {
 	return { annotations: createRecordTable(createStore(), "annotations"), controllers: new Map() };
 }
 
+export function getAnnotationKind({ kind }: Message): "transcript" | "translation" {
+	return kind === "voice" ? "transcript" : "translation";
+}
+
 /** An edit or deletion changes the key, which hides an outdated annotation. */
 export function getAnnotationKey({ id, editedAt, deleted }: Message): string {
 	return [id, editedAt, deleted].join();

@@ -1,6 +1,6 @@
 import type { SharedAgenda, SharedMessage } from "@tern/protocol/assistant";
+import { listZonedDates } from "@tern/server/planner/zoned-time";
 import { upperFirst } from "es-toolkit";
-import { listZonedDates } from "../../../server/src/planner/zoned-time";
 import { type ChatMessage, createExcerpt, parseDataBlock, parsePrompt, STAND_IN_NOTICE } from "./fake-model-replies";
 
 export interface ToolCall {
