@@ -5,7 +5,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { type ReactNode, useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Chip, ChipGroup } from "@/components/ui/chip";
@@ -18,7 +18,6 @@ import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { playHaptic } from "@/src/utils/haptics";
 import { convertToLocalDateTime, localDateTimeSchema } from "@/src/utils/local-date-time";
 import { formatDateTime, listTimePresets } from "@/src/utils/time-presets";
-import { showToast } from "@/src/utils/toast";
 import { SPACING } from "@/theme/metrics";
 
 const formSchema = scheduledFieldsSchema.extend({
@@ -44,7 +43,9 @@ export function ScheduleSheet({ title, initialFields, onSubmit, onClose }: Sched
 			await onSubmit(fields);
 			onClose();
 			playHaptic("success");
-			showToast(t("planning.sendLater.saved", { time: formatDateTime(fields.sendAt) }));
+			AccessibilityInfo.announceForAccessibility(
+				t("planning.sendLater.saved", { time: formatDateTime(fields.sendAt) }),
+			);
 		},
 	});
 	const { field: sendAt, fieldState } = useController({ control, name: "sendAt" });

@@ -1,5 +1,6 @@
 import type { SharedAgenda, SharedMessage } from "@tern/protocol/assistant";
 import { listZonedDates } from "@tern/server/planner/zoned-time";
+import dayjs from "dayjs";
 import { upperFirst } from "es-toolkit";
 import { type ChatMessage, createExcerpt, parseDataBlock, parsePrompt, STAND_IN_NOTICE } from "./fake-model-replies";
 
@@ -28,7 +29,8 @@ function listToolCalls(text: string, timeZone: string): ToolCall[] {
 function describeAgenda({ items }: SharedAgenda): string {
 	if (items.length === 0) return "Your day is clear.";
 	const lines = items.map(({ title, startAt, deadline }) => {
-		return `- **${title}**, ${(startAt ?? deadline)?.replace("T", " at ") ?? "any time"}`;
+		const time = startAt ?? deadline;
+		return `- **${title}**, ${time ? dayjs(time).format("ddd H:mm") : "any time"}`;
 	});
 	return `## Your day\n\n${lines.join("\n")}`;
 }

@@ -7,7 +7,7 @@ import { scheduleRecurringJob } from "../core/job-queue";
 import { getUserRoom } from "../core/rooms";
 import { sendMessage } from "../messages/send-message";
 import { pushToUsers } from "../push/send-pushes";
-import { deleteScheduledRow, listDueIds, lockDueMessage, markRefused } from "./queries";
+import { deleteScheduledRow, isSenderSuspended, listDueIds, lockDueMessage, markRefused } from "./queries";
 
 const QUEUE_NAME = "send-scheduled-messages";
 const REFUSAL_TTL_SECONDS = 7 * 86_400;
@@ -22,6 +22,7 @@ export function emitScheduleUpdate({ io }: ServerContext, senderId: string): voi
 async function attemptSend(context: ServerContext, message: ScheduledMessage): Promise<ErrorCode | null> {
 	const { senderId, conversationId, clientId, body } = message;
 	const replyToId = message.replyToId ?? undefined;
+	if (await isSenderSuspended(context.database, senderId)) return "account_suspended";
 	try {
 		await sendMessage(context, senderId, { kind: "text", conversationId, clientId, body, replyToId });
 		return null;
@@ -36,8 +37,8 @@ function pushRefusal(context: ServerContext, { id, senderId }: ScheduledMessage)
 	return pushToUsers(context, [senderId], {
 		type: "alert",
 		category: "direct",
-		title: "Scheduled message not sent",
-		body: "You can no longer post in that chat.",
+		title: { en: "Scheduled message not sent", es: "No se envió el mensaje programado" },
+		body: { en: "You can no longer post in that chat.", es: "Ya no puedes escribir en ese chat." },
 		ttlSeconds: REFUSAL_TTL_SECONDS,
 		data: { route: "/scheduled-messages", tag: `scheduled-message:${id}` },
 	});

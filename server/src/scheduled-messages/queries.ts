@@ -66,6 +66,12 @@ export function lockDueMessage(transaction: Database, id: string, now: Date): Pr
 	);
 }
 
+/** A suspension ends the user's sessions, which stops every other way of sending. */
+export async function isSenderSuspended(database: Database, senderId: string): Promise<boolean> {
+	const { rowCount } = await database.query("SELECT FROM users WHERE id = $1 AND suspended_at IS NOT NULL", [senderId]);
+	return rowCount === 1;
+}
+
 export async function markRefused(database: Database, id: string, errorCode: ErrorCode): Promise<void> {
 	await database.query("UPDATE scheduled_messages SET error_code = $2 WHERE id = $1", [id, errorCode]);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { describe, expect, it, onTestFinished } from "vitest";
 import { createTemporaryDatabase, dropDatabase } from "../../../dev/server/databases";
 import { startTestServer } from "../../../dev/server/test-server";
 import { deliverDueMessages } from "../../src/scheduled-messages/delivery";
@@ -84,7 +84,7 @@ describe("delivery", () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
 		ana.socket.disconnect();
 		server.clock.advanceSeconds(-60);
-		await schedule(ana, conversationId, { sendAt: getTimeInMinutes(0.05) });
+		await schedule(ana, conversationId, { sendAt: getTimeInMinutes(0) });
 		server.clock.reset();
 		await expect.poll(() => listBodies(ben, conversationId), { timeout: 100_000 }).toEqual(["Happy birthday"]);
 	}, 120_000);
@@ -163,6 +163,14 @@ describe("delivery", () => {
 		expect(await listScheduled(ben)).toMatchObject([{ body: "Happy birthday", errorCode: "not_member" }]);
 	});
 
+	it("does not send for a suspended account", async () => {
+		const { ana, ben, conversationId } = await createDirectChat(server);
+		await schedule(ana, conversationId);
+		await server.context.database.query("UPDATE users SET suspended_at = now() WHERE id = $1", [ana.id]);
+		await deliverAfterMinutes(6);
+		expect(await listBodies(ben, conversationId)).toEqual([]);
+	});
+
 	it("notifies a sender who has been blocked", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
 		const token = await moveToBackground(ana);
@@ -170,6 +178,6 @@ describe("delivery", () => {
 		await ben.api.put(`/blocks/${ana.id}`);
 		await deliverAfterMinutes(6);
 		expect(await listBodies(ben, conversationId)).toEqual([]);
-		await vi.waitFor(() => expect(JSON.stringify(server.fakes.push.listPushes(token))).toContain("not sent"));
+		await expect.poll(() => JSON.stringify(server.fakes.push.listPushes(token))).toContain("not sent");
 	});
 });
