@@ -8,6 +8,7 @@ import { seedGroupChats } from "./group-chats";
 import { seedMeetings } from "./meetings";
 import { seedMessageActions } from "./message-actions";
 import { seedPlanner } from "./planner";
+import { seedPlanning } from "./planning";
 
 /** Does nothing to a database that has any user. */
 export async function seedDatabase(server: DevServer): Promise<void> {
@@ -23,4 +24,5 @@ export async function seedDatabase(server: DevServer): Promise<void> {
 	await seedCalls(context);
 	await seedMeetings(context);
 	await seedMessageActions(context);
+	await seedPlanning(context);
 }

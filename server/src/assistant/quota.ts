@@ -3,7 +3,8 @@ import { ApiError } from "@tern/protocol/errors";
 import { PLAN_RULES } from "@tern/protocol/plans";
 import type { User } from "@tern/protocol/users";
 import type { ServerContext } from "../context";
-import { findCurrentPeriod, incrementUsedCount } from "./usage-queries";
+import { getUserRoom } from "../core/rooms";
+import { decrementUsedCount, findCurrentPeriod, incrementUsedCount } from "./usage-queries";
 
 /** Every UTC offset is a multiple of 15 minutes. */
 const OFFSET_STEP_MS = 15 * 60 * 1000;
@@ -39,4 +40,17 @@ export async function reserveReply(context: ServerContext, user: User): Promise<
 	throw new ApiError("quota_exceeded", `usedCount reached dailyLimit=${dailyLimit} for plan "${user.plan}"`, {
 		retryAfter: Math.ceil((Date.parse(resetAt) - now.getTime()) / 1000),
 	});
+}
+
+/** Keeps or releases a reserved reply, then sends the usage to the user's devices and returns it. */
+export async function settleReservation(
+	context: ServerContext,
+	user: User,
+	reservation: AssistantUsage,
+	{ isCounted }: { isCounted: boolean },
+): Promise<AssistantUsage> {
+	if (!isCounted) await decrementUsedCount(context.database, user.id, reservation.resetAt);
+	const usage = await getUsage(context, user);
+	context.io.to(getUserRoom(user.id)).emit("assistant:usage", usage);
+	return usage;
 }

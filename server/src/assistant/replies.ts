@@ -3,11 +3,10 @@ import { ApiError } from "@tern/protocol/errors";
 import type { User } from "@tern/protocol/users";
 import { requireAdapter, type ServerContext } from "../context";
 import { convertToApiError } from "../core/errors";
-import { getUserRoom } from "../core/rooms";
 import { getUser } from "../users/queries";
 import { buildReplyPrompt, buildSummaryPrompt } from "./prompts";
-import { getUsage, reserveReply } from "./quota";
-import { addSummaryCredit, decrementUsedCount, spendSummaryCredit } from "./usage-queries";
+import { reserveReply, settleReservation } from "./quota";
+import { addSummaryCredit, spendSummaryCredit } from "./usage-queries";
 
 export interface ReplyStream {
 	/** Aborts when the client disconnects. */
@@ -15,7 +14,7 @@ export interface ReplyStream {
 	sendEvent(event: ReplyEvent): void;
 }
 
-async function requireConsent({ database }: ServerContext, userId: string): Promise<User> {
+export async function requireConsent({ database }: ServerContext, userId: string): Promise<User> {
 	const user = await getUser(database, userId);
 	if (!user.assistantConsent) throw new ApiError("consent_required", "assistantConsent=false");
 	return user;
@@ -47,10 +46,9 @@ export async function streamReply(
 	}
 
 	// A reply that the user stops after receiving text counts.
-	if (hasContent && !failure) await addSummaryCredit(database, userId);
-	else await decrementUsedCount(database, userId, reservation.resetAt);
-	const usage = await getUsage(context, user);
-	context.io.to(getUserRoom(userId)).emit("assistant:usage", usage);
+	const isCounted = hasContent && !failure;
+	if (isCounted) await addSummaryCredit(database, userId);
+	const usage = await settleReservation(context, user, reservation, { isCounted });
 
 	if (!failure) return sendEvent({ type: "done", usage });
 	logger.warn({ userId, reason: failure.message }, "assistant reply failed");

@@ -1,10 +1,12 @@
 import { replyRequestSchema, summaryRequestSchema } from "@tern/protocol/assistant";
+import { messageReferenceSchema } from "@tern/protocol/messages";
 import { type Response, Router } from "express";
 import type { ServerContext } from "../context";
 import { getUser } from "../users/queries";
 import { getUsage } from "./quota";
 import { type ReplyStream, streamReply, summarizeTurns } from "./replies";
 import { createThreadRoutes } from "./thread-routes";
+import { transcribeMessage } from "./transcribe-message";
 
 /** The headers go out with the first event, so an earlier failure is an ordinary error response. */
 function createReplyStream(response: Response): ReplyStream {
@@ -31,6 +33,11 @@ export function createAssistantRoutes(context: ServerContext): Router {
 
 	router.post("/assistant/summary", async (request, response) => {
 		response.json({ summary: await summarizeTurns(context, request.userId, summaryRequestSchema.parse(request.body)) });
+	});
+
+	router.post("/assistant/transcript", async (request, response) => {
+		const { messageId } = messageReferenceSchema.parse(request.body);
+		response.json({ text: await transcribeMessage(context, request.userId, messageId) });
 	});
 
 	router.get("/assistant/usage", async (request, response) => {

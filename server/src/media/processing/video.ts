@@ -12,9 +12,9 @@ const PROGRAM_TIMEOUT_MS = 10 * 60_000;
 const programSemaphore = new Semaphore(4);
 
 /** Only self-contained formats: a playlist or concat script could name other files and URLs. */
+const VIDEO_FORMATS = "mov,matroska,avi";
 const INPUT_RESTRICTIONS = [
 	["-protocol_whitelist", "file"],
-	["-format_whitelist", "mov,matroska,avi"],
 	["-max_pixels", String(MAX_IMAGE_PIXELS)],
 ].flat();
 
@@ -34,8 +34,14 @@ interface ProbeResult {
 }
 
 /** Resolves to the program's standard output. */
-async function runProgram(program: "ffmpeg" | "ffprobe", inputPath: string, options: string[][]): Promise<string> {
-	const programArguments = ["-v", "fatal", ...INPUT_RESTRICTIONS, "-i", `file:${inputPath}`, ...options.flat()];
+export async function runProgram(
+	program: "ffmpeg" | "ffprobe",
+	inputPath: string,
+	options: string[][],
+	inputFormats = VIDEO_FORMATS,
+): Promise<string> {
+	const inputOptions = [...INPUT_RESTRICTIONS, "-format_whitelist", inputFormats, "-i", `file:${inputPath}`];
+	const programArguments = ["-v", "fatal", ...inputOptions, ...options.flat()];
 	try {
 		const { stdout } = await programSemaphore.runExclusive(() =>
 			promisify(execFile)(program, programArguments, { timeout: PROGRAM_TIMEOUT_MS, killSignal: "SIGKILL" }),
@@ -43,7 +49,7 @@ async function runProgram(program: "ffmpeg" | "ffprobe", inputPath: string, opti
 		return stdout;
 	} catch (error) {
 		if ((error as NodeJS.ErrnoException).code !== "ENOENT") throw error;
-		throw new ApiError("feature_unavailable", `kind "video" needs the program "${program}" on PATH`);
+		throw new ApiError("feature_unavailable", `the request needs the program "${program}" on PATH`);
 	}
 }
 
