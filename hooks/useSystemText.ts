@@ -1,7 +1,12 @@
 import type { Message } from "@tern/protocol/messages";
 import { useTranslation } from "react-i18next";
 import { useClient } from "@/contexts/session-context";
-import { buildSystemText, getEventUserIds, type SystemTextSegment } from "@/src/utils/system-message-text";
+import {
+	buildSystemText,
+	getEventUserIds,
+	getViewerContext,
+	type SystemTextSegment,
+} from "@/src/utils/system-message-text";
 import { useShortName } from "./useProfile";
 
 /** A system message's sentence, with everyone's current name. Empty for any other message. */
@@ -13,5 +18,6 @@ export function useSystemText(message: Message | null): SystemTextSegment[] {
 	const actor = useShortName(message?.systemEvent ? message.senderId : userId);
 	const firstUser = useShortName(firstUserId, t("systemMessages.you"));
 	const secondUser = useShortName(secondUserId, t("systemMessages.you"));
-	return message?.systemEvent ? buildSystemText(message.systemEvent, { actor, firstUser, secondUser }) : [];
+	if (!message?.systemEvent) return [];
+	return buildSystemText(message.systemEvent, { actor, firstUser, secondUser }, getViewerContext(message, userId));
 }

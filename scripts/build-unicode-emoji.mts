@@ -2,6 +2,7 @@
 import { writeFile } from "node:fs/promises";
 import { normalizeSearchText } from "@tern/protocol/text";
 import emojibase from "emojibase-data/en/data.json" with { type: "json" };
+import spanishEmojibase from "emojibase-data/es/data.json" with { type: "json" };
 import { addSkinTone, SKIN_TONES } from "../src/utils/skin-tones";
 
 type EmojibaseEntry = (typeof emojibase)[number];
@@ -20,9 +21,18 @@ const GROUP_IDS = {
 };
 const EMOJI_PRESENTATION = 1;
 
-function convertEntry({ emoji, type, label, tags = [], skins = [] }: EmojibaseEntry): object {
-	// Emojibase appends U+FE0F even where it is redundant. Keyboards do not.
-	const emojiCode = type === EMOJI_PRESENTATION ? emoji.replace(/^(.)\ufe0f$/u, "$1") : emoji;
+/** Emojibase appends U+FE0F even where it is redundant. Keyboards do not. */
+function getEmojiCode({ emoji, type }: EmojibaseEntry): string {
+	return type === EMOJI_PRESENTATION ? emoji.replace(/^(.)\ufe0f$/u, "$1") : emoji;
+}
+
+function filterEntries(entries: EmojibaseEntry[], groupIds: number[]): EmojibaseEntry[] {
+	return entries.filter(({ group = -1, version }) => groupIds.includes(group) && version <= MAX_EMOJI_VERSION);
+}
+
+function convertEntry(entry: EmojibaseEntry): object {
+	const { label, tags = [], skins = [] } = entry;
+	const emojiCode = getEmojiCode(entry);
 	const nameWords = normalizeSearchText(label).split(/[\s:,]+/);
 	const keywords = tags
 		.map(normalizeSearchText)
@@ -34,9 +44,13 @@ function convertEntry({ emoji, type, label, tags = [], skins = [] }: EmojibaseEn
 
 const categories = Object.entries(GROUP_IDS).map(([category, groupIds]) => [
 	category,
-	emojibase
-		.filter(({ group = -1, version }) => groupIds.includes(group) && version <= MAX_EMOJI_VERSION)
+	filterEntries(emojibase, groupIds)
 		.sort((left, right) => (left.order ?? 0) - (right.order ?? 0))
 		.map(convertEntry),
 ]);
 await writeFile("locales/en/unicode-emoji.json", JSON.stringify(Object.fromEntries(categories)));
+
+// Names only: keywords would double the file's share of the bundle.
+const spanishEntries = filterEntries(spanishEmojibase, Object.values(GROUP_IDS).flat());
+const spanishNames = Object.fromEntries(spanishEntries.map((entry) => [getEmojiCode(entry), entry.label]));
+await writeFile("locales/es/unicode-emoji-names.json", JSON.stringify(spanishNames));

@@ -16,6 +16,7 @@ export function LanguageRow(): ReactNode {
 		<SelectRow
 			icon={Languages}
 			title={t("settings.language.title")}
+			message={t("settings.language.translationNotice")}
 			options={LANGUAGE_PREFERENCES.map((value) => ({ value, label: t(`settings.language.${value}`) }))}
 			value={useCurrentUser().languagePreference}
 			onChange={update.run}

@@ -53,10 +53,14 @@ export function describeCall(call: Call, viewerId: string): string {
 	return `${label} · ${formatCallDuration(dayjs(leftAt).diff(connectedAt, "second"))}`;
 }
 
-/** The text of a call's entry in its chat. */
-export function describeCallEvent({ kind, state, durationSeconds }: CallEvent, callerName: string): string {
+/** The text of a call's entry in its chat. `context` is the i18next context. */
+export function describeCallEvent(
+	{ kind, state, durationSeconds }: CallEvent,
+	callerName: string,
+	context?: string,
+): string {
 	const result = state === "ended" ? formatCallDuration(durationSeconds) : t(`calls.history.${state}`);
-	return t(`calls.entry.${kind}`, { callerName, result });
+	return t(`calls.entry.${kind}`, { context, callerName, result });
 }
 
 export function searchCalls(calls: Call[], viewerId: string, query: string): Call[] {

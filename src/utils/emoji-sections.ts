@@ -2,8 +2,9 @@ import { findAnimatedEmoji } from "@tern/protocol/emoji";
 import { ANIMATED_EMOJI, type AnimatedEmoji, type AnimatedEmojiCode } from "@tern/protocol/emoji-catalog";
 import { normalizeSearchText } from "@tern/protocol/text";
 import { memoize, partition, uniq } from "es-toolkit";
-import { t } from "i18next";
+import i18next, { t } from "i18next";
 import unicodeEmojiData from "@/locales/en/unicode-emoji.json";
+import spanishEmojiNames from "@/locales/es/unicode-emoji-names.json";
 
 /** A translation key cannot contain a colon, which i18next reads as a namespace separator. */
 type WithoutColons<Code> = Code extends `:${infer Name}:` ? Name : never;
@@ -25,12 +26,29 @@ export interface EmojiSection {
 	options: EmojiOption[];
 }
 
-const UNICODE_SECTIONS: EmojiSection[] = Object.entries(unicodeEmojiData).map(([category, options]) => ({
-	category: category as UnicodeCategory,
-	options,
-}));
-const UNICODE_OPTIONS = UNICODE_SECTIONS.flatMap((section) => section.options);
-const UNICODE_OPTIONS_BY_CODE = new Map(UNICODE_OPTIONS.map((option) => [removeModifiers(option.emojiCode), option]));
+interface UnicodeCatalog {
+	sections: EmojiSection[];
+	options: EmojiOption[];
+	optionsByCode: Map<string, EmojiOption>;
+}
+
+const EMOJI_NAMES_BY_LANGUAGE: Record<string, Record<string, string>> = { es: spanishEmojiNames };
+
+/** The English name stays as a search term. */
+function translateOption(option: EmojiOption, language: string): EmojiOption {
+	const name = EMOJI_NAMES_BY_LANGUAGE[language]?.[option.emojiCode];
+	return name ? { ...option, name, keywords: `${option.name} ${option.keywords}` } : option;
+}
+
+const getUnicodeCatalog = memoize((language: string): UnicodeCatalog => {
+	const sections = Object.entries(unicodeEmojiData).map(([category, englishOptions]) => ({
+		category: category as UnicodeCategory,
+		options: englishOptions.map((option) => translateOption(option, language)),
+	}));
+	const options = sections.flatMap((section) => section.options);
+	const optionsByCode = new Map(options.map((option) => [removeModifiers(option.emojiCode), option]));
+	return { sections, options, optionsByCode };
+});
 
 /** Removes skin tones and U+FE0F. */
 function removeModifiers(emoji: string): string {
@@ -38,7 +56,7 @@ function removeModifiers(emoji: string): string {
 }
 
 function findUnicodeOption(emoji: string): EmojiOption | undefined {
-	return UNICODE_OPTIONS_BY_CODE.get(removeModifiers(emoji));
+	return getUnicodeCatalog(i18next.language).optionsByCode.get(removeModifiers(emoji));
 }
 
 export function getEmojiName(emojiCode: string): string {
@@ -68,7 +86,7 @@ function getEmojiSet(emojiCode: string): EmojiSet {
 }
 
 export function getEmojiSections(emojiSet: EmojiSet, recentCodes: readonly string[]): EmojiSection[] {
-	const sections = emojiSet === "animated" ? getAnimatedSections() : UNICODE_SECTIONS;
+	const sections = emojiSet === "animated" ? getAnimatedSections() : getUnicodeCatalog(i18next.language).sections;
 	const recentOptions = recentCodes
 		.filter((emojiCode) => getEmojiSet(emojiCode) === emojiSet)
 		.map((emojiCode) => ({ emojiCode, name: getEmojiName(emojiCode), keywords: "" }));
@@ -99,7 +117,7 @@ function filterOptions(options: EmojiOption[], queryWords: string[]): EmojiOptio
 /** Searches both sets, 3D first. An empty query matches everything. */
 export function searchEmoji(query: string): EmojiOption[] {
 	const queryWords = splitWords(query);
-	return [ANIMATED_EMOJI.map(createAnimatedOption), UNICODE_OPTIONS].flatMap((options) =>
+	return [ANIMATED_EMOJI.map(createAnimatedOption), getUnicodeCatalog(i18next.language).options].flatMap((options) =>
 		filterOptions(options, queryWords),
 	);
 }

@@ -19,8 +19,17 @@ interface EventNames {
 	secondUser: string;
 }
 
+/** The i18next context, for languages whose verb changes when the viewer is its subject or object. */
+type ViewerContext = "byViewer" | "toViewer";
+
 export function getEventUserIds({ systemEvent }: Message): string[] {
 	return systemEvent && "userIds" in systemEvent ? systemEvent.userIds : [];
+}
+
+export function getViewerContext(message: Message, viewerId: string): ViewerContext | undefined {
+	if (message.senderId === viewerId) return "byViewer";
+	const namedUserIds = getEventUserIds(message).slice(0, 2);
+	return namedUserIds.includes(viewerId) ? "toViewer" : undefined;
 }
 
 function delimitName(name: string): string {
@@ -35,7 +44,7 @@ function formatUserList(userCount: number, names: EventNames): string {
 	return t("systemMessages.manyUsers", { first, second, count: userCount - 2 });
 }
 
-function translateEvent(event: SystemEvent, names: EventNames): string {
+function translateEvent(event: SystemEvent, names: EventNames, context?: ViewerContext): string {
 	const actor = delimitName(names.actor);
 	switch (event.type) {
 		case "group_created":
@@ -44,24 +53,24 @@ function translateEvent(event: SystemEvent, names: EventNames): string {
 		case "member_joined":
 		case "member_left":
 		case "meeting_scheduled":
-			return t(`systemMessages.${event.type}`, { actor });
+			return t(`systemMessages.${event.type}`, { context, actor });
 		case "members_added":
 		case "member_removed":
 		case "owner_changed":
-			return t(`systemMessages.${event.type}`, { actor, users: formatUserList(event.userIds.length, names) });
+			return t(`systemMessages.${event.type}`, { context, actor, users: formatUserList(event.userIds.length, names) });
 		case "call":
-			return describeCallEvent(event, actor);
+			return describeCallEvent(event, actor, context);
 		case "title_changed":
-			return t("systemMessages.title_changed", { actor, title: delimitName(event.title) });
+			return t("systemMessages.title_changed", { context, actor, title: delimitName(event.title) });
 		case "timer_changed":
 			return event.disappearSeconds
-				? t("systemMessages.timer_changed", { actor, duration: formatTimer(event.disappearSeconds) })
-				: t("systemMessages.timerOff", { actor });
+				? t("systemMessages.timer_changed", { context, actor, duration: formatTimer(event.disappearSeconds) })
+				: t("systemMessages.timerOff", { context, actor });
 	}
 }
 
-export function buildSystemText(event: SystemEvent, names: EventNames): SystemTextSegment[] {
-	return translateEvent(event, names)
+export function buildSystemText(event: SystemEvent, names: EventNames, context?: ViewerContext): SystemTextSegment[] {
+	return translateEvent(event, names, context)
 		.split(NAME_DELIMITER)
 		.map((text, index) => ({ text, isName: index % 2 === 1 }));
 }
