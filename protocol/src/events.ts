@@ -12,7 +12,7 @@ import type {
 	Message,
 	MessageReference,
 	PinMessageInput,
-	SendMessageInput,
+	SendPayload,
 	StatusEvent,
 	SyncMessagesInput,
 	SyncPage,
@@ -26,7 +26,7 @@ export const updatePresenceSchema = z.object({ online: z.boolean() });
 
 /** Each client event as a function from its payload to its ack data. */
 interface ClientRequests extends MediaRoomRequests {
-	"message:send": (payload: SendMessageInput) => Message;
+	"message:send": (payload: SendPayload) => Message;
 	"message:sync": (payload: SyncMessagesInput) => SyncPage;
 	"message:status": (payload: UpdateStatusInput) => void;
 	"message:edit": (payload: EditMessageInput) => void;

@@ -103,6 +103,11 @@ export const sendMessageSchema = z.discriminatedUnion("kind", [
 	baseSendSchema.extend({ kind: z.enum(MEDIA_KINDS), mediaId: idSchema, body: captionSchema }),
 ]);
 
+const forwardMessageSchema = baseSendSchema.required({ forwardedFromId: true });
+
+/** The payload of `message:send`. A forward may omit its content. */
+export const sendPayloadSchema = sendMessageSchema.or(forwardMessageSchema);
+
 export const syncMessagesSchema = z.object({
 	conversationId: idSchema,
 	lastSeenId: counterSchema,
@@ -130,6 +135,8 @@ export const updateStatusSchema = z.object({
 });
 
 export type SendMessageInput = z.infer<typeof sendMessageSchema>;
+export type ForwardMessageInput = z.infer<typeof forwardMessageSchema>;
+export type SendPayload = z.infer<typeof sendPayloadSchema>;
 export type ListMessagesInput = z.infer<typeof listMessagesSchema>;
 export type MessageReference = z.infer<typeof messageReferenceSchema>;
 export type EditMessageInput = z.infer<typeof editMessageSchema>;

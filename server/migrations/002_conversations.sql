@@ -74,17 +74,3 @@ LANGUAGE sql STABLE AS $$
 		AND (messages.expires_at IS NULL OR messages.expires_at > viewed_at)
 		AND NOT EXISTS (SELECT FROM hidden_messages WHERE message_id = messages.id AND user_id = viewer_id)
 $$;
-
--- The one receipt rule: read state is revealed only when both the member and the viewer share theirs.
-CREATE FUNCTION visible_receipts(viewer_id uuid)
-RETURNS TABLE (conversation_id uuid, user_id uuid, joined_sequence integer, delivered_sequence integer, read_sequence integer)
-LANGUAGE sql STABLE AS $$
-	SELECT memberships.conversation_id, memberships.user_id,
-		CASE conversations.type WHEN 'group' THEN memberships.joined_sequence ELSE 0 END, memberships.delivered_sequence,
-		CASE WHEN member.read_receipts AND viewer.read_receipts THEN memberships.read_sequence ELSE 0 END
-	FROM memberships
-	JOIN conversations ON conversations.id = memberships.conversation_id AND conversations.type <> 'channel'
-	JOIN users member ON member.id = memberships.user_id
-	JOIN users viewer ON viewer.id = viewer_id
-	WHERE memberships.user_id <> viewer_id
-$$;

@@ -7,7 +7,6 @@ import { registerExpiryJobs } from "./expiry/jobs";
 import { registerMediaJobs } from "./media/cleanup";
 import { registerMeetingJobs } from "./meetings/jobs";
 import { registerTombstoneJobs } from "./messages/tombstones";
-import { registerModerationJobs } from "./moderation/commands";
 import { registerPlannerJobs } from "./planner/jobs";
 import { registerPushJobs } from "./push/send-pushes";
 import { registerScheduledMessageJobs } from "./scheduled-messages/delivery";
@@ -16,7 +15,7 @@ import { registerTeamJobs } from "./teams/analytics";
 export async function registerJobs(context: ServerContext): Promise<void> {
 	await registerPushJobs(context);
 	await registerErasureJobs(context);
-	await registerModerationJobs(context);
+
 	await registerExpiryJobs(context);
 	await registerScheduledMessageJobs(context);
 	await registerTombstoneJobs(context);

@@ -25,7 +25,8 @@ export function createDeletionPageRoutes(context: ServerContext): Router {
 			response.send(renderDeletedPage());
 		} catch (error) {
 			const { code } = convertToApiError(error, context.logger);
-			response.status(ERROR_STATUS[code]).send(renderDeletionForm(request.body?.identifier, code));
+			const { data: identifier } = signInSchema.shape.identifier.safeParse(request.body?.identifier);
+			response.status(ERROR_STATUS[code]).send(renderDeletionForm(identifier, code));
 		}
 	});
 

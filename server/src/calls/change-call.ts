@@ -2,7 +2,7 @@ import { type Call, type CallState, isCallLive, listParticipantIds } from "@tern
 import type { ServerContext } from "../context";
 import { closeRoom, type RoomTransaction, removeMember, runRoomTransaction } from "../media-rooms/membership";
 import { broadcastCall, postCallEntry, pushStateChanges } from "./notifications";
-import { markDeparted } from "./participant-queries";
+import { listBlockedInviteeIds, markDeparted } from "./participant-queries";
 import { getCall, lockCall, updateCallState } from "./queries";
 
 /** Changes the participants of a live call. */
@@ -34,8 +34,9 @@ export async function applyCallChange(transaction: RoomTransaction, callId: stri
 	if (hasEnded) await markDeparted(database, callId, listParticipantIds(changedCall, "ringing", "joined"), now);
 	const call = await updateCallState(database, callId, state, now);
 
-	runAfterCommit(() => broadcastCall(context, call));
-	runAfterCommit(() => void pushStateChanges(context, previousCall, call));
+	const blockedIds = await listBlockedInviteeIds(database, callId);
+	runAfterCommit(() => broadcastCall(context, previousCall, call));
+	runAfterCommit(() => void pushStateChanges(context, previousCall, call, blockedIds));
 	runAfterCommit(() => postCallEntry(context, call));
 	if (hasEnded) await closeRoom(transaction, callId);
 	return call;

@@ -66,7 +66,8 @@ export async function startCall(context: ServerContext, device: Device, input: S
 
 /** Answers a call, joins a running one, or moves it to another of the user's devices. */
 export async function joinCall(context: ServerContext, device: Device, callId: string): Promise<JoinedCall> {
-	await requireVisibleCall(context.database, device.userId, callId);
+	const { groupTitle, callerId } = await requireVisibleCall(context.database, device.userId, callId);
+	if (groupTitle === null) await requireNotBlocked(context.database, device.userId, [callerId]);
 	const call = await changeCall(context, callId, (transaction, liveCall) => addDevice(transaction, liveCall, device));
 	return completeJoin(context, device, requireLiveCall(call));
 }

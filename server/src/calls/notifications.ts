@@ -3,6 +3,7 @@ import {
 	type CallParticipant,
 	type CallPushData,
 	findParticipant,
+	listParticipantIds,
 	RING_TIMEOUT_SECONDS,
 } from "@tern/protocol/calls";
 import type { ServerContext } from "../context";
@@ -17,11 +18,15 @@ const MISSED_CALL_TEXTS = {
 	video: { en: "Missed video call", es: "Videollamada perdida" },
 };
 
-export function broadcastCall({ io }: ServerContext, call: Call): void {
+/** Also reaches a participant who has just lost their membership of the group, so that their phone stops ringing. */
+export function broadcastCall({ io }: ServerContext, previousCall: Call, call: Call): void {
 	const rooms =
 		call.groupTitle === null
 			? call.participants.map(({ user }) => getUserRoom(user.id))
-			: [getConversationRoom(call.conversationId)];
+			: [
+					getConversationRoom(call.conversationId),
+					...listParticipantIds(previousCall, "ringing", "joined").map(getUserRoom),
+				];
 	io.to(rooms).emit("call:update", call);
 }
 
@@ -45,11 +50,16 @@ function createPush(call: Call, { state, inviterId, joinedAt }: CallParticipant)
 }
 
 /** Rings the phones of newly rung participants, and tells those who have just missed the call. */
-export function pushStateChanges(context: ServerContext, previousCall: Call, call: Call): Promise<void> {
+export function pushStateChanges(
+	context: ServerContext,
+	previousCall: Call,
+	call: Call,
+	skippedUserIds: string[],
+): Promise<void> {
 	const requests = call.participants.flatMap((participant) => {
 		const userId = participant.user.id;
 		const hasChanged = participant.state !== findParticipant(previousCall, userId)?.state;
-		const push = hasChanged && createPush(call, participant);
+		const push = hasChanged && !skippedUserIds.includes(userId) && createPush(call, participant);
 		return push ? [{ userId, push }] : [];
 	});
 	return sendPushes(context, requests);

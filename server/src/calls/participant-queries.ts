@@ -73,3 +73,13 @@ export async function expireRings(database: Database, callId: string, now: Date)
 		[callId, now],
 	);
 }
+
+/** The participants who have blocked, or are blocked by, the user who rang them. */
+export async function listBlockedInviteeIds(database: Database, callId: string): Promise<string[]> {
+	const rows = await queryRows<{ id: string }>(
+		database,
+		"SELECT user_id AS id FROM call_participants WHERE call_id = $1 AND is_blocked(user_id, inviter_id)",
+		[callId],
+	);
+	return rows.map((row) => row.id);
+}

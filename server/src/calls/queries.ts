@@ -99,8 +99,8 @@ export function updateCallState(database: Database, callId: string, state: CallS
 export interface LiveCallSummary {
 	callId: string;
 	hasExpiredRing: boolean;
-	/** Ringing or joined participants who are no longer members of the call's group. */
-	formerMemberIds: string[];
+	/** Ringing or joined participants whom a removal from the group, or a block, has excluded. */
+	excludedUserIds: string[];
 }
 
 export function listLiveCallSummaries(database: Database, now: Date): Promise<LiveCallSummary[]> {
@@ -109,8 +109,12 @@ export function listLiveCallSummaries(database: Database, now: Date): Promise<Li
 		`SELECT calls.id AS "callId",
 			bool_or(participant.state = 'ringing' AND ring_expires_at <= $1) AS "hasExpiredRing",
 			coalesce(
-				json_agg(user_id) FILTER (WHERE NOT EXISTS (SELECT FROM visible_calls(user_id) WHERE id = call_id)), '[]'
-			) AS "formerMemberIds"
+				json_agg(user_id) FILTER (
+					WHERE NOT EXISTS (SELECT FROM visible_calls(user_id) WHERE id = call_id)
+						OR (is_blocked(user_id, inviter_id) AND (group_title IS NULL OR participant.state = 'ringing'))
+				),
+				'[]'
+			) AS "excludedUserIds"
 		FROM calls JOIN call_participants participant ON call_id = calls.id AND participant.state IN ('ringing', 'joined')
 		WHERE ended_at IS NULL GROUP BY calls.id`,
 		[now],

@@ -14,8 +14,8 @@ export async function scheduleCallSweep({ jobQueue }: ServerContext): Promise<vo
 }
 
 async function sweepCall(context: ServerContext, summary: LiveCallSummary): Promise<void> {
-	const { callId, hasExpiredRing, formerMemberIds } = summary;
-	const departedIds = [...formerMemberIds, ...(await listTimedOutUserIds(context, callId))];
+	const { callId, hasExpiredRing, excludedUserIds } = summary;
+	const departedIds = [...excludedUserIds, ...(await listTimedOutUserIds(context, callId))];
 	if (!hasExpiredRing && departedIds.length === 0) return;
 	await changeCall(context, callId, async (transaction) => {
 		await expireRings(transaction.database, callId, context.clock.now());

@@ -8,7 +8,9 @@ const MAX_REPORTED_FIELDS = 10;
 export function convertToApiError(error: unknown, logger: Logger): ApiError {
 	if (error instanceof ApiError) return error;
 	if (error instanceof ZodError) {
+		// A union reports no field of its own, so its first alternative names them.
 		const entries = error.issues
+			.flatMap((issue) => (issue.code === "invalid_union" && issue.path.length === 0 && issue.errors[0]) || issue)
 			.slice(0, MAX_REPORTED_FIELDS)
 			.map((issue) => [issue.path.join(".") || "payload", issue.message]);
 		const message = entries.map((entry) => entry.join(": ")).join("; ");

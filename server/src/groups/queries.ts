@@ -1,5 +1,6 @@
 import { MAX_GROUP_MEMBERS } from "@tern/protocol/conversations";
 import type { Member } from "@tern/protocol/members";
+import { foldMessageText } from "@tern/protocol/search";
 import { normalizeUsername } from "@tern/protocol/users";
 import { type Database, queryOptionalRow, queryRows } from "../core/database";
 import type { Membership } from "../memberships/queries";
@@ -11,9 +12,9 @@ export function listMembers(database: Database, viewer: Membership, query: strin
 		database,
 		`SELECT ${PROFILE_COLUMNS}, role FROM memberships JOIN users ON users.id = user_id
 		WHERE conversation_id = $1 AND (role <> 'subscriber' OR $2 <> 'subscriber')
-			AND (starts_with(username, $3) OR strpos(lower(display_name), $3) > 0)
+			AND (starts_with(username, $3) OR strpos(fold_message_text(display_name), $3) > 0)
 		ORDER BY role = 'owner' DESC, role = 'admin' DESC, join_order LIMIT $4`,
-		[viewer.conversationId, viewer.role, normalizeUsername(query), MAX_GROUP_MEMBERS],
+		[viewer.conversationId, viewer.role, foldMessageText(normalizeUsername(query)), MAX_GROUP_MEMBERS],
 	);
 }
 

@@ -8,6 +8,13 @@ import { createNotMemberError } from "../memberships/queries";
 const SYNC_PAGE_SIZE = 200;
 const MAX_SEQUENCE = 2 ** 31 - 1;
 
+/** `ownerId` is the sender, because the uploader's id would name the source of a forward. */
+const MEDIA_COLUMN = `
+	(
+		SELECT to_jsonb(attachment) || jsonb_build_object('ownerId', message.sender_id)
+		FROM (${SELECT_MEDIA} WHERE media.id = message.media_id) attachment
+	) AS media`;
+
 const POLL_COLUMN = `
 	CASE WHEN message.poll IS NOT NULL THEN message.poll || jsonb_build_object(
 		'closed', message.poll_closed,
@@ -37,7 +44,7 @@ const SHARED_COLUMNS = `
 	message.system_event AS "systemEvent",
 	message.body,
 	message.media_id AS "mediaId",
-	(SELECT to_json(attachment) FROM (${SELECT_MEDIA} WHERE media.id = message.media_id) attachment) AS media,
+	${MEDIA_COLUMN},
 	message.reply_to_id AS "replyToId",
 	message.forwarded_from_id AS "forwardedFromId",
 	message.pinned,
@@ -85,6 +92,15 @@ export async function requireVisibleMessage(
 	const message = await findVisibleMessage(database, viewerId, now, messageId);
 	if (!message) throw new ApiError("not_found", `messageId=${messageId} does not exist`);
 	return message;
+}
+
+export async function findSentMessageId(
+	database: Database,
+	senderId: string,
+	clientId: string,
+): Promise<string | undefined> {
+	const sql = "SELECT id FROM messages WHERE sender_id = $1 AND client_id = $2";
+	return (await queryOptionalRow<{ id: string }>(database, sql, [senderId, clientId]))?.id;
 }
 
 /** Returns the newest first. */

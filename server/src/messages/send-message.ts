@@ -1,5 +1,5 @@
 import { ApiError, createFieldError } from "@tern/protocol/errors";
-import type { Message, SendMessageInput } from "@tern/protocol/messages";
+import type { Message, SendPayload } from "@tern/protocol/messages";
 import { createEmptyPoll } from "@tern/protocol/polls";
 import type { ServerContext } from "../context";
 import { getConversationRoom, getUserRoom } from "../core/rooms";
@@ -8,28 +8,37 @@ import { recordActivity } from "../presence/presence";
 import { broadcastMessage } from "./broadcast-message";
 import type { InsertResult, NewMessage } from "./insert-messages";
 import { prepareMessage } from "./prepare-message";
-import { findBroadcastMessage, findVisibleMessage } from "./queries";
+import { findBroadcastMessage, findSentMessageId, findVisibleMessage } from "./queries";
 
 /** Stores and broadcasts a message. The socket `senderSocketId` gets it in its ack instead. */
 export async function sendMessage(
 	context: ServerContext,
 	senderId: string,
-	input: SendMessageInput,
+	input: SendPayload,
 	senderSocketId?: string,
 ): Promise<Message> {
-	const newMessage = await prepareMessage(context, senderId, input);
+	let newMessage: NewMessage;
+	try {
+		newMessage = await prepareMessage(context, senderId, input);
+	} catch (error) {
+		// The forwarded original or the media may have been deleted since an earlier attempt stored the message.
+		const messageId = await findSentMessageId(context.database, senderId, input.clientId);
+		if (!messageId) throw error;
+		return repeatMessage(context, senderId, input, messageId);
+	}
 	const result = await context.messageWriter.writeMessage(newMessage);
 	if (!result) {
 		throw createCannotPostError(await requireUnblockedMembership(context.database, senderId, input.conversationId));
 	}
-	if (result.isDuplicate) return repeatMessage(context, newMessage, result.id);
+	if (result.isDuplicate) return repeatMessage(context, senderId, input, result.id);
 
 	const message = createMessage(newMessage, result);
 	const excludedRooms = result.departedUserIds?.map(getUserRoom) ?? [];
 	if (senderSocketId) excludedRooms.push(senderSocketId);
 	context.io.to(getConversationRoom(message.conversationId)).except(excludedRooms).emit("message:new", message);
 	context.messageNotifier.queueMessage(message);
-	if (result.isFirstPost) void recordActivity(context, senderId);
+	// A scheduled message has no socket, and says nothing about when its sender was last seen.
+	if (result.isFirstPost && senderSocketId) void recordActivity(context, senderId);
 	// Spreads come last on the send path: in Node 20, adding a property after one costs several microseconds.
 	return { ownReaction: null, ownOptionIndexes: [], ...message };
 }
@@ -64,7 +73,8 @@ function createMessage(newMessage: NewMessage, { id, sequence, createdAt, expire
 /** Broadcasts again, because the first attempt may have stopped between its commit and its broadcast. */
 async function repeatMessage(
 	context: ServerContext,
-	{ senderId, conversationId, clientId }: NewMessage,
+	senderId: string,
+	{ conversationId, clientId }: SendPayload,
 	messageId: string,
 ): Promise<Message> {
 	const message = await findVisibleMessage(context.database, senderId, context.clock.now(), messageId);

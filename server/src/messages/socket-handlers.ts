@@ -4,7 +4,7 @@ import {
 	editMessageSchema,
 	messageReferenceSchema,
 	pinMessageSchema,
-	sendMessageSchema,
+	sendPayloadSchema,
 	syncMessagesSchema,
 } from "@tern/protocol/messages";
 import { votePollSchema } from "@tern/protocol/polls";
@@ -23,7 +23,7 @@ import { setReaction } from "./set-reaction";
 export function registerMessageHandlers(context: ServerContext, socket: ClientSocket): void {
 	const { userId } = socket.data;
 
-	handleEvent(context, socket, "message:send", sendMessageSchema, (input) =>
+	handleEvent(context, socket, "message:send", sendPayloadSchema, (input) =>
 		sendMessage(context, userId, input, socket.id),
 	);
 

@@ -1,19 +1,14 @@
 import { normalizeUsername } from "@tern/protocol/users";
 import { deleteUserSessions } from "../auth/session-queries";
-import { disconnectUser } from "../auth/sessions";
 import type { ServerContext } from "../context";
-import { registerJobHandler } from "../core/job-queue";
 import { listReports, updateSuspension } from "./queries";
 
-const DISCONNECT_JOB = "disconnect-user";
+type OperatorContext = Pick<ServerContext, "database" | "clock">;
 
-type OperatorContext = Pick<ServerContext, "database" | "jobQueue" | "clock">;
-
-async function suspendUser({ database, jobQueue, clock }: OperatorContext, username: string): Promise<void> {
+async function suspendUser({ database, clock }: OperatorContext, username: string): Promise<void> {
 	const userId = await updateSuspension(database, username, clock.now());
+	// Each server process closes the sockets of a deleted session.
 	await deleteUserSessions(database, userId);
-	// The command runs in its own process, so a server must close the sockets.
-	await jobQueue.send(DISCONNECT_JOB, { userId });
 }
 
 /** Returns the text to print. */
@@ -32,10 +27,4 @@ export async function runOperatorCommand(
 		return `Unsuspended @${username}`;
 	}
 	throw new Error("Usage: operator reports | suspend <username> | unsuspend <username>");
-}
-
-export function registerModerationJobs(context: ServerContext): Promise<void> {
-	return registerJobHandler<{ userId: string }>(context, DISCONNECT_JOB, async ({ userId }) =>
-		disconnectUser(context, userId),
-	);
 }

@@ -15,8 +15,8 @@ export function formatZonedTime(time: string, timeZone: string): string {
 	return dayjs(time).tz(timeZone).format("YYYY-MM-DDTHH:mm");
 }
 
-/** Returns `dayCount` consecutive dates as `YYYY-MM-DD`, from the date of `start` in `timeZone`. */
-export function listZonedDates(start: string, timeZone: string, dayCount: number): string[] {
+/** Returns `dayCount` consecutive dates as `YYYY-MM-DD`, from `offsetDays` after the date of `start` in `timeZone`. */
+export function listZonedDates(start: string, timeZone: string, dayCount: number, offsetDays = 0): string[] {
 	const firstDate = dayjs.utc(formatZonedTime(start, timeZone));
-	return Array.from({ length: dayCount }, (_, index) => firstDate.add(index, "day").format("YYYY-MM-DD"));
+	return Array.from({ length: dayCount }, (_, index) => firstDate.add(offsetDays + index, "day").format("YYYY-MM-DD"));
 }

@@ -1,5 +1,6 @@
 import type { TeamActivityDay } from "@tern/protocol/teams";
 import { type Database, queryRows } from "../core/database";
+import { listZonedDates, parseZonedTime } from "../planner/zoned-time";
 
 export async function listPaidTeamIds(database: Database): Promise<string[]> {
 	const rows = await queryRows<{ id: string }>(
@@ -71,18 +72,21 @@ export function listActivityDays(
 	teamId: string,
 	{ now, timeZone, dayCount }: { now: Date; timeZone: string; dayCount: number },
 ): Promise<TeamActivityDay[]> {
+	// The bounds are computed here, because PostgreSQL does not know every time zone name that a phone reports.
+	const dates = listZonedDates(now.toISOString(), timeZone, dayCount, 1 - dayCount);
 	return queryRows(
 		database,
 		`WITH days AS (
-			SELECT ($2::timestamptz AT TIME ZONE $3)::date - generate_series(0, $4 - 1) AS day
+			SELECT *, lead(start_at, 1, 'infinity') OVER (ORDER BY date) AS end_at
+			FROM unnest($2::text[], $3::timestamptz[]) AS day (date, start_at)
 		)
-		SELECT to_char(day, 'YYYY-MM-DD') AS date,
+		SELECT date,
 			coalesce(sum(message_count), 0) AS "messageCount",
 			round(coalesce(sum(call_seconds), 0) / 60.0)::integer AS "callMinutes",
 			coalesce(sum(meeting_count), 0) AS "meetingCount"
-		FROM days LEFT JOIN team_activity ON team_id = $1 AND (bucket_start AT TIME ZONE $3)::date = day
-		GROUP BY day ORDER BY day`,
-		[teamId, now, timeZone, dayCount],
+		FROM days LEFT JOIN team_activity ON team_id = $1 AND bucket_start >= start_at AND bucket_start < end_at
+		GROUP BY date ORDER BY date`,
+		[teamId, dates, dates.map((date) => parseZonedTime(date, timeZone))],
 	);
 }
 

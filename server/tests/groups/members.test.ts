@@ -162,10 +162,11 @@ it("leaveAllGroupsAndChannels keeps only direct conversations", async () => {
 	expect((await ana.api.get("/conversations")).body.conversations).toMatchObject([{ type: "direct" }]);
 });
 
-it("the member list is searched by name in any letter case", async () => {
-	const { ana, conversationId } = await createGroupChat(server);
-	const { body } = await ana.api.get(`/conversations/${conversationId}/members?query=CLEO`);
-	expect(body.members).toMatchObject([{ displayName: "Cleo" }]);
+it.each(["INÊS", "ines"])("the member list finds Inês by the query %s", async (query) => {
+	const { ana, cleo, conversationId } = await createGroupChat(server);
+	await cleo.api.patch("/users/me", { displayName: "Inês" });
+	const { body } = await ana.api.get(`/conversations/${conversationId}/members?query=${query}`);
+	expect(body.members).toMatchObject([{ displayName: "Inês" }]);
 });
 
 it("a profile lookup omits a deleted account", async () => {

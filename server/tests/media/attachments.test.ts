@@ -46,7 +46,10 @@ describe("sending", () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
 		const { id, media } = await sendPhoto(ana, conversationId);
 		expect((await sendMedia(ben, conversationId, media)).error.code).toBe("forbidden");
-		expect((await sendMedia(ben, conversationId, media, { forwardedFromId: id })).data.media).toEqual(media);
+		expect((await sendMedia(ben, conversationId, media, { forwardedFromId: id })).data.media).toEqual({
+			...media,
+			ownerId: ben.id,
+		});
 	});
 
 	test("a forward ignores the mediaId in its payload", async () => {

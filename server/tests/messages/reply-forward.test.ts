@@ -3,10 +3,12 @@ import {
 	createConnectedUser,
 	createDirectChat,
 	createTextPayload,
+	listMessages,
 	sendNumberedTexts,
 	sendText,
 } from "../support/chats";
 import { addMember, createGroupChat } from "../support/groups";
+import { uploadPhoto } from "../support/media";
 import { setUpServer } from "../support/test-server";
 
 const server = await setUpServer();
@@ -67,7 +69,35 @@ describe("a forward", () => {
 	it("refuses an original that the sender cannot see", async () => {
 		const { ben, cleo, groupId, directId } = await createTwoChats();
 		const original = await sendText(ben, directId, "Private");
-		expect((await sendWithReference(cleo, groupId, { forwardedFromId: original.id })).error.code).toBe("message_gone");
+		expect((await sendWithReference(cleo, groupId, { forwardedFromId: original.id })).error.code).toBe("not_found");
+	});
+
+	it("needs no content in its payload", async () => {
+		const { ana, ben, groupId, directId } = await createTwoChats();
+		const original = await sendText(ben, directId, "Train at 6");
+		const ack = await sendWithReference(ana, groupId, { forwardedFromId: original.id, body: undefined });
+		expect(ack.data.body).toBe("Train at 6");
+	});
+
+	it("returns its copy when it is retried after the original was deleted", async () => {
+		const { ana, ben, groupId, directId } = await createTwoChats();
+		const original = await sendText(ben, directId, "Train at 6");
+		const { data: copy } = await sendWithReference(ana, groupId, { forwardedFromId: original.id });
+		await ben.sendRequest("message:delete", { messageId: original.id, deleteScope: "everyone" });
+		const ack = await sendWithReference(ana, groupId, { forwardedFromId: original.id, clientId: copy.clientId });
+		expect(ack.data.id).toBe(copy.id);
+	});
+
+	it("does not name the uploader of its media", async () => {
+		const { ana, ben, cleo, groupId, directId } = await createTwoChats();
+		const photo = await uploadPhoto(server, ben);
+		const { data: original } = await sendWithReference(ben, directId, { kind: "image", mediaId: photo.id });
+		await sendWithReference(ana, groupId, { forwardedFromId: original.id });
+		const copies = [
+			await cleo.waitForEvent("message:new", ({ media }) => media),
+			(await listMessages(cleo, groupId)).at(-1),
+		];
+		expect(copies.map(({ media }) => media.ownerId)).toEqual([ana.id, ana.id]);
 	});
 
 	it("refuses a disappearing message", async () => {

@@ -121,6 +121,16 @@ describe("delivery", () => {
 		expect(await listScheduled(ana)).toEqual([]);
 	});
 
+	it("does not change when the sender was last seen", async () => {
+		const [ana, ben] = await Promise.all([createTestUser(server), createTestUser(server)]);
+		const { body: conversation } = await ana.api.post("/conversations", { type: "direct", memberIds: [ben.id] });
+		await schedule(ana, conversation.id);
+		await deliverAfterMinutes(6);
+		expect((await ben.api.get("/presences")).body.presences).toEqual([
+			{ userId: ana.id, online: false, lastSeenAt: null },
+		]);
+	});
+
 	it("keeps the reply", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
 		const original = await sendText(ben, conversationId, "It's tomorrow");

@@ -38,6 +38,14 @@ describe("a block", () => {
 		expect(await ana.listEvents("typing")).toEqual([]);
 	});
 
+	it("hides that the blocker has read a message", async () => {
+		const { ana, ben, conversationId } = await createDirectChat(server);
+		const message = await sendText(ben, conversationId, "Hello?");
+		await ana.api.put(`/blocks/${ben.id}`);
+		await ana.sendRequest("message:status", { conversationId, messageId: message.id, status: "read" });
+		expect((await getConversation(ben, conversationId)).lastMessage.status).toBe("delivered");
+	});
+
 	it("hides presence", async () => {
 		const { ana, ben } = await createBlockedChat();
 		expect(await ben.listEvents("presence")).toContainEqual({ userId: ana.id, online: false, lastSeenAt: null });

@@ -22,6 +22,13 @@ async function createTeamWithChat() {
 }
 
 describe("team analytics", () => {
+	it("works in a time zone whose name PostgreSQL does not know", async () => {
+		const { ana, conversationId, team } = await createTeamWithChat();
+		await ana.api.patch("/users/me", { timeZone: "CTT" });
+		await sendNumberedTexts(ana, conversationId, 2);
+		expect(await getTotal(team, "messageCount")).toBe(2);
+	});
+
 	it("holds only dates and counts", async () => {
 		const { admin, path } = await createTestTeam(server, { memberCount: 0 });
 		expect((await admin.api.get(`${path}/analytics?dayCount=1`)).body).toEqual({
