@@ -6,8 +6,8 @@ export type Database = Pick<pg.Pool, "query">;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const UNIQUE_VIOLATION = "23505";
-/** SQLSTATE codes for a connection exception, too many connections, and a server that is stopping or starting. */
-const CONNECTION_ERROR_CODES = /^(08|53300|57P)/;
+/** SQLSTATE codes: connection exception, deadlock, too many connections, and a server that is stopping or starting. */
+const TRANSIENT_ERROR_CODES = /^(08|40P01|53300|57P)/;
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -19,6 +19,9 @@ export function createPool(poolConfig: pg.PoolConfig, logger: Logger): pg.Pool {
 	const pool = new pg.Pool({
 		types,
 		connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+		// Without probes, a query whose database host has vanished would wait forever.
+		keepAlive: true,
+		keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
 		options: "-c jit=off",
 		...poolConfig,
 	});
@@ -91,9 +94,9 @@ export async function runTransaction<Result>(
 	}
 }
 
-/** Whether `error` means that PostgreSQL was unreachable, as opposed to refusing the statement. */
-export function isConnectionError(error: unknown): boolean {
-	if (error instanceof pg.DatabaseError) return CONNECTION_ERROR_CODES.test(error.code ?? "");
+/** Whether the statement that failed with `error` can succeed later without any change. */
+export function isTransientDatabaseError(error: unknown): boolean {
+	if (error instanceof pg.DatabaseError) return TRANSIENT_ERROR_CODES.test(error.code ?? "");
 	// The driver reports a lost connection as a plain Error, and a value that it cannot serialise as a TypeError.
 	return !(error instanceof TypeError);
 }

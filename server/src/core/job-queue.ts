@@ -3,19 +3,22 @@ import type pg from "pg";
 import PgBoss from "pg-boss";
 import type { Logger } from "pino";
 import type { ServerContext } from "../context";
-import { isConnectionError } from "./database";
+import { isTransientDatabaseError } from "./database";
 
 const RETRY_DELAY_MS = 1_000;
 
-/** A query that finds PostgreSQL unreachable is repeated for as long as `canRetry` returns true. */
+/** A query with a transient failure is repeated for as long as `canRetry` returns true. */
 export async function startJobQueue(database: pg.Pool, logger: Logger, canRetry?: () => boolean): Promise<PgBoss> {
-	/** pg-boss does not await the query that ends a job, so its rejection would end the process. */
+	/**
+	 * pg-boss does not await the query that ends a job, so its rejection would end the process.
+	 * Processes that create the same queue together can also deadlock.
+	 */
 	async function executeSql(sql: string, values: unknown[]): Promise<pg.QueryResult> {
 		for (;;) {
 			try {
 				return await database.query(sql, values);
 			} catch (error) {
-				if (!isConnectionError(error) || !canRetry?.()) throw error;
+				if (!isTransientDatabaseError(error) || !canRetry?.()) throw error;
 				await delay(RETRY_DELAY_MS);
 			}
 		}

@@ -1,10 +1,14 @@
 import type { Presence } from "@tern/protocol/users";
+import { Semaphore } from "async-mutex";
 import { partition } from "es-toolkit";
 import type { ServerContext } from "../context";
 import { listLocalSockets } from "../core/local-sockets";
 import { getUserRoom } from "../core/rooms";
 import type { SocketServer } from "../core/socket-types";
 import { getLastSeen, type LastSeen, listPresenceViewerIds, listVisibleLastSeen, updateLastSeen } from "./queries";
+
+/** Keeps the updates of a mass disconnection from queueing in the database pool ahead of requests. */
+const updateSemaphore = new Semaphore(4);
 
 function isOnlineLocally(io: SocketServer, userId: string): boolean {
 	return listLocalSockets(io, userId).some(({ data }) => data.isForeground);
@@ -63,7 +67,8 @@ export async function recordActivity(context: ServerContext, userId: string): Pr
 	if (!context.lifecycle.isDatabaseConnected) return;
 	context.lifecycle.pendingTaskCount += 1;
 	try {
-		const { showLastSeen } = await updateLastSeen(context.database, userId, context.clock.now());
+		const now = context.clock.now();
+		const { showLastSeen } = await updateSemaphore.runExclusive(() => updateLastSeen(context.database, userId, now));
 		// Even a blank event would reveal, by its timing, when a hidden user comes and goes.
 		if (showLastSeen) await broadcastPresence(context, userId);
 	} catch (error) {
