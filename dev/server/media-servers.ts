@@ -71,9 +71,8 @@ async function startProgram(
 	};
 }
 
-export async function startJanus(): Promise<MediaServer> {
+export async function startJanus(secret = randomBytes(16).toString("hex")): Promise<MediaServer> {
 	const port = await findFreePort();
-	const secret = randomBytes(16).toString("hex");
 	const directory = await mkdtemp(join(tmpdir(), "tern-janus-"));
 	await cp(join(DEPLOY_DIRECTORY, "janus"), directory, { recursive: true });
 	// The WebSocket port has no command-line option.

@@ -6,6 +6,7 @@ import { startTestServer, type TestServer } from "../../dev/server/test-server";
 interface DeviceOptions {
 	/** The answer to every stand-in system prompt. */
 	grantsPermissions?: boolean;
+	apiUrl?: string;
 }
 
 interface Fixtures {
@@ -38,9 +39,9 @@ export const test = base.extend<Fixtures & { createDevice(path: string, options?
 	async createDevice({ browser, server }, use) {
 		const pages: Page[] = [];
 		const uncaughtErrors: Error[] = [];
-		await use(async (path, { grantsPermissions = true } = {}) => {
+		await use(async (path, { grantsPermissions = true, apiUrl = server.url } = {}) => {
 			const context = await browser.newContext({ baseURL: process.env.E2E_APP_URL });
-			await context.addInitScript(`globalThis.testApiUrl = ${JSON.stringify(server.url)}`);
+			await context.addInitScript(`globalThis.testApiUrl = ${JSON.stringify(apiUrl)}`);
 			const page = await context.newPage();
 			pages.push(page);
 			page.on("pageerror", (error) => uncaughtErrors.push(error));

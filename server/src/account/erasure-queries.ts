@@ -5,6 +5,7 @@ import { ERASED_MESSAGE_ASSIGNMENTS } from "../messages/change-queries";
 const USER_ROW_STATEMENTS = [
 	"DELETE FROM hidden_messages WHERE user_id = $1",
 	"DELETE FROM scheduled_messages WHERE sender_id = $1",
+	"DELETE FROM message_tombstones WHERE sender_id = $1",
 	"DELETE FROM removed_members WHERE user_id = $1",
 	"DELETE FROM blocks WHERE $1 IN (blocker_id, blocked_id)",
 	"DELETE FROM reports WHERE $1 IN (reporter_id, reported_user_id)",

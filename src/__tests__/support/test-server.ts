@@ -2,7 +2,7 @@ import { fork } from "node:child_process";
 import { once } from "node:events";
 
 /** Runs the real server, with a temporary database and the test logins, for the calling test file. */
-export function setUpServer(environment = {}) {
+export function setUpServer(environment = {}, scriptPath = "dev/scripts/serve-test-server.mts") {
 	let child;
 	const server = {
 		url: "",
@@ -15,7 +15,7 @@ export function setUpServer(environment = {}) {
 	};
 
 	beforeAll(async () => {
-		child = fork("dev/scripts/serve-test-server.mts", [JSON.stringify(environment)], { execArgv: ["--import", "tsx"] });
+		child = fork(scriptPath, [JSON.stringify(environment)], { execArgv: ["--import", "tsx"] });
 		server.url = await new Promise((resolve, reject) => {
 			child.once("message", ({ url }) => resolve(url));
 			child.once("exit", (exitCode) => reject(new Error(`The test server exited with exitCode=${exitCode}`)));
