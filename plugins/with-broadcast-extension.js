@@ -49,11 +49,19 @@ function getBuildSettings(config, project) {
 	};
 }
 
+/** `addTarget` appends the embed phase. After a script that reads the app's Info.plist, it forms a dependency cycle. */
+function moveEmbedPhaseBeforeScripts(project) {
+	const { buildPhases } = project.getFirstTarget().firstTarget;
+	const embedPhase = buildPhases.pop();
+	buildPhases.splice(buildPhases.findIndex(({ comment }) => comment === "Resources") + 1, 0, embedPhase);
+}
+
 function addExtensionTarget(config, project) {
 	// `addTarget` makes the app depend on the new target only if these sections exist.
 	project.hash.project.objects.PBXTargetDependency ??= {};
 	project.hash.project.objects.PBXContainerItemProxy ??= {};
 	const target = project.addTarget(TARGET_NAME, "app_extension", TARGET_NAME, getIdentifiers(config).extensionId);
+	moveEmbedPhaseBeforeScripts(project);
 	const group = project.addPbxGroup(SOURCE_FILE_NAMES, TARGET_NAME, TARGET_NAME);
 	project.addToPbxGroup(group.uuid, project.getFirstProject().firstProject.mainGroup);
 	project.addBuildPhase(SOURCE_FILE_NAMES, "PBXSourcesBuildPhase", "Sources", target.uuid);

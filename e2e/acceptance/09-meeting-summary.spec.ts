@@ -26,10 +26,7 @@ function probeRecording(path: string) {
 	};
 }
 
-test("a Pro host schedules, records and ends a meeting, then finds its recording and summary @webrtc", async ({
-	openSignedInDevice,
-	server,
-}) => {
+test("a Pro host's recorded meeting has a recording and a summary @webrtc", async ({ openSignedInDevice, server }) => {
 	test.slow();
 	const [alex, maya] = await Promise.all([openSignedInDevice("alex"), openSignedInDevice("maya")]);
 	await scheduleRecordedMeeting(alex, "Budget review", "maya");

@@ -60,8 +60,7 @@ export async function listLiveMeetingIds(database: Database): Promise<string[]> 
 
 export async function markLive(database: Database, meetingId: string, now: Date, timeLimitAt: Date): Promise<void> {
 	await database.query(
-		`UPDATE meetings SET state = 'live', started_at = $2, time_limit_at = $3, is_near_time_limit = false, empty_since = NULL
-		WHERE id = $1`,
+		`UPDATE meetings SET state = 'live', started_at = $2, time_limit_at = $3, is_near_time_limit = false WHERE id = $1`,
 		[meetingId, now, timeLimitAt],
 	);
 }
@@ -69,7 +68,7 @@ export async function markLive(database: Database, meetingId: string, now: Date,
 export async function markScheduled(database: Database, meetingId: string): Promise<void> {
 	await database.query(
 		`WITH attendance AS (UPDATE meeting_members SET has_joined = false WHERE meeting_id = $1)
-		UPDATE meetings SET state = 'scheduled', started_at = NULL, time_limit_at = NULL WHERE id = $1`,
+		UPDATE meetings SET state = 'scheduled', started_at = NULL, time_limit_at = NULL, empty_since = NULL WHERE id = $1`,
 		[meetingId],
 	);
 }

@@ -67,7 +67,7 @@ async function sweepRoom(context: ServerContext, meetingId: string): Promise<voi
 	});
 }
 
-/** Applies time limits and timeouts, and rotates recordings. Repeats for as long as any meeting is live. */
+/** Applies time limits and timeouts, and rotates recordings. Requeues itself while any meeting is live. */
 export async function sweepRooms(context: ServerContext): Promise<void> {
 	const meetingIds = await listLiveMeetingIds(context.database);
 	if (meetingIds.length > 0) await scheduleRoomSweep(context);
