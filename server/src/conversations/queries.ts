@@ -1,15 +1,29 @@
 import type { Conversation, CreateGroupInput } from "@tern/protocol/conversations";
 import { MENTION_END_PATTERN, MENTION_START_PATTERN } from "@tern/protocol/mentions";
-import { type Database, queryOptionalRow, queryRow, queryRows } from "../core/database";
+import { type Database, queryRow } from "../core/database";
 import { createNotMemberError } from "../memberships/queries";
 import { SELECT_VISIBLE_MESSAGES } from "../messages/queries";
 import { PROFILE_COLUMNS } from "../users/queries";
 
 export type ConversationSettings = Pick<Conversation, "title" | "description" | "disappearSeconds">;
 
+/** The app shows this count and any above it as "999+". */
+const MAX_UNREAD_COUNT = 1_000;
+
 const UNREAD_MESSAGES = `visible_messages($1, $2)
 	WHERE conversation_id = conversations.id AND sequence > viewer.read_sequence
 		AND sender_id <> $1 AND kind <> 'system' AND NOT deleted`;
+
+// Reads one range of sequences at a time, because a bitmap scan reads its whole index range whatever the LIMIT.
+const COUNT_UNREAD_MESSAGES = `
+	SELECT count(*) FROM (
+		SELECT FROM generate_series(viewer.read_sequence + 1, conversations.last_change_id, ${MAX_UNREAD_COUNT}) range_start,
+			LATERAL (
+				SELECT FROM ${UNREAD_MESSAGES} AND sequence >= range_start AND sequence < range_start + ${MAX_UNREAD_COUNT}
+				LIMIT ${MAX_UNREAD_COUNT}
+			) message
+		LIMIT ${MAX_UNREAD_COUNT}
+	) unread`;
 
 /** `$1` is the viewer's id and `$2` the current time. */
 const SELECT_CONVERSATIONS = `
@@ -37,14 +51,18 @@ const SELECT_CONVERSATIONS = `
 		) AS peer,
 		EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND direct_key = conversations.direct_key) AS "isPeerBlocked",
 		(SELECT count(*) FROM memberships WHERE conversation_id = conversations.id) AS "memberCount",
-		(SELECT count(*) FROM ${UNREAD_MESSAGES}) AS "unreadCount",
+		(${COUNT_UNREAD_MESSAGES}) AS "unreadCount",
 		conversations.type = 'group' AND EXISTS (
 			SELECT FROM ${UNREAD_MESSAGES}
+				-- The condition of messages_mention_idx.
+				AND body LIKE '%@%'
 				AND body ~* (SELECT '${MENTION_START_PATTERN}' || username || '${MENTION_END_PATTERN}' FROM users WHERE id = $1)
 		) AS "hasUnreadMention",
 		(
 			SELECT to_json(newest_message) FROM (
-				${SELECT_VISIBLE_MESSAGES} WHERE message.conversation_id = conversations.id ORDER BY message.sequence DESC LIMIT 1
+				${SELECT_VISIBLE_MESSAGES}
+				WHERE message.conversation_id = conversations.id AND message.sequence >= viewer.joined_sequence
+				ORDER BY message.sequence DESC LIMIT 1
 			) newest_message
 		) AS "lastMessage",
 		(
@@ -66,8 +84,14 @@ const SELECT_CONVERSATIONS = `
 			ELSE EXISTS (SELECT FROM messages WHERE conversation_id = conversations.id AND sequence >= viewer.joined_sequence)
 		END`;
 
-export function listConversations(database: Database, viewerId: string, now: Date): Promise<Conversation[]> {
-	return queryRows(database, SELECT_CONVERSATIONS, [viewerId, now]);
+/** Prepared, because planning this statement takes longer than running it. */
+export async function listConversations(database: Database, viewerId: string, now: Date): Promise<Conversation[]> {
+	const { rows } = await database.query<Conversation>({
+		name: "list_conversations",
+		text: SELECT_CONVERSATIONS,
+		values: [viewerId, now],
+	});
+	return rows;
 }
 
 export async function requireConversation(
@@ -76,11 +100,12 @@ export async function requireConversation(
 	now: Date,
 	conversationId: string,
 ): Promise<Conversation> {
-	const conversation = await queryOptionalRow<Conversation>(
-		database,
-		`${SELECT_CONVERSATIONS} AND conversations.id = $3`,
-		[viewerId, now, conversationId],
-	);
+	const { rows } = await database.query<Conversation>({
+		name: "find_conversation",
+		text: `${SELECT_CONVERSATIONS} AND conversations.id = $3`,
+		values: [viewerId, now, conversationId],
+	});
+	const [conversation] = rows;
 	if (!conversation) throw createNotMemberError(conversationId);
 	return conversation;
 }

@@ -55,18 +55,18 @@ const SHARED_COLUMNS = `
 	${POLL_COLUMN},
 	${REACTIONS_COLUMN}`;
 
+const DELIVERY_RECEIPTS = `visible_receipts($1) receipt
+	WHERE receipt.conversation_id = message.conversation_id
+		AND message.sequence BETWEEN receipt.joined_sequence AND receipt.delivered_sequence`;
+
 /** The fields that depend on the viewer, `$1`. */
 const VIEWER_COLUMNS = `
-	(
-		SELECT CASE
-			WHEN max(read_sequence) >= message.sequence THEN 'read'
-			WHEN max(delivered_sequence) >= message.sequence THEN 'delivered'
-			ELSE 'sent'
-		END
-		FROM visible_receipts($1) receipt
-		WHERE message.sender_id = $1 AND receipt.conversation_id = message.conversation_id
-			AND receipt.joined_sequence <= message.sequence
-	) AS status,
+	CASE
+		WHEN message.sender_id <> $1 THEN 'sent'
+		WHEN EXISTS (SELECT FROM ${DELIVERY_RECEIPTS} AND receipt.read_sequence >= message.sequence) THEN 'read'
+		WHEN EXISTS (SELECT FROM ${DELIVERY_RECEIPTS}) THEN 'delivered'
+		ELSE 'sent'
+	END AS status,
 	(SELECT emoji_code FROM reactions WHERE message_id = message.id AND user_id = $1) AS "ownReaction",
 	ARRAY(SELECT option_index FROM poll_votes WHERE message_id = message.id AND user_id = $1 ORDER BY 1) AS "ownOptionIndexes"`;
 
@@ -151,6 +151,8 @@ export async function getMessagePage(
 	const rows = await queryRows<Message>(
 		database,
 		`${SELECT_VISIBLE_MESSAGES} WHERE message.conversation_id = $3 AND message.sequence > $4 AND message.sequence < $5
+			-- Implied by visibility, but only this form ends the index scan where the viewer's history starts.
+			AND message.sequence >= (SELECT joined_sequence FROM memberships WHERE conversation_id = $3 AND user_id = $1)
 		ORDER BY message.sequence ${isAscending ? "ASC" : "DESC"} LIMIT $6`,
 		[viewerId, now, conversationId, afterSequence ?? 0, beforeSequence, MESSAGE_PAGE_SIZE + 1],
 	);
