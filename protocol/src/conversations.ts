@@ -35,6 +35,7 @@ export interface Conversation {
 	cacheVersion: number;
 	lastReadSequence: number;
 	lastDeliveredSequence: number;
+	/** The server stops counting at 1,000. */
 	unreadCount: number;
 	/** Whether an unread group message mentions the member. */
 	hasUnreadMention: boolean;

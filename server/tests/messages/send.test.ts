@@ -15,6 +15,12 @@ describe("message:send", () => {
 		expect(await listMessages(ana, conversationId)).toEqual([message]);
 	});
 
+	it("ignores a senderId in the payload", async () => {
+		const { ana, ben, conversationId } = await createDirectChat(server);
+		const ack = await ana.sendRequest("message:send", { ...createTextPayload(conversationId, "Hi"), senderId: ben.id });
+		expect(ack.data.senderId).toBe(ana.id);
+	});
+
 	it("reaches the sender's other device", async () => {
 		const { ana, conversationId } = await createDirectChat(server);
 		const tablet = await connectSocket(server, await signInAgain(server, ana));
