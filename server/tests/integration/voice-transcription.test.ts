@@ -37,62 +37,62 @@ async function createVoiceChat(recording = PHONE_RECORDING) {
 	return { ana, ben, conversationId, messageId: ack.data.id };
 }
 
-function transcribe(user, messageId) {
+function requestTranscript(user, messageId) {
 	return user.api.post("/assistant/transcript", { messageId });
 }
 
 describe("POST /assistant/transcript", () => {
 	it("returns the text for one reply of quota", async () => {
 		const { ana, messageId } = await createVoiceChat();
-		expect((await transcribe(ana, messageId)).body).toEqual({ text: "Meet me at the pier" });
+		expect((await requestTranscript(ana, messageId)).body).toEqual({ text: "Meet me at the pier" });
 		expect((await getUsage(ana)).usedCount).toBe(1);
 	});
 
 	it("stores and logs no text", async () => {
 		const { ana, messageId } = await createVoiceChat();
-		await transcribe(ana, messageId);
+		await requestTranscript(ana, messageId);
 		expect((await dumpDatabase(server)) + server.logLines.join()).not.toContain("the pier");
 	});
 
 	it("joins the parts of a long recording", async () => {
 		transcriptionHost.recognizeSpeech = vi.fn().mockResolvedValueOnce("One.").mockResolvedValueOnce("Two.");
 		const { ana, messageId } = await createVoiceChat(createVoiceWav(310_000));
-		expect((await transcribe(ana, messageId)).body.text).toBe("One. Two.");
+		expect((await requestTranscript(ana, messageId)).body.text).toBe("One. Two.");
 	});
 
 	it("costs nothing when there are no words", async () => {
 		transcriptionHost.recognizeSpeech = async () => "[BLANK_AUDIO]";
 		const { ana, messageId } = await createVoiceChat();
-		expect((await transcribe(ana, messageId)).body).toEqual({ text: "" });
+		expect((await requestTranscript(ana, messageId)).body).toEqual({ text: "" });
 		expect((await getUsage(ana)).usedCount).toBe(0);
 	});
 
 	it("costs nothing when the host fails", async () => {
 		transcriptionHost.recognizeSpeech = () => Promise.reject();
 		const { ana, messageId } = await createVoiceChat();
-		expect(await getErrorCode(transcribe(ana, messageId))).toBe("model_failed");
+		expect(await getErrorCode(requestTranscript(ana, messageId))).toBe("model_failed");
 		expect((await getUsage(ana)).usedCount).toBe(0);
 	});
 
 	it("refuses without consent", async () => {
 		const { ben, messageId } = await createVoiceChat();
-		expect(await getErrorCode(transcribe(ben, messageId))).toBe("consent_required");
+		expect(await getErrorCode(requestTranscript(ben, messageId))).toBe("consent_required");
 	});
 
 	it("refuses when the quota is used up", async () => {
 		const { ana, messageId } = await createVoiceChat();
 		await Promise.all(Array.from({ length: 20 }, () => requestReply(ana, "Hello")));
-		expect(await getErrorCode(transcribe(ana, messageId))).toBe("quota_exceeded");
+		expect(await getErrorCode(requestTranscript(ana, messageId))).toBe("quota_exceeded");
 	});
 
 	it("refuses a non-member", async () => {
 		const { messageId } = await createVoiceChat();
-		expect(await getErrorCode(transcribe(await createConsentingUser(server), messageId))).toBe("not_found");
+		expect(await getErrorCode(requestTranscript(await createConsentingUser(server), messageId))).toBe("not_found");
 	});
 
 	it("refuses a text message", async () => {
 		const { ana, conversationId } = await createVoiceChat();
 		const { id } = await sendText(ana, conversationId, "Hi");
-		expect(await getErrorCode(transcribe(ana, id))).toBe("invalid_input");
+		expect(await getErrorCode(requestTranscript(ana, id))).toBe("invalid_input");
 	});
 });

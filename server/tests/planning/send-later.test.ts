@@ -12,7 +12,7 @@ import { createTestUser, signInAgain } from "../support/users";
 
 const server = await setUpServer();
 
-function schedule(sender, conversationId, fields = {}) {
+function scheduleMessage(sender, conversationId, fields = {}) {
 	const defaults = { conversationId, clientId: randomUUID(), body: "Happy birthday", sendAt: getTimeInMinutes(5) };
 	return sender.api.post("/scheduled-messages", { ...defaults, ...fields });
 }
@@ -34,37 +34,40 @@ describe("scheduling", () => {
 	it("returns the first message for a repeated clientId", async () => {
 		const { ana, conversationId } = await createDirectChat(server);
 		const clientId = randomUUID();
-		await Promise.all([schedule(ana, conversationId, { clientId }), schedule(ana, conversationId, { clientId })]);
+		await Promise.all([
+			scheduleMessage(ana, conversationId, { clientId }),
+			scheduleMessage(ana, conversationId, { clientId }),
+		]);
 		expect(await listScheduled(ana)).toMatchObject([{ body: "Happy birthday", errorCode: null }]);
 	});
 
 	it.each([-1, 366 * 24 * 60])("refuses a sendAt %i minutes from now", async (minutes) => {
 		const { ana, conversationId } = await createDirectChat(server);
-		const { body } = await schedule(ana, conversationId, { sendAt: getTimeInMinutes(minutes) });
+		const { body } = await scheduleMessage(ana, conversationId, { sendAt: getTimeInMinutes(minutes) });
 		expect(Object.keys(body.error.fields)).toEqual(["sendAt"]);
 	});
 
 	it("refuses a non-member", async () => {
 		const { conversationId } = await createDirectChat(server);
-		expect(await getErrorCode(schedule(await createTestUser(server), conversationId))).toBe("not_member");
+		expect(await getErrorCode(scheduleMessage(await createTestUser(server), conversationId))).toBe("not_member");
 	});
 
 	it("refuses a channel subscriber", async () => {
 		const { ben, conversationId } = await createGroupChat(server, { type: "channel" });
-		expect(await getErrorCode(schedule(ben, conversationId))).toBe("forbidden");
+		expect(await getErrorCode(scheduleMessage(ben, conversationId))).toBe("forbidden");
 	});
 
 	it("refuses the 101st message", async () => {
 		const { ana, conversationId } = await createDirectChat(server);
 		await Promise.all(
-			Array.from({ length: 100 }, () => schedule(ana, conversationId, { sendAt: getTimeInMinutes(600) })),
+			Array.from({ length: 100 }, () => scheduleMessage(ana, conversationId, { sendAt: getTimeInMinutes(600) })),
 		);
-		expect(await getErrorCode(schedule(ana, conversationId))).toBe("schedule_limit_reached");
+		expect(await getErrorCode(scheduleMessage(ana, conversationId))).toBe("schedule_limit_reached");
 	});
 
 	it("hides a message from the other member", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
-		const path = `/scheduled-messages/${(await schedule(ana, conversationId)).body.id}`;
+		const path = `/scheduled-messages/${(await scheduleMessage(ana, conversationId)).body.id}`;
 		expect(await listScheduled(ben)).toEqual([]);
 		expect(await getErrorCode(ben.api.patch(path, { body: "Changed" }))).toBe("not_found");
 		expect(await getErrorCode(ben.api.post(`${path}/send`))).toBe("not_found");
@@ -75,7 +78,7 @@ describe("scheduling", () => {
 describe("delivery", () => {
 	it("sends nothing early", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
-		await schedule(ana, conversationId);
+		await scheduleMessage(ana, conversationId);
 		await deliverAfterMinutes(3);
 		expect(await listBodies(ben, conversationId)).toEqual([]);
 	});
@@ -84,7 +87,7 @@ describe("delivery", () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
 		ana.socket.disconnect();
 		server.clock.advanceSeconds(-60);
-		await schedule(ana, conversationId, { sendAt: getTimeInMinutes(0) });
+		await scheduleMessage(ana, conversationId, { sendAt: getTimeInMinutes(0) });
 		server.clock.reset();
 		await expect.poll(() => listBodies(ben, conversationId), { timeout: 100_000 }).toEqual(["Happy birthday"]);
 	}, 120_000);
@@ -92,7 +95,7 @@ describe("delivery", () => {
 	it("sends once and in order when several workers run together", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
 		const sendAt = getTimeInMinutes(5);
-		for (const body of ["1", "2", "3"]) await schedule(ana, conversationId, { body, sendAt });
+		for (const body of ["1", "2", "3"]) await scheduleMessage(ana, conversationId, { body, sendAt });
 		await Promise.all([deliverAfterMinutes(6), deliverAfterMinutes(0), deliverAfterMinutes(0)]);
 		expect(await listBodies(ben, conversationId)).toEqual(["1", "2", "3"]);
 		expect(await listScheduled(ana)).toEqual([]);
@@ -103,7 +106,7 @@ describe("delivery", () => {
 		onTestFinished(() => dropDatabase(environment.DATABASE_URL));
 		const firstServer = await startTestServer(environment);
 		const { ana, ben, conversationId } = await createDirectChat(firstServer);
-		await schedule(ana, conversationId);
+		await scheduleMessage(ana, conversationId);
 		await firstServer.stop();
 
 		const secondServer = await startTestServer(environment);
@@ -114,7 +117,7 @@ describe("delivery", () => {
 
 	it("stores no second copy after a crash that followed the send", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
-		const { clientId, body } = (await schedule(ana, conversationId)).body;
+		const { clientId, body } = (await scheduleMessage(ana, conversationId)).body;
 		await ana.sendRequest("message:send", { conversationId, clientId, kind: "text", body });
 		await deliverAfterMinutes(6);
 		expect(await listBodies(ben, conversationId)).toEqual(["Happy birthday"]);
@@ -124,7 +127,7 @@ describe("delivery", () => {
 	it("does not change when the sender was last seen", async () => {
 		const [ana, ben] = await Promise.all([createTestUser(server), createTestUser(server)]);
 		const { body: conversation } = await ana.api.post("/conversations", { type: "direct", memberIds: [ben.id] });
-		await schedule(ana, conversation.id);
+		await scheduleMessage(ana, conversation.id);
 		await deliverAfterMinutes(6);
 		expect((await ben.api.get("/presences")).body.presences).toEqual([
 			{ userId: ana.id, online: false, lastSeenAt: null },
@@ -134,14 +137,14 @@ describe("delivery", () => {
 	it("keeps the reply", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
 		const original = await sendText(ben, conversationId, "It's tomorrow");
-		await schedule(ana, conversationId, { replyToId: original.id });
+		await scheduleMessage(ana, conversationId, { replyToId: original.id });
 		await deliverAfterMinutes(6);
 		expect((await listMessages(ben, conversationId)).at(-1).replyToId).toBe(original.id);
 	});
 
 	it("sends the edited text at the edited time", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
-		const { id } = (await schedule(ana, conversationId)).body;
+		const { id } = (await scheduleMessage(ana, conversationId)).body;
 		await ana.api.patch(`/scheduled-messages/${id}`, { body: "Many happy returns", sendAt: getTimeInMinutes(10) });
 		await deliverAfterMinutes(6);
 		expect(await listBodies(ben, conversationId)).toEqual([]);
@@ -151,7 +154,7 @@ describe("delivery", () => {
 
 	it("does not send a cancelled message", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
-		await ana.api.delete(`/scheduled-messages/${(await schedule(ana, conversationId)).body.id}`);
+		await ana.api.delete(`/scheduled-messages/${(await scheduleMessage(ana, conversationId)).body.id}`);
 		await deliverAfterMinutes(6);
 		expect(await listBodies(ben, conversationId)).toEqual([]);
 	});
@@ -159,14 +162,16 @@ describe("delivery", () => {
 	it("sends 40 replies at once on request", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
 		const { id: replyToId } = await sendText(ben, conversationId, "It's today");
-		const responses = await Promise.all(Array.from({ length: 40 }, () => schedule(ana, conversationId, { replyToId })));
+		const responses = await Promise.all(
+			Array.from({ length: 40 }, () => scheduleMessage(ana, conversationId, { replyToId })),
+		);
 		await Promise.all(responses.map(({ body }) => ana.api.post(`/scheduled-messages/${body.id}/send`)));
 		expect(await listBodies(ben, conversationId)).toHaveLength(41);
 	});
 
 	it("keeps the message of a removed member unsent, with the reason", async () => {
 		const { ana, ben, conversationId } = await createGroupChat(server);
-		await schedule(ben, conversationId);
+		await scheduleMessage(ben, conversationId);
 		await removeMember(ana, conversationId, ben);
 		await deliverAfterMinutes(6);
 		expect(await listBodies(ana, conversationId)).toEqual([]);
@@ -175,7 +180,7 @@ describe("delivery", () => {
 
 	it("does not send for a suspended account", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
-		await schedule(ana, conversationId);
+		await scheduleMessage(ana, conversationId);
 		await server.context.database.query("UPDATE users SET suspended_at = now() WHERE id = $1", [ana.id]);
 		await deliverAfterMinutes(6);
 		expect(await listBodies(ben, conversationId)).toEqual([]);
@@ -184,7 +189,7 @@ describe("delivery", () => {
 	it("notifies a sender who has been blocked", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
 		const token = await moveToBackground(ana);
-		await schedule(ana, conversationId);
+		await scheduleMessage(ana, conversationId);
 		await ben.api.put(`/blocks/${ana.id}`);
 		await deliverAfterMinutes(6);
 		expect(await listBodies(ben, conversationId)).toEqual([]);
