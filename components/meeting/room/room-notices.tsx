@@ -1,6 +1,5 @@
 import type { AdmissionDecision } from "@tern/protocol/meetings";
 import type { UserProfile } from "@tern/protocol/users";
-import Hourglass from "lucide-react-native/icons/hourglass";
 import ScreenShare from "lucide-react-native/icons/screen-share";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
@@ -18,11 +17,11 @@ import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
 import { useStoreValue } from "@/hooks/useStore";
 import { decideAdmission } from "@/src/actions/meeting-room";
-import { formatTime } from "@/src/utils/dates";
 import { getDisplayName } from "@/src/utils/names";
 import { RADIUS, SIZE, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 import type { MeetingProps } from "../meeting-gate";
+import { PlanLimitNotices } from "./plan-limit-notices";
 
 function RecordingBanner({ startedAt }: { startedAt: string }): ReactNode {
 	const { t } = useTranslation();
@@ -80,11 +79,7 @@ export function RoomNotices({ meeting }: MeetingProps): ReactNode {
 	return (
 		<View style={styles.notices}>
 			{meeting.recordingStartedAt && <RecordingBanner startedAt={meeting.recordingStartedAt} />}
-			{meeting.isNearTimeLimit && meeting.timeLimitAt && (
-				<Banner variant="warning" icon={Hourglass}>
-					{t("meetings.room.timeLimit", { time: formatTime(meeting.timeLimitAt) })}
-				</Banner>
-			)}
+			<PlanLimitNotices meeting={meeting} />
 			{screenTrack && (
 				<Banner variant="accent" icon={ScreenShare}>
 					{t("meetings.room.youAreSharing")}
