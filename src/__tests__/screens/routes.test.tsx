@@ -2,11 +2,12 @@ import { screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { t } from "i18next";
+import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { SEED_ACCOUNTS, SEED_PASSWORD } from "@/dev/server/seed/accounts";
 import { SEED_ASSISTANT_KEY } from "@/dev/server/seed/assistant-key";
 import { restoreAssistantKey } from "@/src/actions/assistant-recovery";
 import { renderApp } from "../support/render-app";
-import { ROUTE_SETUPS } from "../support/route-setups";
+import { leaveRooms, ROUTE_SETUPS } from "../support/route-setups";
 import { signInOnNewDevice } from "../support/test-client";
 import { createTestDevice } from "../support/test-device";
 import { setUpServer } from "../support/test-server";
@@ -28,39 +29,58 @@ function listTextOutsideText(node) {
 		.flatMap(listTextOutsideText);
 }
 
-async function launchSignedIn(route) {
-	// Daniel is the admin of the sample team.
-	const { email } = route.startsWith("(main)/team") ? SEED_ACCOUNTS.daniel : SEED_ACCOUNTS.alex;
-	const device = await signInOnNewDevice(server, email, SEED_PASSWORD);
+async function createDevice(username) {
+	if (!username) return createTestDevice(server);
+	const device = await signInOnNewDevice(server, SEED_ACCOUNTS[username].email, SEED_PASSWORD);
 	await restoreAssistantKey(device.client, SEED_ASSISTANT_KEY.encodedKey);
-	await renderApp(device, "/settings");
-	await waitUntil(() => expect(device.client.socket.connected).toBe(true));
 	return device;
 }
 
-async function launchSignedOut() {
-	const device = await createTestDevice(server);
-	await renderApp(device);
-	return device;
+/** Undefined for a route that needs no account. Daniel is the admin of the sample team. */
+function getUsername(route) {
+	if (!route.startsWith("(main)")) return undefined;
+	return route.startsWith("(main)/team") ? "daniel" : "alex";
 }
 
-async function openRoute(route) {
-	const device = await (route.startsWith("(main)") ? launchSignedIn(route) : launchSignedOut());
-	await screen.findAllByRole("heading");
+async function openRoute(device, route, params) {
+	router.navigate({ pathname: `/${route}`, params });
+	await waitUntil(() =>
+		expect({
+			route: device.route,
+			isFetching: Boolean(device.client?.queryClient.isFetching()),
+			placeholderCount: screen.UNSAFE_queryAllByType(SkeletonRows).length,
+		}).toEqual({ route, isFetching: false, placeholderCount: 0 }),
+	);
+}
+
+async function listRouteErrors(device, route) {
 	const setupName = Object.keys(ROUTE_SETUPS).find((name) => `${route}/`.startsWith(`(main)/${name}/`));
-	if (route.includes("[") && !setupName) throw new Error(`ROUTE_SETUPS has no parameters for route="${route}"`);
-	router.navigate({ pathname: `/${route}`, params: await ROUTE_SETUPS[setupName]?.(device) });
-	await waitUntil(() => {
-		expect(device.route).toBe(route);
-		expect(device.client?.queryClient.isFetching()).toBeFalsy();
-		expect(screen.queryAllByRole("progressbar", { name: t("common.loading") }).length).toBe(0);
-	});
+	if (route.includes("[") && !setupName) return ["has no entry in ROUTE_SETUPS"];
+	await openRoute(device, route, await ROUTE_SETUPS[setupName]?.(device));
+	if (screen.queryByText(t("common.errorTitle"))) return ["shows an error state"];
+	return [screen.toJSON()]
+		.flat()
+		.flatMap(listTextOutsideText)
+		.map((text) => `has "${text}" outside <Text>`);
 }
 
-it.each(ROUTES)("%s renders without an error", async (route) => {
-	await openRoute(route);
-	expect(screen.queryByText(t("common.errorTitle"))).toBeNull();
-	expect([screen.toJSON()].flat().flatMap(listTextOutsideText)).toEqual([]);
+it.each([
+	["without an account", undefined],
+	["of a user", "alex"],
+	["of a team's admin", "daniel"],
+])("every route %s renders", async (_description, username) => {
+	const device = await createDevice(username);
+	await renderApp(device);
+	await screen.findAllByRole("heading");
+	const homeRoute = device.route;
+	const errors = [];
+	for (const route of ROUTES.filter((candidate) => getUsername(candidate) === username)) {
+		for (const error of await listRouteErrors(device, route)) errors.push(`${route} ${error}`);
+		if (router.canDismiss()) router.dismissAll();
+		await openRoute(device, homeRoute);
+		if (device.client) await leaveRooms(device);
+	}
+	expect(errors).toEqual([]);
 });
 
 it("an unknown link says that it does not work", async () => {

@@ -2,20 +2,18 @@ import { AppRegistry, NativeModules, Platform } from "react-native";
 import { createNativeModule } from "../support/native-module";
 
 // Every adapter and the JavaScript of its library load here. Only the native modules are replaced.
-jest.mock("expo", () => {
-	const expo = jest.requireActual("expo");
-	const { createNativeModule } = require("../support/native-module");
-	return { ...expo, requireNativeModule: () => createNativeModule() };
-});
+const expoCore = jest.requireMock("expo-modules-core");
+expoCore.requireNativeModule = (name) => createNativeModule(expoCore.requireOptionalNativeModule(name) ?? {});
 
 Object.assign(NativeModules, {
 	InCallManager: createNativeModule(),
+	NativeRNFBTurboApp: createNativeModule({ getConstants: () => ({ NATIVE_FIREBASE_APPS: [] }) }),
 	RNCallKeep: createNativeModule({ getInitialEvents: async () => [] }),
 	RNVoipPushNotificationManager: Platform.OS === "ios" ? createNativeModule() : undefined,
 	WebRTCModule: createNativeModule(),
 });
 
-it("the production entry registers the app", () => {
+it("the production entry starts in a build without Firebase files", () => {
 	process.env.EXPO_PUBLIC_API_URL = "http://127.0.0.1";
 	const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
 	require("@/index");
