@@ -1,5 +1,8 @@
 import { screen } from "@testing-library/react-native";
+import { LobbyScreen } from "@/components/meeting/lobby/lobby-screen";
 import { setAppLockEnabled } from "@/src/actions/app-lock";
+import { createInstantMeeting } from "@/src/actions/meetings";
+import { listOpenTracks } from "../support/calls";
 import { pressButton, renderApp } from "../support/render-app";
 import { createDirectChat, createSignedInDevice, sendTexts, waitForCachedBodies } from "../support/test-client";
 import { setUpServer } from "../support/test-server";
@@ -19,6 +22,17 @@ it("a chat behind app lock stays unread until it is unlocked", async () => {
 	expect(getUnreadCount()).toBe(1);
 	await pressButton("Unlock");
 	await waitUntil(() => expect(getUnreadCount()).toBe(0));
+});
+
+it("a meeting link opens no camera behind app lock", async () => {
+	const device = await createSignedInDevice(server);
+	const { linkCode } = await createInstantMeeting(device.client);
+	await setAppLockEnabled(device.client, true);
+	jest.spyOn(device.services.appLock, "authenticateUser").mockResolvedValue("cancelled");
+	await renderApp(device, `/meet/${linkCode}`);
+	await screen.findByRole("button", { name: "Unlock" });
+	await waitUntil(() => expect(screen.UNSAFE_getByType(LobbyScreen).children.length).toBe(0));
+	expect(listOpenTracks(device)).toEqual([]);
 });
 
 it("a launch with a locked keychain recovers when the user opens the app", async () => {

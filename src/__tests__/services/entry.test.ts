@@ -1,9 +1,13 @@
 import { AppRegistry, NativeModules, Platform } from "react-native";
 import { createNativeModule } from "../support/native-module";
 
+// It needs a running Metro server.
+jest.mock("@expo/metro-runtime", () => ({}));
+
 // Every adapter and the JavaScript of its library load here. Only the native modules are replaced.
 const expoCore = jest.requireMock("expo-modules-core");
-expoCore.requireNativeModule = (name) => createNativeModule(expoCore.requireOptionalNativeModule(name) ?? {});
+expoCore.requireNativeModule = (name) =>
+	name === "ExpoGo" ? null : createNativeModule(expoCore.requireOptionalNativeModule(name) ?? {});
 
 Object.assign(NativeModules, {
 	InCallManager: createNativeModule(),
