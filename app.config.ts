@@ -25,10 +25,15 @@ const config: ExpoConfig = {
 		},
 		// A backup cannot carry the keystore key that decrypts the stores.
 		allowBackup: false,
-		blockedPermissions: ["android.permission.WRITE_CONTACTS", "android.permission.READ_MEDIA_IMAGES"],
+		blockedPermissions: [
+			"android.permission.WRITE_CONTACTS",
+			"android.permission.READ_MEDIA_IMAGES",
+			"android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
+			"android.permission.SYSTEM_ALERT_WINDOW",
+		],
 	},
 	plugins: [
-		"expo-router",
+		["expo-router", { sitemap: false }],
 		"./plugins/with-call-service",
 		"./plugins/with-voip-push",
 		"@config-plugins/react-native-callkeep",
@@ -62,7 +67,10 @@ const config: ExpoConfig = {
 		["expo-speech-recognition", { speechRecognitionPermission: "Tern turns what you say to Juno into text." }],
 		[
 			"expo-calendar",
-			{ calendarPermission: "Tern shows your events in the planner and adds your tasks to your calendar." },
+			{
+				calendarPermission: "Tern shows your events in the planner and adds your tasks to your calendar.",
+				remindersPermission: false,
+			},
 		],
 		[
 			"expo-notifications",

@@ -1,18 +1,16 @@
-import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 import { useClient } from "@/contexts/session-context";
 import { dismissChatNotifications, promptForNotifications } from "@/src/actions/notifications";
-import { useIsForeground } from "./useIsForeground";
+import { useIsScreenVisible } from "./useIsScreenVisible";
 
 /** Clears a chat's notifications when it comes into view. The first chat also asks for the permission. */
 export function useConversationNotifications(conversationId: string): void {
 	const client = useClient();
-	const isFocused = useIsFocused();
-	const isForeground = useIsForeground();
+	const isVisible = useIsScreenVisible();
 
 	useEffect(() => {
-		if (!isFocused || !isForeground) return;
+		if (!isVisible) return;
 		dismissChatNotifications(client, conversationId);
 		void promptForNotifications(client);
-	}, [client, conversationId, isFocused, isForeground]);
+	}, [client, conversationId, isVisible]);
 }

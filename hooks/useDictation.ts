@@ -1,7 +1,8 @@
 import { useFocusEffect } from "expo-router";
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { useClient } from "@/contexts/session-context";
 import { stopReadingAloud } from "@/src/actions/assistant-speech";
+import { checkAudioAvailable } from "@/src/actions/audio-session";
 import { getDeviceLanguageTag } from "@/src/utils/device-locale";
 import { playHaptic } from "@/src/utils/haptics";
 
@@ -12,7 +13,7 @@ interface Dictation {
 	stopDictation(): void;
 }
 
-/** Speech to text. The microphone closes when the screen loses focus. */
+/** Speech to text. The microphone closes when the screen loses focus or a call rings. */
 export function useDictation(onTranscript: (transcript: string) => void): Dictation {
 	const client = useClient();
 	const { speechRecognition } = client.services;
@@ -20,6 +21,7 @@ export function useDictation(onTranscript: (transcript: string) => void): Dictat
 	const controllerRef = useRef<AbortController>(undefined);
 
 	useFocusEffect(useCallback(() => () => controllerRef.current?.abort(), []));
+	useEffect(() => client.stores.mediaRoom.isAudioReserved.subscribe(() => controllerRef.current?.abort()), [client]);
 
 	async function recognizeQuestion(signal: AbortSignal): Promise<string> {
 		if ((await speechRecognition.requestPermission()) !== "granted") {
@@ -38,7 +40,8 @@ export function useDictation(onTranscript: (transcript: string) => void): Dictat
 		return signal.aborted ? "" : latestTranscript;
 	}
 
-	function startDictation(): Promise<string> {
+	async function startDictation(): Promise<string> {
+		if (!checkAudioAvailable(client)) return "";
 		controllerRef.current = new AbortController();
 		setStatus("listening");
 		return recognizeQuestion(controllerRef.current.signal).catch(() => {

@@ -27,7 +27,9 @@ export function useStoredSession(): Session {
 
 	useEffect(() => {
 		if (status === "loading") void loadSession();
-	}, [status, loadSession]);
+		// A push can launch the app after a reboot, before the first unlock makes the keychain readable.
+		if (status === "unreadable") return services.appState.onChange(loadSession);
+	}, [services, status, loadSession]);
 
 	useEffect(() => services.network.onChange(() => sendPendingRevocations(services)), [services]);
 

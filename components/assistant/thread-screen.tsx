@@ -1,7 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
-import { useFocusEffect } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
-import { type ReactNode, useCallback } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ConnectionBanner } from "@/components/connection-banner";
@@ -13,6 +12,7 @@ import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
 import { useAssistantDraft } from "@/hooks/useAssistantDraft";
 import { useAssistantGate } from "@/hooks/useAssistantGate";
+import { useIsScreenVisible } from "@/hooks/useIsScreenVisible";
 import { useRecord } from "@/hooks/useStore";
 import { askQuestion, stopReply } from "@/src/actions/assistant-replies";
 import { focusThread } from "@/src/actions/assistant-speech";
@@ -85,7 +85,10 @@ export function ThreadScreen({ threadId }: ThreadScreenProps): ReactNode {
 	const client = useClient();
 	const threadsQuery = useQuery(getThreadsQuery(client));
 	const thread = threadsQuery.data?.find(({ id }) => id === threadId);
-	useFocusEffect(useCallback(() => focusThread(client, threadId), [client, threadId]));
+	const isVisible = useIsScreenVisible();
+	useEffect(() => {
+		if (isVisible) return focusThread(client, threadId);
+	}, [client, threadId, isVisible]);
 	return (
 		<Screen>
 			<AssistantGradient height={220} />

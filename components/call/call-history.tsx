@@ -1,8 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { router, useFocusEffect } from "expo-router";
+import { router } from "expo-router";
 import Phone from "lucide-react-native/icons/phone";
-import { type ReactElement, type ReactNode, useCallback, useEffect } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,7 +12,7 @@ import { ErrorState } from "@/components/ui/error-state";
 import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
-import { useIsForeground } from "@/hooks/useIsForeground";
+import { useIsScreenVisible } from "@/hooks/useIsScreenVisible";
 import { markCallsSeen } from "@/src/actions/calls";
 import { getCallHistoryQuery } from "@/src/api/call-queries";
 import { buildCallHistory, type CallHistoryRow, isMissedCall, searchCalls } from "@/src/utils/calls";
@@ -38,17 +38,15 @@ interface CallHistoryProps {
 export function CallHistory({ filter, query }: CallHistoryProps): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
-	const isForeground = useIsForeground();
+	const isVisible = useIsScreenVisible();
 	const paddingBottom = useSafeAreaInsets().bottom + SIZE.tabBarClearance;
 	const history = useInfiniteQuery(getCallHistoryQuery(client));
 	const { data: calls, error, fetchNextPage } = history;
 
 	const newestCall = calls?.[0];
-	useFocusEffect(
-		useCallback(() => {
-			if (newestCall && isForeground) markCallsSeen(client, newestCall);
-		}, [client, newestCall, isForeground]),
-	);
+	useEffect(() => {
+		if (newestCall && isVisible) markCallsSeen(client, newestCall);
+	}, [client, newestCall, isVisible]);
 
 	const matchingCalls = searchCalls(calls ?? [], client.userId, query).filter(
 		(call) => filter === "all" || isMissedCall(call, client.userId),

@@ -4,8 +4,8 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
+import { FirstSyncPlaceholder } from "@/components/first-sync-placeholder";
 import { EmptyState } from "@/components/ui/empty-state";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { useClient } from "@/contexts/session-context";
 import { useChatJump } from "@/hooks/useChatJump";
 import { useChatMessages } from "@/hooks/useChatMessages";
@@ -27,6 +27,7 @@ export function ChatHistory({ conversation, shard }: ChatHistoryProps): ReactNod
 	const { jump, jumpToLatest } = useChatJump(conversation.id, shard);
 	const history = useChatMessages(conversation.id, shard, jump?.anchorSequence);
 	const rows = useChatRows(conversation, history.messages);
+	const catchUpError = useStoreValue(client.stores.catchUpError);
 	const isOffline = useStoreValue(client.stores.connectionStatus) === "offline";
 
 	useEffect(() => requestMessageSync(client, conversation.id), [client, conversation.id]);
@@ -36,7 +37,7 @@ export function ChatHistory({ conversation, shard }: ChatHistoryProps): ReactNod
 			return <EmptyState icon={MessageCircle} title={t("chat.emptyTitle")} message={t("chat.emptyMessage")} />;
 		if (isOffline)
 			return <EmptyState icon={WifiOff} title={t("chat.offlineTitle")} message={t("chat.offlineMessage")} />;
-		return <SkeletonRows />;
+		return <FirstSyncPlaceholder error={catchUpError} />;
 	}
 
 	if (rows.length === 0)

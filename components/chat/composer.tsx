@@ -23,6 +23,7 @@ import { useEmojiInput } from "@/hooks/useEmojiInput";
 import { editMessage } from "@/src/actions/message-changes";
 import { sendTextMessage } from "@/src/actions/messages";
 import { playHaptic } from "@/src/utils/haptics";
+import { runAfterModalDismissal } from "@/src/utils/modal-dismissal";
 import { showToast } from "@/src/utils/toast";
 import { SPACING } from "@/theme/metrics";
 import { AttachMenuButton } from "./attach-menu-button";
@@ -46,7 +47,7 @@ export function Composer({ conversation, target, onClearTarget }: ComposerProps)
 	const excessLength = text.trim().length - MAX_MESSAGE_LENGTH;
 
 	useEffect(() => {
-		if (target) inputRef.current?.focus();
+		if (target) return runAfterModalDismissal(() => inputRef.current?.focus());
 	}, [target]);
 
 	useComposerInsertion(conversationId, (insertedText) => replaceText(`${text.trimEnd()} ${insertedText}`.trimStart()));

@@ -39,8 +39,7 @@ export function ForwardSheet({ message, onClose }: ForwardSheetProps): ReactNode
 	const forward = useAction(async () => {
 		await Promise.all(selectedIds.map((conversationId) => forwardMessage(client, conversationId, message)));
 		onClose();
-		// The sheet has its own toast host, which closes with it.
-		requestAnimationFrame(() => showToast(t("chat.forward.done", { count: selectedIds.length })));
+		showToast(t("chat.forward.done", { count: selectedIds.length }));
 	});
 
 	function renderConversation(conversation: Conversation): ReactElement {

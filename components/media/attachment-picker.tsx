@@ -8,6 +8,7 @@ import type { MenuAction } from "@/components/ui/action-sheet";
 import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
 import { type AttachmentSelection, pickAttachments } from "@/src/actions/attachments";
+import { checkAudioAvailable } from "@/src/actions/audio-session";
 import type { PickerSource } from "@/src/services/media-picker/types";
 import { AttachmentSheet } from "./attachment-sheet";
 import { type PermissionName, usePermissionGate } from "./permission-gate";
@@ -27,6 +28,7 @@ export function useAttachmentPicker(
 	const { requestPermissions, permissionDialog } = usePermissionGate();
 	const [selection, setSelection] = useState<AttachmentSelection>();
 	const pick = useAction(async (source: PickerSource, ...permissions: PermissionName[]) => {
+		if (permissions.includes("microphone") && !checkAudioAvailable(client)) return;
 		if (!(await requestPermissions(...permissions))) return;
 		const result = await pickAttachments(client, source);
 		if (result.files.length + result.refusals.length > 0) setSelection(result);

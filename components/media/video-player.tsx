@@ -67,6 +67,12 @@ interface VideoStillProps {
 
 /** The first frame of a local video, which has no thumbnail until it is uploaded. */
 export function VideoStill({ uri }: VideoStillProps): ReactNode {
+	// On iOS a video view switches the audio session to playback, which would cut a call's microphone.
+	const isAudioReserved = useStoreValue(useClient().stores.mediaRoom.isAudioReserved);
+	return isAudioReserved ? null : <PausedVideo uri={uri} />;
+}
+
+function PausedVideo({ uri }: VideoStillProps): ReactNode {
 	const player = useVideoPlayer(uri);
 	return (
 		<View pointerEvents="none" style={StyleSheet.absoluteFill}>

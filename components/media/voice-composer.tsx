@@ -7,6 +7,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
 import { useRecord, useStoreValue } from "@/hooks/useStore";
+import { checkAudioAvailable } from "@/src/actions/audio-session";
 import {
 	cancelVoiceRecording,
 	deleteVoiceDraft,
@@ -58,10 +59,7 @@ export function VoiceComposer({
 	});
 
 	async function startRecording(): Promise<boolean> {
-		if (client.stores.mediaRoom.isAudioReserved.get()) {
-			showToast(t("media.duringCall"));
-			return false;
-		}
+		if (!checkAudioAvailable(client)) return false;
 		// The system's prompt ends the hold, so recording starts only with the next one.
 		if ((await client.services.voiceRecorder.getPermission()) !== "granted") {
 			if (await requestPermissions("microphone")) showToast(t("media.voice.holdHint"));

@@ -11,9 +11,10 @@ import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
 import { useTransferredBytes } from "@/hooks/useMediaFile";
 import { useRecord, useStoreValue } from "@/hooks/useStore";
+import { checkAudioAvailable } from "@/src/actions/audio-session";
 import { cycleVoicePlaybackRate, seekVoicePlayback, toggleVoicePlayback } from "@/src/actions/voice-playback";
 import type { MediaSource } from "@/src/utils/media-sources";
-import { showErrorToast, showToast } from "@/src/utils/toast";
+import { showErrorToast } from "@/src/utils/toast";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 import { VoiceScrubber } from "./voice-scrubber";
@@ -35,8 +36,7 @@ export function VoicePlayer({ media, source, isOnPrimary, style }: VoicePlayerPr
 	const iconColor = isOnPrimary ? "primary" : "onPrimary";
 
 	function controlPlayback(runCommand: () => Promise<void>): void {
-		if (client.stores.mediaRoom.isAudioReserved.get()) showToast(t("media.duringCall"));
-		else runCommand().catch(showErrorToast);
+		if (checkAudioAvailable(client)) runCommand().catch(showErrorToast);
 	}
 
 	return (

@@ -3,10 +3,10 @@ import { router } from "expo-router";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { FirstSyncPlaceholder } from "@/components/first-sync-placeholder";
 import { Button } from "@/components/ui/button";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { useClient } from "@/contexts/session-context";
 import { useCurrentMinute } from "@/hooks/useCurrentMinute";
 import { useStoreValue } from "@/hooks/useStore";
@@ -18,7 +18,9 @@ export function TasksView(): ReactNode {
 	const { t } = useTranslation();
 	const tasks = useTasks();
 	const now = useCurrentMinute();
-	const hasLoaded = useStoreValue(useClient().stores.planner.lastSeenId) !== null;
+	const { planner } = useClient().stores;
+	const hasLoaded = useStoreValue(planner.lastSeenId) !== null;
+	const syncError = useStoreValue(planner.syncError);
 	const [filter, setFilter] = useState<TaskFilter>("open");
 
 	const emptyState = (
@@ -49,7 +51,7 @@ export function TasksView(): ReactNode {
 				key={filter}
 				tasks={tasks}
 				selectTasks={(candidates) => filterTasks(candidates, filter, now)}
-				emptyState={hasLoaded ? emptyState : <SkeletonRows />}
+				emptyState={hasLoaded ? emptyState : <FirstSyncPlaceholder error={syncError} />}
 			/>
 		</>
 	);

@@ -10,7 +10,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { SelectionMark } from "@/components/chat/selection-mark";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { DiscardDialog } from "@/components/ui/discard-dialog";
 import { ListRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
 import { SwitchRow } from "@/components/ui/switch-row";
@@ -84,16 +84,7 @@ export function ReportSheet({ target, senderId, onClose }: ReportSheetProps): Re
 					onPress={submission.run}
 				/>
 			</ScrollView>
-			{isDiscarding && (
-				<ConfirmDialog
-					title={t("common.discard.title")}
-					message={t("common.discard.message")}
-					confirmLabel={t("common.discard.confirm")}
-					isDestructive
-					onConfirm={onClose}
-					onClose={() => setIsDiscarding(false)}
-				/>
-			)}
+			{isDiscarding && <DiscardDialog onConfirm={onClose} onClose={() => setIsDiscarding(false)} />}
 		</Sheet>
 	);
 }

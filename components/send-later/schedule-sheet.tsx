@@ -9,8 +9,8 @@ import { AccessibilityInfo, ScrollView, StyleSheet, View } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Chip, ChipGroup } from "@/components/ui/chip";
-import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { DateTimeField } from "@/components/ui/date-time-field";
+import { DiscardDialog } from "@/components/ui/discard-dialog";
 import { FormField } from "@/components/ui/form-field";
 import { Sheet } from "@/components/ui/sheet";
 import { useCurrentMinute } from "@/hooks/useCurrentMinute";
@@ -88,16 +88,7 @@ export function ScheduleSheet({ title, initialFields, onSubmit, onClose }: Sched
 				)}
 				<Button label={t("planning.sendLater.submit")} isBusy={form.isSubmitting} onPress={form.submitForm} />
 			</ScrollView>
-			{isConfirmingDiscard && (
-				<ConfirmDialog
-					title={t("common.discard.title")}
-					message={t("common.discard.message")}
-					confirmLabel={t("common.discard.confirm")}
-					isDestructive
-					onConfirm={onClose}
-					onClose={() => setIsConfirmingDiscard(false)}
-				/>
-			)}
+			{isConfirmingDiscard && <DiscardDialog onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />}
 		</Sheet>
 	);
 }

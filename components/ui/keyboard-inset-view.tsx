@@ -12,7 +12,8 @@ export function KeyboardInsetView({ children }: KeyboardInsetViewProps): ReactNo
 	const { bottom } = useSafeAreaInsets();
 	return (
 		// The keyboard covers the home bar, so the two insets must not add up.
-		<KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
+		// `automaticOffset` accounts for the bar that a minimised call adds above the screen.
+		<KeyboardAvoidingView automaticOffset behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
 			<View style={{ flex: 1, paddingBottom: bottom }}>{children}</View>
 		</KeyboardAvoidingView>
 	);

@@ -1,9 +1,21 @@
-import { createContext, type ReactNode, type RefObject, use, useImperativeHandle, useRef } from "react";
+import {
+	createContext,
+	type ReactNode,
+	type RefObject,
+	use,
+	useEffect,
+	useImperativeHandle,
+	useLayoutEffect,
+	useRef,
+	useState,
+} from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import { Modal, Platform, Pressable, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeIn } from "react-native-reanimated";
+import { recordModalDismissal, runAfterModalDismissal } from "@/src/utils/modal-dismissal";
+import { repeatRecentToast } from "@/src/utils/toast";
 import { MOTION } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 import { Coverable, CoverContext } from "./cover";
@@ -19,13 +31,16 @@ interface OverlayProps {
 /** Set inside an `OverlayModal`. It holds the `onClose` of the overlay that is showing, for Android Back. */
 const CloseHandlerContext = createContext<RefObject<(() => void) | null> | null>(null);
 
-/** One native modal for overlays that replace each other. iOS cannot present a modal while it dismisses another. */
+/** A native modal. Overlays that replace each other inside one avoid the wait for a dismissal on iOS. */
 export function OverlayModal({ onClose, children }: Omit<OverlayProps, "style">): ReactNode {
 	const closeHandlerRef = useRef<() => void>(null);
 	const { areModalsHidden } = use(CoverContext);
+	const [canPresent, setCanPresent] = useState(Platform.OS !== "ios");
+	useLayoutEffect(() => runAfterModalDismissal(() => setCanPresent(true)), []);
+	useLayoutEffect(() => recordModalDismissal, []);
 	return (
 		<Modal
-			visible={!areModalsHidden}
+			visible={canPresent && !areModalsHidden}
 			transparent
 			statusBarTranslucent
 			navigationBarTranslucent
@@ -45,6 +60,7 @@ export function Overlay({ onClose, style, children }: OverlayProps): ReactNode {
 	const closeHandlerRef = use(CloseHandlerContext);
 	const isInModal = closeHandlerRef !== null;
 	useImperativeHandle(closeHandlerRef, () => onClose, [onClose]);
+	useEffect(() => repeatRecentToast, []);
 	const content = (
 		<CloseHandlerContext value={null}>
 			<GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>

@@ -4,6 +4,7 @@ import type { AssistantMessage } from "@/src/utils/assistant-cipher";
 import { convertMarkdownToText } from "@/src/utils/markdown-text";
 import type { Unsubscribe } from "@/src/utils/subscriptions";
 import { showToast } from "@/src/utils/toast";
+import { checkAudioAvailable } from "./audio-session";
 
 export function stopReadingAloud({ stores, services }: AppClient): void {
 	if (stores.assistant.spokenMessageId.get() === null) return;
@@ -14,6 +15,7 @@ export function stopReadingAloud({ stores, services }: AppClient): void {
 /** Never rejects. */
 export async function readAloud(client: AppClient, message: AssistantMessage): Promise<void> {
 	const { spokenMessageId } = client.stores.assistant;
+	if (!checkAudioAvailable(client)) return;
 	stopReadingAloud(client);
 	spokenMessageId.set(message.id);
 	await client.services.speechSynthesis
@@ -25,8 +27,9 @@ export async function readAloud(client: AppClient, message: AssistantMessage): P
 /** Stays silent unless the speaker is on and the user is looking at the thread. */
 export function readNewReplyAloud(client: AppClient, threadId: string, reply: AssistantMessage): void {
 	const { isSpeakerOn, focusedThreadId } = client.stores.assistant;
-	const isVisible = focusedThreadId.get() === threadId && client.services.appState.isForeground();
-	if (isSpeakerOn.get() && isVisible) void readAloud(client, reply);
+	const isOnCall = client.stores.mediaRoom.isAudioReserved.get();
+	if (isSpeakerOn.get() && focusedThreadId.get() === threadId && !isOnCall && client.services.appState.isForeground())
+		void readAloud(client, reply);
 }
 
 export function setSpeakerOn(client: AppClient, isOn: boolean): void {

@@ -6,6 +6,7 @@ import { createId } from "@/src/utils/ids";
 import { getQueuedSource } from "@/src/utils/media-sources";
 import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";
 import { createWaveform } from "@/src/utils/waveform";
+import { stopReadingAloud } from "./assistant-speech";
 import { queueAttachment } from "./attachments";
 import { stopVoicePlayback } from "./voice-playback";
 
@@ -117,6 +118,7 @@ export async function sendVoiceDraft(client: AppClient, conversationId: string, 
 
 /** Frees the microphone and the speaker. A recording in progress becomes a draft. */
 export function interruptVoice(client: AppClient): void {
+	stopReadingAloud(client);
 	stopVoicePlayback(client);
 	stopVoiceRecording(client).catch((error) => logger.error("saving an interrupted recording failed", { error }));
 }

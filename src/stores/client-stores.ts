@@ -51,6 +51,8 @@ export interface ClientStores {
 	planner: PlannerStores;
 
 	connectionStatus: RecordValue<ConnectionStatus>;
+	/** Why the latest catch-up failed. Null after a success. */
+	catchUpError: RecordValue<unknown>;
 	sessionEndReason: RecordValue<SessionEndReason | null>;
 	presences: RecordTable<Presence>;
 	/** The profiles in use since launch. */
@@ -104,6 +106,7 @@ export async function openClientStores(persister: Persister, signedInUser?: User
 		planner: await openPlannerStores(persister),
 
 		connectionStatus: createRecordValue<ConnectionStatus>(memoryStore, "connectionStatus", "connecting"),
+		catchUpError: createMemoryValue<unknown>(null),
 		sessionEndReason: createRecordValue<SessionEndReason | null>(memoryStore, "sessionEndReason", null),
 		presences: createRecordTable(memoryStore, "presences"),
 		profileRequests: createRecordTable(memoryStore, "profileRequests"),

@@ -1,6 +1,7 @@
 import type { CalendarLink } from "@tern/protocol/calendars";
 import type { SyncedFields } from "@tern/protocol/task-events";
 import type { Task, TaskCreation, TaskEdit } from "@tern/protocol/tasks";
+import { createMemoryValue } from "./memory-value";
 import type { Persister } from "./persister";
 import { createRecordTable, createRecordValue, type RecordTable, type RecordValue } from "./records";
 import { openShardedTable, type ShardedTable } from "./sharded-table";
@@ -25,6 +26,8 @@ export interface PlannerStores {
 	serverTasks: ShardedTable<Task>;
 	/** The position in the server's change feed. Null until the first page is stored. */
 	lastSeenId: RecordValue<number | null>;
+	/** Why the latest sync failed. Null after a success. */
+	syncError: RecordValue<unknown>;
 	/** Not yet acknowledged by the server, oldest first. */
 	pendingMutations: RecordValue<TaskMutation[]>;
 	savePendingMutations(): Promise<void>;
@@ -44,6 +47,7 @@ export async function openPlannerStores(persister: Persister): Promise<PlannerSt
 	return {
 		serverTasks,
 		lastSeenId: createRecordValue<number | null>(planner.store, "lastSeenId", null),
+		syncError: createMemoryValue<unknown>(null),
 		pendingMutations: createRecordValue<TaskMutation[]>(planner.store, "pendingMutations", []),
 		savePendingMutations: planner.save,
 

@@ -43,10 +43,11 @@ async function runCatchUp(client: AppClient): Promise<void> {
 /** Fetches what the device missed: on connect, on foreground and after any failed sync task. */
 export function startCatchUp(client: AppClient): Unsubscribe {
 	const { socket, services, queryClient } = client;
+	const { catchUpError } = client.stores;
 
 	function requestCatchUp(): void {
 		// A failure reaches the queue's failure listener, which schedules the next attempt.
-		if (socket.connected) runCatchUp(client).catch(() => {});
+		if (socket.connected) runCatchUp(client).then(() => catchUpError.set(null), catchUpError.set);
 	}
 
 	function refreshAllData(): void {

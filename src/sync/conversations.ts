@@ -32,6 +32,7 @@ export async function eraseConversation({ stores, queryClient }: AppClient, conv
 	stores.conversations.delete(conversationId);
 	stores.pendingReads.delete(conversationId);
 	stores.drafts.delete(conversationId);
+	stores.assistant.drafts.delete(conversationId);
 	stores.media.voiceDrafts.delete(conversationId);
 	queryClient.removeQueries({ queryKey: ["conversations", conversationId] });
 	await stores.messageCache.deleteShard(conversationId);

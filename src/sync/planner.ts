@@ -71,9 +71,11 @@ export function startPlannerSync(client: AppClient): Unsubscribe {
 			await sendPendingMutations(client);
 			await pullTaskChanges(client);
 			await refreshCalendarLinks(client);
+			stores.planner.syncError.set(null);
 			failureCount = 0;
 		} catch (error) {
 			logger.info("planner sync failed", { error });
+			stores.planner.syncError.set(error);
 			failureCount += 1;
 			if (socket.connected) retryTimer = setTimeout(requestSync, getRetryDelayMs(failureCount));
 		}

@@ -62,6 +62,7 @@ export function LobbyScreen({ linkCode }: Pick<LobbyProps, "linkCode">): ReactNo
 	const client = useClient();
 	const { data: lobby, error, refetch } = useQuery(getLobbyQuery(client, linkCode));
 	const joinedMeetingId = useStoreValue(client.stores.joinedMeetingId);
+	const isLocked = useStoreValue(client.stores.appLock.status) === "locked";
 	const isAudioReserved = useStoreValue(client.stores.mediaRoom.isAudioReserved);
 
 	function renderRefusal(reason: "over" | "denied" | "busy"): ReactNode {
@@ -81,6 +82,8 @@ export function LobbyScreen({ linkCode }: Pick<LobbyProps, "linkCode">): ReactNo
 	if (isMeetingOver(lobby)) return renderRefusal("over");
 	if (lobby.admission === "denied") return renderRefusal("denied");
 	if (isAudioReserved) return renderRefusal("busy");
+	// A link must not open the camera and microphone behind the lock screen.
+	if (isLocked) return null;
 	return <PreJoinCheck lobby={lobby} linkCode={linkCode} />;
 }
 

@@ -1,16 +1,8 @@
 import { DeviceEventEmitter, NativeModules, Platform } from "react-native";
+import { createNativeModule } from "../support/native-module";
 import { waitUntil } from "../support/wait-until";
 
 // The libraries' own JavaScript runs here. Only the native modules beneath it are replaced.
-
-function createNativeModule(methods = {}) {
-	return new Proxy(methods, {
-		get(target, name) {
-			target[name] ??= jest.fn();
-			return target[name];
-		},
-	});
-}
 
 const callKeep = createNativeModule({ getInitialEvents: jest.fn(async () => []) });
 const inCallManager = createNativeModule();

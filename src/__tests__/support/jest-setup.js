@@ -27,5 +27,13 @@ jest.mock("expo-localization", () => ({
 	getCalendars: () => [{ timeZone: "UTC", uses24hourClock: true, firstWeekday: 2 }],
 }));
 
+// A query that settles or loses its observer after `queryClient.clear()` still starts a garbage-collection timer.
+require("@tanstack/react-query").timeoutManager.setTimeoutProvider({
+	setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+	clearTimeout,
+	setInterval,
+	clearInterval,
+});
+
 jest.spyOn(console, "info").mockImplementation(() => {});
 require("@/src/i18n");

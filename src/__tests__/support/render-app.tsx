@@ -1,5 +1,5 @@
 import { configure, fireEvent, render, screen } from "@testing-library/react-native";
-import { ExpoRoot } from "expo-router";
+import { ExpoRoot, useSegments } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { useEffect } from "react";
 import { SessionProvider } from "@/components/session-provider";
@@ -14,22 +14,23 @@ beforeEach(() => {
 	globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-function ClientTracker({ device }) {
+function AppTracker({ device }) {
 	const { client } = useSession();
+	const route = useSegments().join("/");
 	useEffect(() => {
-		device.client = client;
-	}, [device, client]);
+		Object.assign(device, { client, route });
+	}, [device, client, route]);
 	return null;
 }
 
-/** Launches the whole app on `device` at `location`. `device.client` follows the app's client. */
+/** Launches the whole app on `device` at `location`. `device.client` and `device.route` follow the app. */
 export async function renderApp(device, location = "/") {
 	await device.client?.stores.persister.saveAllStores();
 	await device.client?.stop();
 	const { unmount } = render(
 		<ServicesContext value={device.services}>
 			<SessionProvider>
-				<ClientTracker device={device} />
+				<AppTracker device={device} />
 				<ExpoRoot context={getMockContext("./app")} location={location} />
 			</SessionProvider>
 		</ServicesContext>,

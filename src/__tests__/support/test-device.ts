@@ -1,6 +1,7 @@
 import { EventEmitter } from "node:events";
 import { createFakeServices } from "@/dev/services/fake-services";
 import { createFakeStorage } from "@/dev/services/fake-storage";
+import { getClientSlot } from "@/src/actions/running-client";
 import { registerCleanup } from "./cleanup";
 import { startNetworkProxy } from "./network-proxy";
 
@@ -18,7 +19,7 @@ export async function createTestDevice(server, { grantsPermissions = true } = {}
 		return () => void events.off(eventName, listener);
 	}
 
-	return {
+	const device = {
 		proxy,
 		storedEntries,
 		keychainEntries,
@@ -48,4 +49,8 @@ export async function createTestDevice(server, { grantsPermissions = true } = {}
 			events.emit("appState");
 		},
 	};
+	// A launch or a call push can still be starting a client when the test ends. It would reconnect for ever.
+	const slot = getClientSlot(device.services);
+	registerCleanup(() => slot.lock.runExclusive(() => slot.client?.stop()));
+	return device;
 }

@@ -101,3 +101,10 @@ it("a member's first post gets its read receipts", async () => {
 		expect(ben.client.stores.conversations.get(conversationId).receipts).toMatchObject([{ readSequence: 2 }]),
 	);
 });
+
+it("leaving a group erases the unsent question to Juno about it", async () => {
+	const { ben, conversationId } = await createGroupChat(server);
+	ben.client.stores.assistant.drafts.set(conversationId, "Is the gate code 4471?");
+	await leaveConversation(ben.client, conversationId);
+	await waitUntil(() => expect(ben.client.stores.assistant.drafts.getAll()).toEqual([]));
+});

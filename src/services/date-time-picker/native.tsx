@@ -1,28 +1,55 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
-import type { DateTimePickerService } from "./types";
+import type { DateTimePickerService, PickerProps } from "./types";
 
-// The picker runs in UTC, which has no daylight-saving gaps, so it returns the wall-clock value unadjusted.
-export const nativeDateTimePickerService: DateTimePickerService = {
-	Picker({ mode, value, colorScheme, accentColor, onChange, onClose }) {
-		const isDate = mode === "date";
-		const commonProps = {
+/** UTC has no daylight-saving gaps, so the picker returns the wall-clock value unadjusted. */
+const TIME_ZONE = "UTC";
+
+function parseValue(mode: PickerProps["mode"], value: string): Date {
+	return new Date(mode === "date" ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`);
+}
+
+function formatValue(mode: PickerProps["mode"], date: Date): string {
+	return mode === "date" ? date.toISOString().slice(0, 10) : date.toISOString().slice(11, 16);
+}
+
+function InlinePicker({ mode, value, colorScheme, accentColor, onChange }: PickerProps): ReactNode {
+	return (
+		<DateTimePicker
+			mode={mode}
+			timeZoneName={TIME_ZONE}
+			value={parseValue(mode, value)}
+			display={mode === "date" ? "inline" : "spinner"}
+			themeVariant={colorScheme}
+			accentColor={accentColor}
+			onValueChange={(_event, date) => onChange(formatValue(mode, date))}
+		/>
+	);
+}
+
+/** Opens the dialog once. The library's component resets the user's selection whenever a callback prop changes. */
+function DialogPicker({ mode, value, onChange, onClose }: PickerProps): null {
+	const reportValue = useEffectEvent((date: Date) => {
+		onClose();
+		onChange(formatValue(mode, date));
+	});
+	const openDialog = useEffectEvent(() =>
+		DateTimePickerAndroid.open({
 			mode,
-			timeZoneName: "UTC",
-			value: new Date(isDate ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`),
-			onValueChange(_event: unknown, date: Date): void {
-				if (Platform.OS === "android") onClose();
-				onChange(isDate ? date.toISOString().slice(0, 10) : date.toISOString().slice(11, 16));
-			},
-		};
-		if (Platform.OS === "android") return <DateTimePicker {...commonProps} onDismiss={onClose} />;
-		return (
-			<DateTimePicker
-				{...commonProps}
-				display={isDate ? "inline" : "spinner"}
-				themeVariant={colorScheme}
-				accentColor={accentColor}
-			/>
-		);
-	},
+			timeZoneName: TIME_ZONE,
+			value: parseValue(mode, value),
+			onValueChange: (_event, date) => reportValue(date),
+			onDismiss: onClose,
+		}),
+	);
+	useEffect(() => {
+		openDialog();
+		return () => void DateTimePickerAndroid.dismiss(mode);
+	}, [mode]);
+	return null;
+}
+
+export const nativeDateTimePickerService: DateTimePickerService = {
+	Picker: Platform.OS === "android" ? DialogPicker : InlinePicker,
 };

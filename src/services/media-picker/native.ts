@@ -3,12 +3,11 @@ import * as DocumentPicker from "expo-document-picker";
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+import { MODAL_DISMISSAL_MS } from "@/src/utils/modal-dismissal";
 import { type MediaPickerService, NO_MEASUREMENTS, type PickedFile, type PickerSource } from "./types";
 
 const MAX_PHOTO_EDGE = 2560;
 const MAX_SELECTION_COUNT = 20;
-/** iOS cannot present a picker while the menu that asked for it is still closing. */
-const MENU_DISMISSAL_MS = 250;
 /** Converting these to JPEG would lose their animation or transparency. */
 const UNCONVERTED_MIMES = ["image/gif", "image/png", "image/webp"];
 const AVATAR_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: "images", allowsEditing: true, aspect: [1, 1] };
@@ -73,7 +72,8 @@ export const nativeMediaPickerService: MediaPickerService = {
 	getPermission: async () => (await ImagePicker.getCameraPermissionsAsync()).status,
 	requestPermission: async () => (await ImagePicker.requestCameraPermissionsAsync()).status,
 	async pickFiles(source) {
-		await delay(MENU_DISMISSAL_MS);
+		// The menu that asked for the picker is about to close.
+		await delay(MODAL_DISMISSAL_MS);
 		if (source === "documents") return pickDocuments();
 		const { assets } = await PICKER_LAUNCHERS[source]();
 		const files: PickedFile[] = [];
