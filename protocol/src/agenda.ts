@@ -1,7 +1,8 @@
 import { z } from "zod";
 import type { CalendarProviderName } from "./calendars";
 import type { Meeting } from "./meetings";
-import { instantSchema, type Task } from "./tasks";
+import type { Task } from "./tasks";
+import { instantSchema } from "./time";
 import { timeZoneSchema } from "./users";
 
 const MAX_AGENDA_DAYS = 92;

@@ -2,8 +2,8 @@ import { z } from "zod";
 import type { ErrorBody } from "./errors";
 import { MAX_MESSAGE_LENGTH } from "./limits";
 import type { Proposal } from "./proposals";
-import { instantSchema } from "./tasks";
 import { hasVisibleCharacter, idSchema } from "./text";
+import { instantSchema } from "./time";
 
 export const MAX_CONTEXT_TURNS = 20;
 const MAX_SHARED_MESSAGES = 50;

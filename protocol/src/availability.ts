@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { meetingFieldsSchema } from "./meetings";
 import { PLAN_RULES } from "./plans";
-import { instantSchema } from "./tasks";
 import { idSchema } from "./text";
+import { instantSchema } from "./time";
 
 export const SLOT_SEARCH_DAYS = 7;
 const MAX_BUSY_RANGES = 2_000;

@@ -105,8 +105,8 @@ export class ApiError extends Error {
 	}
 }
 
-export function createFieldError(field: string, message: string): ApiError {
-	return new ApiError("invalid_input", `${field}: ${message}`, { fields: { [field]: message } });
+export function createFieldError(field: string, message: string, code: ErrorCode = "invalid_input"): ApiError {
+	return new ApiError(code, `${field}: ${message}`, { fields: { [field]: message } });
 }
 
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {

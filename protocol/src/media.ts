@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { ApiError } from "./errors";
+import { ApiError, createFieldError } from "./errors";
 import { PLAN_RULES, type Plan } from "./plans";
 import { createRequiredTextSchema, idSchema } from "./text";
 
@@ -73,6 +73,6 @@ export function createFileTooLargeError(plan: Plan): ApiError {
 
 /** Throws unless a user on `plan` may upload a file of `bytes`. */
 export function checkFileSize(bytes: number, plan: Plan): void {
-	if (bytes === 0) throw new ApiError("file_empty", "file has bytes=0", { fields: { file: "is empty" } });
+	if (bytes === 0) throw createFieldError("file", "is empty", "file_empty");
 	if (bytes > PLAN_RULES[plan].maxFileBytes) throw createFileTooLargeError(plan);
 }

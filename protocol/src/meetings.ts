@@ -1,8 +1,8 @@
 import { z } from "zod";
 import type { RoomAccess } from "./media-rooms";
 import { PLAN_RULES, type Plan } from "./plans";
-import { instantSchema } from "./tasks";
 import { createNameSchema, idSchema } from "./text";
+import { instantSchema } from "./time";
 import type { UserProfile } from "./users";
 
 export const MAX_MEETING_TITLE_LENGTH = 200;

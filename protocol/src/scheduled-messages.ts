@@ -1,8 +1,8 @@
 import { z } from "zod";
 import type { ErrorCode } from "./errors";
 import { messageBodySchema } from "./messages";
-import { instantSchema } from "./tasks";
 import { idSchema } from "./text";
+import { instantSchema } from "./time";
 
 export const MAX_SCHEDULED_MESSAGES = 100;
 export const MAX_SCHEDULE_DAYS = 365;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { createNameSchema, createTextSchema, idSchema } from "./text";
+import { instantSchema } from "./time";
 
 export const MAX_TASK_TITLE_LENGTH = 200;
 export const MAX_TASK_NOTES_LENGTH = 20_000;
@@ -43,12 +44,6 @@ export interface TaskChangePage {
 	nextChangeId: number;
 	hasMore: boolean;
 }
-
-/** Any ISO 8601 time with an offset, converted to UTC so that times compare as strings. */
-export const instantSchema = z.iso
-	.datetime({ offset: true })
-	.transform((text) => new Date(text).toISOString())
-	.refine((time) => time >= "1970" && time < "3000", "is outside the years 1970 to 2999");
 
 export const taskFieldsSchema = z.object({
 	title: createNameSchema(MAX_TASK_TITLE_LENGTH),

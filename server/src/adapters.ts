@@ -9,13 +9,13 @@ import { createS3Storage } from "./media/storage/s3-storage";
 import type { MediaStorage } from "./media/storage/types";
 import { createJanusClient } from "./media-rooms/janus/janus-client";
 import type { SfuClient } from "./media-rooms/sfu-client";
-import { createTranscriber, type Transcriber } from "./meetings/summary/transcriber";
 import { createGoogleCalendar } from "./planner/providers/google";
 import { createOutlookCalendar } from "./planner/providers/outlook";
 import type { CalendarProvider } from "./planner/providers/types";
 import { createApnsSender } from "./push/apns-sender";
 import { createFcmSender } from "./push/fcm-sender";
 import type { PushSender } from "./push/types";
+import { createTranscriber, type Transcriber } from "./transcription/transcriber";
 
 /** External systems. An adapter is undefined when its configuration group is not set. */
 export interface ServerAdapters {

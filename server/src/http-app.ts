@@ -22,7 +22,6 @@ import { createMemberRoutes } from "./groups/routes";
 import { createInvitePageRoutes } from "./invite-links/page-routes";
 import { createInviteLinkRoutes } from "./invite-links/routes";
 import { createMediaRoutes, createPlaybackRoutes } from "./media/routes";
-import { createChatMeetingRoutes } from "./meetings/chat-meetings";
 import { createMeetingPageRoutes, createMeetingRoutes } from "./meetings/routes";
 import { createMessageRoutes } from "./messages/routes";
 import { createReadinessRoutes } from "./operations/routes";
@@ -92,7 +91,6 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 	app.use(createInviteLinkRoutes(context));
 	app.use(createMessageRoutes(context));
 	app.use(createScheduledMessageRoutes(context));
-	app.use(createChatMeetingRoutes(context));
 	app.use(createAvailabilityRoutes(context));
 
 	app.use((request) => {

@@ -1,5 +1,5 @@
 import type { SharedAgenda, SharedMessage } from "@tern/protocol/assistant";
-import { listZonedDates } from "@tern/server/planner/zoned-time";
+import { listZonedDates } from "@tern/server/core/zoned-time";
 import dayjs from "dayjs";
 import { upperFirst } from "es-toolkit";
 import { type ChatMessage, createExcerpt, parseDataBlock, parsePrompt, STAND_IN_NOTICE } from "./fake-model-replies";

@@ -1,4 +1,4 @@
-import { type Database, queryRows } from "../core/database";
+import { type Database, queryIds } from "../core/database";
 import { ERASED_MESSAGE_ASSIGNMENTS } from "../messages/change-queries";
 
 /** `$1` is the user's id. Foreign keys cascade to threads, their messages and calendar mappings. */
@@ -49,9 +49,9 @@ export async function markUserErased(database: Database, userId: string, now: Da
 	await database.query("UPDATE users SET erased_at = $2, last_seen_at = NULL WHERE id = $1", [userId, now]);
 }
 
-export async function listUnerasedUserIds(database: Database, deletedBefore: Date): Promise<string[]> {
+export function listUnerasedUserIds(database: Database, deletedBefore: Date): Promise<string[]> {
 	const sql = "SELECT id FROM users WHERE deleted_at <= $1 AND erased_at IS NULL";
-	return (await queryRows<{ id: string }>(database, sql, [deletedBefore])).map(({ id }) => id);
+	return queryIds(database, sql, [deletedBefore]);
 }
 
 export async function closeDirectConversations(database: Database, userId: string): Promise<void> {
@@ -66,8 +66,8 @@ export async function closeDirectConversations(database: Database, userId: strin
  * Erases the user's messages, their forwarded copies, and the user's reactions, votes and group photos.
  * Returns the ids of the changed conversations, whose members get a new `cache_version`.
  */
-export async function eraseConversationContent(database: Database, userId: string): Promise<string[]> {
-	const rows = await queryRows<{ id: string }>(
+export function eraseConversationContent(database: Database, userId: string): Promise<string[]> {
+	return queryIds(
 		database,
 		`WITH RECURSIVE originals AS (
 			SELECT id FROM messages WHERE sender_id = $1 AND kind <> 'system'
@@ -101,5 +101,4 @@ export async function eraseConversationContent(database: Database, userId: strin
 		SELECT id FROM changed_conversations`,
 		[userId],
 	);
-	return rows.map(({ id }) => id);
 }

@@ -1,6 +1,6 @@
 import type { SharedAgenda } from "@tern/protocol/assistant";
+import { formatZonedTime } from "../core/zoned-time";
 import { takeLastWithinTokens } from "../language-model/token-budget";
-import { formatZonedTime } from "../planner/zoned-time";
 
 /** The agenda in the user's local time. Its last items are dropped to fit `maxTokens`, and counted. */
 export function buildAgendaContext(

@@ -2,11 +2,12 @@ import { randomUUID } from "node:crypto";
 import { meetingFieldsSchema } from "@tern/protocol/meetings";
 import { PLAN_RULES } from "@tern/protocol/plans";
 import type { MeetingProposal, TaskProposal } from "@tern/protocol/proposals";
-import { instantSchema, taskFieldsSchema } from "@tern/protocol/tasks";
+import { taskFieldsSchema } from "@tern/protocol/tasks";
+import { instantSchema } from "@tern/protocol/time";
 import type { User } from "@tern/protocol/users";
 import { z } from "zod";
+import { parseZonedTime } from "../core/zoned-time";
 import type { ProposalTools } from "../language-model/language-model";
-import { parseZonedTime } from "../planner/zoned-time";
 
 /** The part of the context that the tool definitions take. */
 export const PROPOSAL_TOOL_TOKENS = 400;

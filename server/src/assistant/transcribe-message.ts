@@ -8,13 +8,12 @@ import { compact } from "es-toolkit";
 import { requireAdapter, type ServerContext } from "../context";
 import { runInTemporaryDirectory } from "../core/temporary-directory";
 import { createUnreadableMediaError } from "../media/processing/processed-file";
-import { runProgram } from "../media/processing/video";
+import { runOnUpload } from "../media/processing/run-on-upload";
 import { getStorageKey } from "../media/storage/keys";
 import { requireVisibleMessage } from "../messages/queries";
 import { reserveReply, settleReservation } from "./quota";
 import { requireConsent } from "./replies";
 
-const VOICE_FORMATS = "mov,aac,mp3,wav,ogg,matroska";
 /** About 10 MB of WAV. Hosts commonly refuse more than 25 MB. */
 const PART_SECONDS = 300;
 
@@ -30,7 +29,7 @@ async function extractAudioParts({ adapters }: ServerContext, mediaId: string, d
 		["-map_metadata", "-1", "-bitexact"],
 		["-f", "segment", "-segment_time", String(PART_SECONDS), join(directory, "part-%02d.wav")],
 	];
-	await runProgram("ffmpeg", inputPath, options, VOICE_FORMATS).catch((error) => {
+	await runOnUpload("ffmpeg", "voice", inputPath, options).catch((error) => {
 		throw error instanceof ApiError ? error : createUnreadableMediaError("cannot be decoded as audio");
 	});
 	const fileNames = (await readdir(directory)).filter((fileName) => fileName.endsWith(".wav"));

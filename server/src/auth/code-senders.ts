@@ -1,5 +1,6 @@
 import { createTransport } from "nodemailer";
 import type { ServerConfig } from "../config";
+import { requireSuccess } from "../core/external-response";
 
 const SEND_TIMEOUT_MS = 10_000;
 
@@ -43,11 +44,7 @@ export function createSmsCodeSender({
 				body: JSON.stringify({ to: recipient, text: formatCodeText(code) }),
 				signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
 			});
-			if (!response.ok) {
-				throw Object.assign(new Error(`SMS gateway responded with status=${response.status}`), {
-					code: response.status,
-				});
-			}
+			requireSuccess(response, "SMS gateway");
 		},
 	};
 }

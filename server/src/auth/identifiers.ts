@@ -1,5 +1,5 @@
 import type { ConfirmIdentifierInput, RequestIdentifierCodeInput } from "@tern/protocol/auth";
-import { ApiError, createFieldError } from "@tern/protocol/errors";
+import { type ApiError, createFieldError } from "@tern/protocol/errors";
 import { getPhoneRegionCode, type Identifier } from "@tern/protocol/identifiers";
 import type { User } from "@tern/protocol/users";
 import type { ServerContext } from "../context";
@@ -11,8 +11,7 @@ import { requirePassword } from "./passwords";
 import { consumeCodeBudget, redeemCode, requireIdentifier, sendCode } from "./verification-codes";
 
 function createIdentifierTakenError(): ApiError {
-	const message = "belongs to another account";
-	return new ApiError("identifier_taken", `identifier ${message}`, { fields: { identifier: message } });
+	return createFieldError("identifier", "belongs to another account", "identifier_taken");
 }
 
 /** Throws `identifier_taken` when an account other than `userId` has `identifier`. */

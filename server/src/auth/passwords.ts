@@ -1,4 +1,4 @@
-import { ApiError } from "@tern/protocol/errors";
+import { ApiError, createFieldError } from "@tern/protocol/errors";
 import { ACCOUNT_LOCK_SECONDS, MAX_PASSWORD_ATTEMPTS } from "@tern/protocol/limits";
 import argon2 from "argon2";
 import type { ServerContext } from "../context";
@@ -34,7 +34,7 @@ export async function verifyPassword(context: ServerContext, userId: string, pas
 /** For a signed-in user who confirms a sensitive change. */
 export async function requirePassword(context: ServerContext, userId: string, password: string): Promise<void> {
 	if (!(await verifyPassword(context, userId, password))) {
-		throw new ApiError("wrong_password", "password is wrong", { fields: { password: "is wrong" } });
+		throw createFieldError("password", "is wrong", "wrong_password");
 	}
 }
 

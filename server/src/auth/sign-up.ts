@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
 import type { AuthResponse, IdentifierInput, SignUpInput } from "@tern/protocol/auth";
-import { ApiError } from "@tern/protocol/errors";
+import { createFieldError } from "@tern/protocol/errors";
 import { getPhoneRegionCode } from "@tern/protocol/identifiers";
 import type { ServerContext } from "../context";
 import { insertAccount } from "./account-queries";
@@ -24,10 +24,7 @@ export async function signUp(context: ServerContext, input: SignUpInput): Promis
 	const identifier = requireIdentifier(input);
 	if (identifier.kind === "phone") {
 		if (!input.verificationCode) {
-			const message = "is required for a phone number";
-			throw new ApiError("verification_required", `verificationCode ${message}`, {
-				fields: { verificationCode: message },
-			});
+			throw createFieldError("verificationCode", "is required for a phone number", "verification_required");
 		}
 		await redeemCode(context, identifier, "signup", input.verificationCode);
 	}

@@ -64,8 +64,6 @@ export async function redeemCode(
 	const storedCode = { identifier: identifier.value, scope, codeHash: hashCode(context, code) };
 	if (!(await recordCodeAttempt(context.database, storedCode, MAX_CODE_ATTEMPTS, context.clock.now()))) {
 		const message = `is wrong, expired, used or past maxAttempts=${MAX_CODE_ATTEMPTS}`;
-		throw new ApiError("invalid_verification_code", `verificationCode ${message}`, {
-			fields: { verificationCode: message },
-		});
+		throw createFieldError("verificationCode", message, "invalid_verification_code");
 	}
 }

@@ -3,8 +3,8 @@ import { type FindSlotsInput, SLOT_SEARCH_DAYS, type SlotSuggestions } from "@te
 import { range, uniq } from "es-toolkit";
 import type { ServerContext } from "../context";
 import { addSeconds } from "../core/clock";
+import { listZonedDates, parseZonedTime } from "../core/zoned-time";
 import { listAgendaEntries } from "../planner/agenda";
-import { listZonedDates, parseZonedTime } from "../planner/zoned-time";
 import { getUser } from "../users/queries";
 import { listSharingUsers } from "./queries";
 

@@ -5,10 +5,11 @@ import { requireOwnMedia } from "../media/access";
 import { requestMediaCleanup } from "../media/cleanup";
 import { broadcastMemberChange } from "../memberships/broadcasts";
 import { requireAdmin } from "../memberships/queries";
+import { updateConversationAvatar, updateUserAvatar } from "./queries";
 
 export async function setUserAvatar(context: ServerContext, userId: string, mediaId: string | null): Promise<void> {
 	if (mediaId) await requireOwnMedia(context, userId, mediaId, "image");
-	await context.database.query("UPDATE users SET avatar_media_id = $2 WHERE id = $1", [userId, mediaId]);
+	await updateUserAvatar(context.database, userId, mediaId);
 	context.io.to(getUserRoom(userId)).emit("user:update");
 	await broadcastMemberChange(context, userId);
 	await requestMediaCleanup(context);
@@ -22,10 +23,7 @@ export async function setConversationAvatar(
 ): Promise<void> {
 	await requireAdmin(context.database, actorId, conversationId);
 	if (mediaId) await requireOwnMedia(context, actorId, mediaId, "image");
-	await context.database.query("UPDATE conversations SET avatar_media_id = $2 WHERE id = $1", [
-		conversationId,
-		mediaId,
-	]);
+	await updateConversationAvatar(context.database, conversationId, mediaId);
 	await broadcastConversationChange(context, conversationId, []);
 	await requestMediaCleanup(context);
 }

@@ -12,7 +12,7 @@ export async function redeemReceipt(
 	userId: string,
 	{ store, receipt }: ReceiptInput,
 ): Promise<Subscription> {
-	await context.rateLimiter.consumePoints("receiptsPerUser", userId);
+	await context.rateLimiter.consumePoints("storeReceiptsPerUser", userId);
 	const externalId = await callStore(context, store, (verifier) => verifier.parseReceipt(receipt));
 	const isKnown = await syncSubscription(context, { store, externalId }, userId);
 	if (!isKnown) throw new ApiError("invalid_receipt", `store "${store}" has no subscription for the receipt`);

@@ -1,9 +1,9 @@
-import { ApiError, createFieldError } from "@tern/protocol/errors";
+import { createFieldError } from "@tern/protocol/errors";
 import type { ServerContext } from "../context";
 import { getUserRoom } from "../core/rooms";
 import { broadcastPresence } from "../presence/presence";
 import { listVisibleLastSeen } from "../presence/queries";
-import { findProfile } from "../users/queries";
+import { requireProfile } from "../users/queries";
 import { deleteBlock, insertBlock } from "./queries";
 
 /** Sends nothing when the viewer saw no presence, because the event would only reveal the block. */
@@ -15,8 +15,7 @@ async function hidePresence({ database, io }: ServerContext, userId: string, vie
 
 export async function blockUser(context: ServerContext, blockerId: string, blockedId: string): Promise<void> {
 	if (blockedId === blockerId) throw createFieldError("userId", "must name a user other than the caller");
-	if (!(await findProfile(context.database, blockedId)))
-		throw new ApiError("not_found", `userId=${blockedId} does not exist`);
+	await requireProfile(context.database, blockedId);
 
 	await hidePresence(context, blockerId, blockedId);
 	await hidePresence(context, blockedId, blockerId);

@@ -13,7 +13,7 @@ import { admitDevice, type RoomTransaction, runRoomTransaction } from "../media-
 import type { Device } from "../media-rooms/queries";
 import { createRoomAccess } from "../media-rooms/room-access";
 import { findMembership, requireUnblockedMembership } from "../memberships/queries";
-import { findProfile } from "../users/queries";
+import { requireProfile } from "../users/queries";
 import { applyCallChange, changeCall } from "./change-call";
 import { leaveOtherCalls } from "./leave-call";
 import { listMemberIdsToRing, markJoined, markRinging } from "./participant-queries";
@@ -80,8 +80,7 @@ export async function addParticipant(
 	userId: string,
 ): Promise<Call> {
 	const { conversationId, groupTitle } = await requireVisibleCall(context.database, inviterId, callId);
-	if (!(await findProfile(context.database, userId)))
-		throw new ApiError("not_found", `userId=${userId} does not exist`);
+	await requireProfile(context.database, userId);
 	if (groupTitle !== null && !(await findMembership(context.database, userId, conversationId)))
 		throw new ApiError("forbidden", `userId=${userId} is not a member of conversationId=${conversationId}`);
 	await requireNotBlocked(context.database, inviterId, [userId]);

@@ -1,21 +1,16 @@
 import { MAX_CALL_PARTICIPANTS, RING_TIMEOUT_SECONDS } from "@tern/protocol/calls";
 import { addSeconds } from "../core/clock";
-import { type Database, queryRows } from "../core/database";
+import { type Database, queryIds } from "../core/database";
 
 /** A group too large for one call rings nobody: its members join from the chat, or are added one by one. */
-export async function listMemberIdsToRing(
-	database: Database,
-	conversationId: string,
-	callerId: string,
-): Promise<string[]> {
-	const rows = await queryRows<{ id: string }>(
+export function listMemberIdsToRing(database: Database, conversationId: string, callerId: string): Promise<string[]> {
+	return queryIds(
 		database,
 		`SELECT user_id AS id FROM memberships JOIN conversations ON conversations.id = conversation_id
 		WHERE conversation_id = $1 AND user_id <> $2 AND NOT is_blocked($2, user_id) AND (type = 'direct' OR NOT muted)
 			AND (SELECT count(*) FROM memberships WHERE conversation_id = $1) <= $3`,
 		[conversationId, callerId, MAX_CALL_PARTICIPANTS],
 	);
-	return rows.map((row) => row.id);
 }
 
 /** A user who is in any media room, or is being rung for another call, is recorded as busy instead. */
@@ -75,11 +70,10 @@ export async function expireRings(database: Database, callId: string, now: Date)
 }
 
 /** The participants who have blocked, or are blocked by, the user who rang them. */
-export async function listBlockedInviteeIds(database: Database, callId: string): Promise<string[]> {
-	const rows = await queryRows<{ id: string }>(
+export function listBlockedInviteeIds(database: Database, callId: string): Promise<string[]> {
+	return queryIds(
 		database,
 		"SELECT user_id AS id FROM call_participants WHERE call_id = $1 AND is_blocked(user_id, inviter_id)",
 		[callId],
 	);
-	return rows.map((row) => row.id);
 }

@@ -1,7 +1,7 @@
 import type { Call, CallPage, CallState, StartCallInput } from "@tern/protocol/calls";
 import { ApiError } from "@tern/protocol/errors";
 import { type Database, queryOptionalRow, queryRow, queryRows } from "../core/database";
-import { PROFILE_COLUMNS } from "../users/queries";
+import { PROFILE_JSON } from "../users/queries";
 
 const CALL_PAGE_SIZE = 50;
 
@@ -19,7 +19,7 @@ const CALL_COLUMNS = `
 	(
 		SELECT coalesce(json_agg(participant), '[]') FROM (
 			SELECT
-				(SELECT to_json(profile) FROM (SELECT ${PROFILE_COLUMNS} FROM users WHERE users.id = user_id) profile) AS "user",
+				${PROFILE_JSON} AS "user",
 				state,
 				inviter_id AS "inviterId",
 				format_timestamp(joined_at) AS "joinedAt",

@@ -1,18 +1,17 @@
 import type { Conversation, CreateConversationInput, CreateGroupInput } from "@tern/protocol/conversations";
-import { ApiError, createFieldError } from "@tern/protocol/errors";
+import { createFieldError } from "@tern/protocol/errors";
 import type { ServerContext } from "../context";
 import { runTransaction } from "../core/database";
 import { admitMembers, requireAddableUsers } from "../memberships/admission";
 import { updateRole } from "../memberships/member-queries";
 import { addUsersToRoom } from "../memberships/socket-rooms";
-import { findProfile } from "../users/queries";
+import { requireProfile } from "../users/queries";
 import { insertConversation, requireConversation, upsertDirectConversation } from "./queries";
 import { broadcastConversationChange, insertSystemMessage } from "./system-messages";
 
 async function createDirectConversation(context: ServerContext, userId: string, peerId: string): Promise<string> {
 	if (peerId === userId) throw createFieldError("memberIds", "must name a user other than the caller");
-	if (!(await findProfile(context.database, peerId)))
-		throw new ApiError("not_found", `memberIds: userId=${peerId} does not exist`);
+	await requireProfile(context.database, peerId);
 
 	const conversationId = await upsertDirectConversation(context.database, userId, peerId, context.clock.now());
 	addUsersToRoom(context, conversationId, [userId, peerId]);

@@ -3,7 +3,7 @@ import type { ServerContext } from "../context";
 import { runTransaction } from "../core/database";
 import { getUserRoom } from "../core/rooms";
 import { requireMembership } from "../memberships/queries";
-import { closeRoom } from "../memberships/socket-rooms";
+import { closeConversationRoom } from "../memberships/socket-rooms";
 import { clearDirectConversation, deleteConversationRow, lockConversation } from "./queries";
 
 /** Deletes a group or channel for everyone, and a direct conversation for the caller only. */
@@ -22,5 +22,5 @@ export async function deleteConversation(
 	});
 
 	if (type === "direct") context.io.to(getUserRoom(userId)).emit("conversation:remove", { conversationId });
-	else closeRoom(context, conversationId);
+	else closeConversationRoom(context, conversationId);
 }

@@ -56,6 +56,11 @@ export async function queryRows<Row extends pg.QueryResultRow>(
 	return rows;
 }
 
+/** Returns the column `id` of each row. */
+export async function queryIds(database: Database, sql: string, values: unknown[]): Promise<string[]> {
+	return (await queryRows<{ id: string }>(database, sql, values)).map((row) => row.id);
+}
+
 export async function queryOptionalRow<Row extends pg.QueryResultRow>(
 	database: Database,
 	sql: string,

@@ -1,10 +1,12 @@
 import type { KeyObject } from "node:crypto";
 import { SignJWT } from "jose";
 import { z } from "zod";
+import { requireSuccess } from "./external-response";
+import { createTokenCache, type TokenCache } from "./token-cache";
 
 const REQUEST_TIMEOUT_MS = 10_000;
 /** Google's access tokens last an hour. */
-export const GOOGLE_TOKEN_LIFETIME_MS = 50 * 60_000;
+const TOKEN_LIFETIME_MS = 50 * 60_000;
 
 const tokenResponseSchema = z.object({ access_token: z.string() });
 
@@ -15,7 +17,7 @@ interface ServiceAccount {
 }
 
 /** Exchanges a service account's signed assertion for an access token with `scope`. */
-export async function fetchGoogleAccessToken(account: ServiceAccount, scope: string): Promise<string> {
+async function fetchAccessToken(account: ServiceAccount, scope: string): Promise<string> {
 	const assertion = await new SignJWT({ iss: account.clientEmail, aud: account.tokenUrl, scope })
 		.setProtectedHeader({ alg: "RS256", typ: "JWT" })
 		.setIssuedAt()
@@ -26,9 +28,10 @@ export async function fetchGoogleAccessToken(account: ServiceAccount, scope: str
 		body: new URLSearchParams({ grant_type: "urn:ietf:params:oauth:grant-type:jwt-bearer", assertion }),
 		signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
 	});
-	if (!response.ok) {
-		const message = `tokenUrl=${account.tokenUrl} responded with status=${response.status}`;
-		throw Object.assign(new Error(message), { code: response.status });
-	}
+	requireSuccess(response, "Google token endpoint");
 	return tokenResponseSchema.parse(await response.json()).access_token;
+}
+
+export function createGoogleTokenCache(account: ServiceAccount, scope: string): TokenCache {
+	return createTokenCache(TOKEN_LIFETIME_MS, () => fetchAccessToken(account, scope));
 }

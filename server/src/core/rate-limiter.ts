@@ -22,7 +22,7 @@ const RATE_LIMITS = {
 	searchesPerUser: { points: 180, duration: MINUTE, isDurable: false },
 	socketEventsPerUser: { points: 1_000, duration: 10, isDurable: false },
 	groupsPerUser: { points: 200, duration: HOUR, isDurable: false },
-	receiptsPerUser: { points: 30, duration: MINUTE, isDurable: false },
+	storeReceiptsPerUser: { points: 30, duration: MINUTE, isDurable: false },
 	teamInvitationsPerUser: { points: 600, duration: HOUR, isDurable: false },
 	reportsPerUser: { points: 100, duration: HOUR, isDurable: false },
 	exportsPerUser: { points: 10, duration: HOUR, isDurable: false },

@@ -3,7 +3,7 @@ import type { ServerContext } from "../context";
 import { deleteConversationRow, lockConversation } from "../conversations/queries";
 import { type Database, runTransaction } from "../core/database";
 import { listMemberships, requireMembership } from "../memberships/queries";
-import { closeRoom, removeUserFromRoom } from "../memberships/socket-rooms";
+import { closeConversationRoom, removeUserFromRoom } from "../memberships/socket-rooms";
 import { announceMemberChange, type MemberChange, recordMemberEvent } from "./member-events";
 import { transferOwnership } from "./ownership";
 import { deleteMembership, findSuccessorId } from "./queries";
@@ -37,7 +37,7 @@ export async function leaveConversation(context: ServerContext, userId: string, 
 	const result = await runTransaction(context.database, (transaction) =>
 		endMembership(transaction, userId, conversationId, context.clock.now()),
 	);
-	if (result === "conversation_deleted") return closeRoom(context, conversationId);
+	if (result === "conversation_deleted") return closeConversationRoom(context, conversationId);
 	removeUserFromRoom(context, conversationId, userId);
 	await announceMemberChange(context, result);
 }

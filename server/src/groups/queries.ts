@@ -2,7 +2,7 @@ import { MAX_GROUP_MEMBERS } from "@tern/protocol/conversations";
 import type { Member } from "@tern/protocol/members";
 import { foldMessageText } from "@tern/protocol/search";
 import { normalizeUsername } from "@tern/protocol/users";
-import { type Database, queryOptionalRow, queryRows } from "../core/database";
+import { type Database, queryIds, queryOptionalRow, queryRows } from "../core/database";
 import type { Membership } from "../memberships/queries";
 import { PROFILE_COLUMNS } from "../users/queries";
 
@@ -19,13 +19,12 @@ export function listMembers(database: Database, viewer: Membership, query: strin
 }
 
 /** Includes the owner. */
-export async function listAdminIds(database: Database, conversationId: string): Promise<string[]> {
-	const rows = await queryRows<{ id: string }>(
+export function listAdminIds(database: Database, conversationId: string): Promise<string[]> {
+	return queryIds(
 		database,
 		"SELECT user_id AS id FROM memberships WHERE conversation_id = $1 AND role IN ('owner', 'admin')",
 		[conversationId],
 	);
-	return rows.map((row) => row.id);
 }
 
 /** Returns the longest-standing admin, else the longest-standing member. A subscriber never inherits a channel. */

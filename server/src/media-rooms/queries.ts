@@ -1,6 +1,6 @@
 import type { MediaState, RoomParticipant } from "@tern/protocol/media-rooms";
 import { type Database, queryOptionalRow, queryRows } from "../core/database";
-import { PROFILE_COLUMNS } from "../users/queries";
+import { PROFILE_JSON } from "../users/queries";
 import type { MediaRoom } from "./sfu-client";
 
 /** One signed-in device. */
@@ -18,7 +18,7 @@ const MEMBER_COLUMNS = `
 	user_id AS "userId", session_id AS "sessionId", feed_id AS "feedId", json_build_object('id', id, 'sfuUrl', sfu_url) AS room`;
 
 const PARTICIPANT_COLUMNS = `
-	(SELECT to_json(profile) FROM (SELECT ${PROFILE_COLUMNS} FROM users WHERE users.id = user_id) profile) AS "user",
+	${PROFILE_JSON} AS "user",
 	CASE WHEN is_publishing THEN feed_id END AS "feedId",
 	is_muted AS "isMuted",
 	is_camera_on AS "isCameraOn"`;

@@ -1,35 +1,32 @@
 import type { InvitationResponse } from "@tern/protocol/meetings";
-import { type Database, queryRows } from "../core/database";
-
-async function queryUserIds(database: Database, sql: string, meetingId: string): Promise<string[]> {
-	const rows = await queryRows<{ user_id: string }>(database, sql, [meetingId]);
-	return rows.map((row) => row.user_id);
-}
+import type { UserProfile } from "@tern/protocol/users";
+import { type Database, queryIds, queryRows } from "../core/database";
+import { PROFILE_COLUMNS } from "../users/queries";
 
 /** Includes those who are waiting or were denied. */
 export function listMemberIds(database: Database, meetingId: string): Promise<string[]> {
-	return queryUserIds(database, "SELECT user_id FROM meeting_members WHERE meeting_id = $1", meetingId);
+	return queryIds(database, "SELECT user_id AS id FROM meeting_members WHERE meeting_id = $1", [meetingId]);
 }
 
 export function listParticipantIds(database: Database, meetingId: string): Promise<string[]> {
-	return queryUserIds(database, "SELECT user_id FROM media_room_members WHERE room_id = $1", meetingId);
+	return queryIds(database, "SELECT user_id AS id FROM media_room_members WHERE room_id = $1", [meetingId]);
 }
 
 /** Participants who have lost access because they and the host have blocked each other. */
 export function listBlockedParticipantIds(database: Database, meetingId: string): Promise<string[]> {
-	return queryUserIds(
+	return queryIds(
 		database,
-		"SELECT user_id FROM media_room_members WHERE room_id = $1 EXCEPT SELECT user_id FROM meeting_viewers WHERE meeting_id = $1",
-		meetingId,
+		"SELECT user_id AS id FROM media_room_members WHERE room_id = $1 EXCEPT SELECT user_id FROM meeting_viewers WHERE meeting_id = $1",
+		[meetingId],
 	);
 }
 
 /** The host, and the invitees who have not declined. */
 export function listExpectedUserIds(database: Database, meetingId: string): Promise<string[]> {
-	return queryUserIds(
+	return queryIds(
 		database,
-		"SELECT user_id FROM meeting_viewers WHERE meeting_id = $1 AND role <> 'guest' AND response <> 'declined'",
-		meetingId,
+		"SELECT user_id AS id FROM meeting_viewers WHERE meeting_id = $1 AND role <> 'guest' AND response <> 'declined'",
+		[meetingId],
 	);
 }
 
@@ -78,5 +75,20 @@ export async function deleteMember(database: Database, meetingId: string, userId
 		`WITH items AS (UPDATE meeting_action_items SET owner_id = NULL WHERE meeting_id = $1 AND owner_id = $2)
 		DELETE FROM meeting_members WHERE meeting_id = $1 AND user_id = $2`,
 		[meetingId, userId],
+	);
+}
+
+/** The other members whom `hostId` may invite, longest-standing first. */
+export function listInvitableMembers(
+	database: Database,
+	hostId: string,
+	conversationId: string,
+): Promise<UserProfile[]> {
+	return queryRows(
+		database,
+		`SELECT ${PROFILE_COLUMNS} FROM memberships JOIN users ON users.id = user_id
+		WHERE conversation_id = $2 AND user_id <> $1 AND deleted_at IS NULL AND NOT is_blocked($1, user_id)
+		ORDER BY joined_at, display_name`,
+		[hostId, conversationId],
 	);
 }

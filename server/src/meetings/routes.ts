@@ -9,7 +9,9 @@ import { Router } from "express";
 import type { ServerContext } from "../context";
 import { parseIdParameter } from "../core/http";
 import { renderLandingPage } from "../pages/landing-page";
+import { requireMeetingChat } from "./chat-meetings";
 import { deleteMeeting } from "./delete-meeting";
+import { listInvitableMembers } from "./member-queries";
 import { retryProcessing } from "./retry-processing";
 import { createLobbyRoutes, createRoomRoutes } from "./room/routes";
 import { cancelMeeting, createMeeting, respondToInvitation, updateMeeting } from "./schedule-meeting";
@@ -63,6 +65,12 @@ export function createMeetingRoutes(context: ServerContext): Router {
 	router.delete("/meetings/:id", async (request, response) => {
 		await deleteMeeting(context, request.userId, parseIdParameter(request));
 		response.sendStatus(204);
+	});
+
+	router.get("/conversations/:id/invitees", async (request, response) => {
+		const conversationId = parseIdParameter(request);
+		await requireMeetingChat(database, request.userId, conversationId);
+		response.json({ invitees: await listInvitableMembers(database, request.userId, conversationId) });
 	});
 
 	return router.use(createLobbyRoutes(context), createRoomRoutes(context));

@@ -2,7 +2,7 @@ import type { MeetingEntry, TimeRange } from "@tern/protocol/agenda";
 import { ApiError } from "@tern/protocol/errors";
 import type { ListMeetingsInput, Meeting, MeetingPage, MeetingResults } from "@tern/protocol/meetings";
 import { type Database, queryOptionalRow, queryRows } from "../core/database";
-import { PROFILE_COLUMNS } from "../users/queries";
+import { PROFILE_JSON } from "../users/queries";
 import { MEETING_COLUMNS } from "./queries";
 
 const PAGE_SIZE = 30;
@@ -17,8 +17,6 @@ const HIDDEN_RESULTS: MeetingResults = {
 	actionItems: [],
 };
 
-const MEMBER_PROFILE = `(SELECT to_json(profile) FROM (SELECT ${PROFILE_COLUMNS} FROM users WHERE users.id = member.user_id) profile)`;
-
 /** The meetings of the viewer `$1`. */
 const SELECT_MEETINGS = `
 	SELECT ${MEETING_COLUMNS},
@@ -27,11 +25,11 @@ const SELECT_MEETINGS = `
 			SELECT user_id FROM meeting_viewers WHERE meeting_id = meetings.id AND role = 'invitee' ORDER BY sequence
 		) AS "inviteeIds",
 		ARRAY(
-			SELECT json_build_object('user', ${MEMBER_PROFILE}, 'role', role, 'response', response, 'hasJoined', has_joined)
+			SELECT json_build_object('user', ${PROFILE_JSON}, 'role', role, 'response', response, 'hasJoined', has_joined)
 			FROM meeting_viewers member WHERE meeting_id = meetings.id ORDER BY sequence
 		) AS members,
 		ARRAY(
-			SELECT ${MEMBER_PROFILE} FROM meeting_members member
+			SELECT ${PROFILE_JSON} FROM meeting_members member
 			WHERE meeting_id = meetings.id AND admission = 'waiting' AND host_id = $1 AND NOT is_blocked(host_id, user_id)
 			ORDER BY sequence
 		) AS "waitingUsers",

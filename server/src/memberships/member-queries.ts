@@ -1,5 +1,5 @@
 import type { MemberRole } from "@tern/protocol/conversations";
-import { type Database, queryRow, queryRows } from "../core/database";
+import { type Database, queryIds, queryRow, queryRows } from "../core/database";
 
 /** Returns the existing users among `userIds`, and whether each lets `actorId` add them to a group or channel. */
 export function listCandidates(
@@ -25,14 +25,14 @@ export function listCandidates(
 }
 
 /** Skips current members. A group's earlier messages stay hidden, and a channel's count as read. */
-export async function insertMembers(
+export function insertMembers(
 	database: Database,
 	conversationId: string,
 	userIds: string[],
 	role: MemberRole,
 	now: Date,
 ): Promise<string[]> {
-	const rows = await queryRows<{ id: string }>(
+	return queryIds(
 		database,
 		`WITH lifted_removals AS (DELETE FROM removed_members WHERE conversation_id = $1 AND user_id = ANY($2))
 		INSERT INTO memberships (
@@ -47,7 +47,6 @@ export async function insertMembers(
 		RETURNING user_id AS id`,
 		[conversationId, userIds, role, now],
 	);
-	return rows.map((row) => row.id);
 }
 
 export async function countMembers(database: Database, conversationId: string): Promise<number> {

@@ -67,7 +67,7 @@ export function removeUserFromRoom({ io }: ServerContext, conversationId: string
 }
 
 /** Call after committing a conversation's deletion. Every member's devices erase it. */
-export function closeRoom({ io }: ServerContext, conversationId: string): void {
+export function closeConversationRoom({ io }: ServerContext, conversationId: string): void {
 	const room = getConversationRoom(conversationId);
 	io.to(room).emit("conversation:remove", { conversationId });
 	io.in(room).socketsLeave(room);

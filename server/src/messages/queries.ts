@@ -1,7 +1,7 @@
 import { ApiError } from "@tern/protocol/errors";
 import { MESSAGE_PAGE_SIZE } from "@tern/protocol/limits";
 import type { ListMessagesInput, Message, MessagePage, SyncMessagesInput, SyncPage } from "@tern/protocol/messages";
-import { type Database, queryOptionalRow, queryRows } from "../core/database";
+import { type Database, queryIds, queryOptionalRow, queryRows } from "../core/database";
 import { SELECT_MEDIA } from "../media/queries";
 import { createNotMemberError } from "../memberships/queries";
 
@@ -127,8 +127,8 @@ export function findBroadcastMessage(database: Database, now: Date, messageId: s
 }
 
 /** Returns the members who may not see `message`: they joined after it, deleted it for themselves or just left. */
-export async function listExcludedMemberIds(database: Database, now: Date, message: Message): Promise<string[]> {
-	const rows = await queryRows<{ id: string }>(
+export function listExcludedMemberIds(database: Database, now: Date, message: Message): Promise<string[]> {
+	return queryIds(
 		database,
 		`SELECT user_id AS id FROM memberships member
 		WHERE conversation_id = $1 AND NOT EXISTS (SELECT FROM visible_messages(member.user_id, $3) WHERE id = $2)
@@ -136,7 +136,6 @@ export async function listExcludedMemberIds(database: Database, now: Date, messa
 		SELECT unnest(get_recent_departures(departed_user_ids, last_departure_at)) FROM conversations WHERE id = $1`,
 		[message.conversationId, message.id, now],
 	);
-	return rows.map((row) => row.id);
 }
 
 /** `hasMore` refers to newer messages when `afterSequence` is given, otherwise to older ones. */

@@ -1,6 +1,6 @@
 import type { ConversationType } from "@tern/protocol/conversations";
 import type { MessageKind } from "@tern/protocol/messages";
-import { type Database, queryRows } from "../core/database";
+import { type Database, queryIds, queryRows } from "../core/database";
 
 export interface Recipient {
 	conversationId: string;
@@ -85,8 +85,8 @@ export function listUnreadMessages(
 }
 
 /** Returns the members who may still have a notification for the message. */
-export async function listNotifiedUserIds(database: Database, messageId: string): Promise<string[]> {
-	const rows = await queryRows<{ id: string }>(
+export function listNotifiedUserIds(database: Database, messageId: string): Promise<string[]> {
+	return queryIds(
 		database,
 		`SELECT user_id AS id
 		FROM messages
@@ -96,5 +96,4 @@ export async function listNotifiedUserIds(database: Database, messageId: string)
 			AND (NOT muted OR conversations.type = 'group')`,
 		[messageId],
 	);
-	return rows.map(({ id }) => id);
 }

@@ -1,4 +1,4 @@
-import { type Database, queryRow, queryRows } from "../core/database";
+import { type Database, queryIds, queryRow, queryRows } from "../core/database";
 
 export interface LastSeen {
 	userId: string;
@@ -14,13 +14,8 @@ const PRESENCE_PAIRS = `memberships author
 	JOIN memberships viewer ON viewer.conversation_id = author.conversation_id AND viewer.user_id <> author.user_id
 		AND NOT EXISTS (SELECT FROM blocked_conversations WHERE id = author.conversation_id)`;
 
-export async function listPresenceViewerIds(database: Database, userId: string): Promise<string[]> {
-	const rows = await queryRows<{ id: string }>(
-		database,
-		`SELECT viewer.user_id AS id FROM ${PRESENCE_PAIRS} WHERE author.user_id = $1`,
-		[userId],
-	);
-	return rows.map((row) => row.id);
+export function listPresenceViewerIds(database: Database, userId: string): Promise<string[]> {
+	return queryIds(database, `SELECT viewer.user_id AS id FROM ${PRESENCE_PAIRS} WHERE author.user_id = $1`, [userId]);
 }
 
 export function listVisibleLastSeen(database: Database, viewerId: string): Promise<LastSeen[]> {

@@ -4,7 +4,7 @@ import { type ClientHttp2Session, connect, type OutgoingHttpHeaders } from "node
 import { text } from "node:stream/consumers";
 import { SignJWT } from "jose";
 import type { ServerConfig } from "../config";
-import { createTokenCache } from "./token-cache";
+import { createTokenCache } from "../core/token-cache";
 import type { PreparedPush, PushResult, PushSender } from "./types";
 
 const REQUEST_TIMEOUT_MS = 10_000;

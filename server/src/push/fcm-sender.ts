@@ -1,8 +1,7 @@
 import { createPrivateKey } from "node:crypto";
 import { z } from "zod";
 import type { ServerConfig } from "../config";
-import { fetchGoogleAccessToken, GOOGLE_TOKEN_LIFETIME_MS } from "../core/google-access-token";
-import { createTokenCache } from "./token-cache";
+import { createGoogleTokenCache } from "../core/google-access-token";
 import type { PreparedPush, PushResult, PushSender } from "./types";
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -22,7 +21,7 @@ function createDataFields(push: PreparedPush): Record<string, string | undefined
 }
 
 function createMessage(token: string, push: PreparedPush): object {
-	const priority = push.type !== "silent" || push.isHighPriority ? "high" : "normal";
+	const priority = push.type === "silent" ? "normal" : "high";
 	return { token, data: createDataFields(push), android: { priority, ttl: `${Math.floor(push.ttlSeconds)}s` } };
 }
 
@@ -42,9 +41,7 @@ export function createFcmSender(config: ServerConfig): PushSender | undefined {
 	if (!config.FCM_PRIVATE_KEY) return undefined;
 	const privateKey = createPrivateKey(config.FCM_PRIVATE_KEY);
 	const account = { tokenUrl: config.FCM_TOKEN_URL, clientEmail: config.FCM_CLIENT_EMAIL, privateKey };
-	const accessTokens = createTokenCache(GOOGLE_TOKEN_LIFETIME_MS, () =>
-		fetchGoogleAccessToken(account, MESSAGING_SCOPE),
-	);
+	const accessTokens = createGoogleTokenCache(account, MESSAGING_SCOPE);
 
 	async function sendMessage(message: object, accessToken: string): Promise<PushResult> {
 		const response = await fetch(`${config.FCM_URL}/v1/projects/${config.FCM_PROJECT_ID}/messages:send`, {

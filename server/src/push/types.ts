@@ -26,8 +26,6 @@ interface CallPush extends ExpiringPush {
 interface SilentPush extends ExpiringPush {
 	type: "silent";
 	data: PushData;
-	/** Wakes an Android phone from Doze. */
-	isHighPriority?: boolean;
 }
 
 export type Push = AlertPush | CallPush | SilentPush;

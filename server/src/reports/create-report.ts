@@ -2,7 +2,7 @@ import { ApiError } from "@tern/protocol/errors";
 import type { CreateReportInput, ReportTarget } from "@tern/protocol/reports";
 import type { ServerContext } from "../context";
 import { findVisibleMessage } from "../messages/queries";
-import { findProfile } from "../users/queries";
+import { requireProfile } from "../users/queries";
 import { insertReport, type ReportEvidence } from "./queries";
 
 async function collectEvidence(
@@ -12,8 +12,7 @@ async function collectEvidence(
 ): Promise<ReportEvidence> {
 	switch (target.targetType) {
 		case "user": {
-			const profile = await findProfile(database, target.userId);
-			if (!profile) throw new ApiError("not_found", `userId=${target.userId} does not exist`);
+			const profile = await requireProfile(database, target.userId);
 			return { reportedUserId: profile.id };
 		}
 		case "message": {

@@ -1,6 +1,6 @@
 import type { ErrorCode } from "@tern/protocol/errors";
 import type { ScheduledFields, ScheduledMessage, ScheduleMessageInput } from "@tern/protocol/scheduled-messages";
-import { type Database, queryOptionalRow, queryRow, queryRows } from "../core/database";
+import { type Database, queryIds, queryOptionalRow, queryRow, queryRows } from "../core/database";
 
 const COLUMNS = `id, sender_id AS "senderId", conversation_id AS "conversationId", client_id AS "clientId", body,
 	reply_to_id AS "replyToId", send_at AS "sendAt", error_code AS "errorCode"`;
@@ -52,9 +52,9 @@ export async function deleteScheduledRow(database: Database, senderId: string, i
 	return rowCount === 1;
 }
 
-export async function listDueIds(database: Database, now: Date): Promise<string[]> {
+export function listDueIds(database: Database, now: Date): Promise<string[]> {
 	const sql = "SELECT id FROM scheduled_messages WHERE send_at <= $1 AND error_code IS NULL ORDER BY send_at, sequence";
-	return (await queryRows<{ id: string }>(database, sql, [now])).map(({ id }) => id);
+	return queryIds(database, sql, [now]);
 }
 
 /** Returns undefined when the message has been sent, refused, cancelled or postponed in the meantime. */

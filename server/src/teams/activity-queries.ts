@@ -1,14 +1,9 @@
 import type { TeamActivityDay } from "@tern/protocol/teams";
-import { type Database, queryRows } from "../core/database";
-import { listZonedDates, parseZonedTime } from "../planner/zoned-time";
+import { type Database, queryIds, queryRows } from "../core/database";
+import { listZonedDates, parseZonedTime } from "../core/zoned-time";
 
-export async function listPaidTeamIds(database: Database): Promise<string[]> {
-	const rows = await queryRows<{ id: string }>(
-		database,
-		"SELECT id FROM teams WHERE count_paid_seats(admin_id) > 0",
-		[],
-	);
-	return rows.map(({ id }) => id);
+export function listPaidTeamIds(database: Database): Promise<string[]> {
+	return queryIds(database, "SELECT id FROM teams WHERE count_paid_seats(admin_id) > 0", []);
 }
 
 /**

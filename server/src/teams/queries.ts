@@ -1,6 +1,6 @@
 import type { Team, TeamInvitation, TeamMember } from "@tern/protocol/teams";
 import type { UserProfile } from "@tern/protocol/users";
-import { type Database, queryOptionalRow, queryRow, queryRows } from "../core/database";
+import { type Database, queryIds, queryOptionalRow, queryRow, queryRows } from "../core/database";
 import { PROFILE_COLUMNS } from "../users/queries";
 
 const TEAM_COLUMNS = `teams.id, name, admin_id AS "adminId", count_paid_seats(admin_id) AS seats`;
@@ -30,8 +30,8 @@ export async function deleteTeamOfAdmin(database: Database, adminId: string): Pr
 }
 
 /** `userIds`, with every member and invitee of their teams. */
-export async function listUserIdsWithTeammates(database: Database, userIds: string[]): Promise<string[]> {
-	const rows = await queryRows<{ id: string }>(
+export function listUserIdsWithTeammates(database: Database, userIds: string[]): Promise<string[]> {
+	return queryIds(
 		database,
 		`WITH team_ids AS (SELECT team_id FROM team_members WHERE user_id = ANY($1))
 		SELECT unnest($1::uuid[]) AS id
@@ -39,7 +39,6 @@ export async function listUserIdsWithTeammates(database: Database, userIds: stri
 		UNION SELECT user_id FROM team_invitations JOIN team_ids USING (team_id)`,
 		[userIds],
 	);
-	return rows.map(({ id }) => id);
 }
 
 export function listTeamMembers(database: Database, teamId: string): Promise<TeamMember[]> {

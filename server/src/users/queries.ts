@@ -1,3 +1,4 @@
+import { ApiError } from "@tern/protocol/errors";
 import type { UpdateUserInput, User, UserProfile } from "@tern/protocol/users";
 import { type Database, queryOptionalRow, queryRow, queryRows } from "../core/database";
 
@@ -5,6 +6,9 @@ const MAX_SEARCH_RESULTS = 20;
 
 /** The columns of a `UserProfile`, from the table `users`. */
 export const PROFILE_COLUMNS = `users.id, users.display_name AS "displayName", users.username, users.avatar_url AS "avatarUrl"`;
+
+/** The `UserProfile` of the enclosing query's `user_id`, as JSON. */
+export const PROFILE_JSON = `(SELECT to_json(profile) FROM (SELECT ${PROFILE_COLUMNS} FROM users WHERE users.id = user_id) profile)`;
 
 const USER_COLUMNS = `${PROFILE_COLUMNS},
 	email,
@@ -31,6 +35,12 @@ export function findProfile(database: Database, userId: string): Promise<UserPro
 	return queryOptionalRow(database, `SELECT ${PROFILE_COLUMNS} FROM users WHERE id = $1 AND deleted_at IS NULL`, [
 		userId,
 	]);
+}
+
+export async function requireProfile(database: Database, userId: string): Promise<UserProfile> {
+	const profile = await findProfile(database, userId);
+	if (!profile) throw new ApiError("not_found", `userId=${userId} does not exist`);
+	return profile;
 }
 
 /** Omits unknown and deleted users. */

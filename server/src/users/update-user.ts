@@ -1,4 +1,4 @@
-import { ApiError } from "@tern/protocol/errors";
+import { createFieldError } from "@tern/protocol/errors";
 import type { UpdateUserInput, User } from "@tern/protocol/users";
 import type { ServerContext } from "../context";
 import { isUniqueViolation } from "../core/database";
@@ -13,8 +13,7 @@ const SHARED_FIELDS: (keyof UpdateUserInput)[] = ["displayName", "username", "re
 export async function updateUser(context: ServerContext, userId: string, changes: UpdateUserInput): Promise<User> {
 	const user = await updateUserRow(context.database, userId, changes).catch((error) => {
 		if (!isUniqueViolation(error)) throw error;
-		const message = "belongs to another account";
-		throw new ApiError("username_taken", `username ${message}`, { fields: { username: message } });
+		throw createFieldError("username", "belongs to another account", "username_taken");
 	});
 	context.io.to(getUserRoom(userId)).emit("user:update");
 	if (SHARED_FIELDS.some((field) => field in changes)) await broadcastMemberChange(context, userId);

@@ -13,6 +13,7 @@ import { ApiError } from "@tern/protocol/errors";
 import { SignJWT } from "jose";
 import { z } from "zod";
 import type { ServerConfig } from "../../config";
+import { requireSuccess } from "../../core/external-response";
 import { type ReceiptVerifier, STORE_TIMEOUT_MS, type StoreSubscription } from "./types";
 
 const STATUSES: Record<Status, SubscriptionStatus> = {
@@ -58,9 +59,7 @@ async function fetchLastTransaction(
 	const body = await response.json().catch(() => undefined);
 	// Other 404 codes are temporary.
 	if (errorResponseSchema.safeParse(body).data?.errorCode === APIError.TRANSACTION_ID_NOT_FOUND) return undefined;
-	if (!response.ok) {
-		throw Object.assign(new Error(`App Store responded with status=${response.status}`), { code: response.status });
-	}
+	requireSuccess(response, "App Store");
 	return statusResponseSchema
 		.parse(body)
 		.data.flatMap(({ lastTransactions }) => lastTransactions)

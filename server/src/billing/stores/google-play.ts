@@ -4,8 +4,8 @@ import { ApiError } from "@tern/protocol/errors";
 import { createRemoteJWKSet, jwtVerify } from "jose";
 import { z } from "zod";
 import type { ServerConfig } from "../../config";
-import { fetchGoogleAccessToken, GOOGLE_TOKEN_LIFETIME_MS } from "../../core/google-access-token";
-import { createTokenCache } from "../../push/token-cache";
+import { requireSuccess } from "../../core/external-response";
+import { createGoogleTokenCache } from "../../core/google-access-token";
 import { type ReceiptVerifier, STORE_TIMEOUT_MS, type StoreSubscription } from "./types";
 
 const PUBLISHER_SCOPE = "https://www.googleapis.com/auth/androidpublisher";
@@ -63,10 +63,6 @@ function convertPurchase(purchase: z.infer<typeof purchaseSchema>, now: Date): S
 	};
 }
 
-function requireSuccess({ ok, status }: Response): void {
-	if (!ok) throw Object.assign(new Error(`Google Play responded with status=${status}`), { code: status });
-}
-
 export function createGooglePlayVerifier(config: ServerConfig): ReceiptVerifier | undefined {
 	if (!config.GOOGLE_PLAY_PRIVATE_KEY) return undefined;
 	const account = {
@@ -74,9 +70,7 @@ export function createGooglePlayVerifier(config: ServerConfig): ReceiptVerifier 
 		clientEmail: config.GOOGLE_PLAY_CLIENT_EMAIL,
 		privateKey: createPrivateKey(config.GOOGLE_PLAY_PRIVATE_KEY),
 	};
-	const accessTokens = createTokenCache(GOOGLE_TOKEN_LIFETIME_MS, () =>
-		fetchGoogleAccessToken(account, PUBLISHER_SCOPE),
-	);
+	const accessTokens = createGoogleTokenCache(account, PUBLISHER_SCOPE);
 	const signingKeys = createRemoteJWKSet(new URL(config.GOOGLE_PLAY_JWKS_URL));
 	const purchasesUrl = `${config.GOOGLE_PLAY_URL}/androidpublisher/v3/applications/${config.GOOGLE_PLAY_PACKAGE_NAME}/purchases`;
 
@@ -116,13 +110,16 @@ export function createGooglePlayVerifier(config: ServerConfig): ReceiptVerifier 
 			const encodedToken = encodeURIComponent(purchaseToken);
 			const response = await sendRequest("GET", `/subscriptionsv2/tokens/${encodedToken}`);
 			if (UNKNOWN_TOKEN_STATUS_CODES.includes(response.status)) return undefined;
-			requireSuccess(response);
+			requireSuccess(response, "Google Play");
 			const purchase = purchaseSchema.parse(await response.json());
 			const subscription = convertPurchase(purchase, now);
 			const isUnacknowledged = purchase.acknowledgementState === "ACKNOWLEDGEMENT_STATE_PENDING";
 			if (!subscription || !isEntitledStatus(subscription.status) || !isUnacknowledged) return subscription;
 			const path = `/subscriptions/${subscription.productId}/tokens/${encodedToken}:acknowledge`;
-			return { ...subscription, acknowledgePurchase: async () => requireSuccess(await sendRequest("POST", path)) };
+			return {
+				...subscription,
+				acknowledgePurchase: async () => requireSuccess(await sendRequest("POST", path), "Google Play"),
+			};
 		},
 	};
 }

@@ -1,4 +1,4 @@
-import { ApiError } from "@tern/protocol/errors";
+import { type ApiError, createFieldError } from "@tern/protocol/errors";
 
 /** A file in the form in which it is stored. */
 export interface ProcessedFile {
@@ -13,5 +13,5 @@ export interface ProcessedFile {
 }
 
 export function createUnreadableMediaError(reason: string): ApiError {
-	return new ApiError("media_unreadable", `file ${reason}`, { fields: { file: reason } });
+	return createFieldError("file", reason, "media_unreadable");
 }

@@ -1,22 +1,9 @@
-import { execFile } from "node:child_process";
 import { join } from "node:path";
-import { promisify } from "node:util";
 import { ApiError } from "@tern/protocol/errors";
-import { MAX_IMAGE_PIXELS } from "@tern/protocol/media";
-import { Semaphore } from "async-mutex";
 import sharp from "sharp";
 import { createThumbnail } from "./image";
 import { createUnreadableMediaError, type ProcessedFile } from "./processed-file";
-
-const PROGRAM_TIMEOUT_MS = 10 * 60_000;
-const programSemaphore = new Semaphore(4);
-
-/** Only self-contained formats: a playlist or concat script could name other files and URLs. */
-const VIDEO_FORMATS = "mov,matroska,avi";
-const INPUT_RESTRICTIONS = [
-	["-protocol_whitelist", "file"],
-	["-max_pixels", String(MAX_IMAGE_PIXELS)],
-].flat();
+import { runOnUpload } from "./run-on-upload";
 
 /** Codecs that phones play are copied. Any other is converted to H.264. */
 const VIDEO_COPY_OPTIONS: Record<string, string[]> = {
@@ -33,29 +20,9 @@ interface ProbeResult {
 	format: { duration: string };
 }
 
-/** Resolves to the program's standard output. */
-export async function runProgram(
-	program: "ffmpeg" | "ffprobe",
-	inputPath: string,
-	options: string[][],
-	inputFormats = VIDEO_FORMATS,
-): Promise<string> {
-	const inputOptions = [...INPUT_RESTRICTIONS, "-format_whitelist", inputFormats, "-i", `file:${inputPath}`];
-	const programArguments = ["-v", "fatal", ...inputOptions, ...options.flat()];
-	try {
-		const { stdout } = await programSemaphore.runExclusive(() =>
-			promisify(execFile)(program, programArguments, { timeout: PROGRAM_TIMEOUT_MS, killSignal: "SIGKILL" }),
-		);
-		return stdout;
-	} catch (error) {
-		if ((error as NodeJS.ErrnoException).code !== "ENOENT") throw error;
-		throw new ApiError("feature_unavailable", `the request needs the program "${program}" on PATH`);
-	}
-}
-
 async function probeVideo(path: string): Promise<ProbeResult> {
 	const options = [["-of", "json", "-show_entries", "stream=codec_type,codec_name:format=duration"]];
-	return JSON.parse(await runProgram("ffprobe", path, options));
+	return JSON.parse(await runOnUpload("ffprobe", "video", path, options));
 }
 
 /** Keeps one video and one audio track. Tags and data tracks, which hold the location, are dropped. */
@@ -64,7 +31,7 @@ async function convertToMp4(inputPath: string, outputPath: string): Promise<void
 	const videoCodec = streams.find((stream) => stream.codec_type === "video")?.codec_name;
 	const audioCodec = streams.find((stream) => stream.codec_type === "audio")?.codec_name;
 	if (!videoCodec) throw createUnreadableMediaError("has no video track");
-	await runProgram("ffmpeg", inputPath, [
+	await runOnUpload("ffmpeg", "video", inputPath, [
 		["-xerror", "-map", "0:v:0", "-map", "0:a:0?", "-map_metadata", "-1", "-map_chapters", "-1"],
 		VIDEO_COPY_OPTIONS[videoCodec] ?? H264_OPTIONS,
 		["-c:a", audioCodec === "aac" ? "copy" : "aac"],
@@ -78,7 +45,7 @@ export async function processVideo(inputPath: string, outputDirectory: string): 
 	try {
 		await convertToMp4(inputPath, path);
 		// ffmpeg rotates the frame, so its dimensions are the displayed ones.
-		await runProgram("ffmpeg", path, [["-frames:v", "1", "-vf", "scale=iw*sar:ih", framePath]]);
+		await runOnUpload("ffmpeg", "video", path, [["-frames:v", "1", "-vf", "scale=iw*sar:ih", framePath]]);
 		const { width, height } = await sharp(framePath).metadata();
 		const durationMs = Math.round(Number((await probeVideo(path)).format.duration) * 1000);
 		const thumbnailPath = await createThumbnail(framePath, outputDirectory);

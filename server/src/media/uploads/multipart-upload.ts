@@ -9,8 +9,8 @@ import busboy, { type Busboy } from "busboy";
 import type { Request } from "express";
 import type { ServerContext } from "../../context";
 import { runInTemporaryDirectory } from "../../core/temporary-directory";
+import { getUser } from "../../users/queries";
 import { storeMediaFile } from "../store-media";
-import { getUploaderPlan } from "./queries";
 
 /** An upper bound for a form's boundaries and text fields. */
 const MAX_FORM_OVERHEAD_BYTES = 16_384;
@@ -62,7 +62,7 @@ function receiveForm(request: Request, filePath: string, plan: Plan): Promise<Re
 export async function receiveMultipartUpload(context: ServerContext, request: Request): Promise<Media> {
 	const ownerId = request.userId;
 	await context.rateLimiter.consumePoints("uploadsPerUser", ownerId);
-	const plan = await getUploaderPlan(context.database, ownerId);
+	const { plan } = await getUser(context.database, ownerId);
 	if (Number(request.get("Content-Length")) > PLAN_RULES[plan].maxFileBytes + MAX_FORM_OVERHEAD_BYTES)
 		throw createFileTooLargeError(plan);
 

@@ -1,5 +1,4 @@
-import type { Plan } from "@tern/protocol/plans";
-import { type Database, queryOptionalRow, queryRow, queryRows } from "../../core/database";
+import { type Database, queryIds, queryOptionalRow } from "../../core/database";
 
 export interface NewUpload {
 	id: string;
@@ -11,10 +10,6 @@ export interface NewUpload {
 export interface UploadRow extends NewUpload {
 	receivedBytes: number;
 	partKeys: string[];
-}
-
-export async function getUploaderPlan(database: Database, userId: string): Promise<Plan> {
-	return (await queryRow<{ plan: Plan }>(database, "SELECT plan FROM users WHERE id = $1", [userId])).plan;
 }
 
 export async function insertUpload(database: Database, upload: NewUpload, now: Date): Promise<void> {
@@ -53,12 +48,10 @@ export async function deleteUploadRow(database: Database, uploadId: string): Pro
 	await database.query("DELETE FROM media_uploads WHERE id = $1", [uploadId]);
 }
 
-export async function listUploadIdsIdleSince(database: Database, time: Date): Promise<string[]> {
-	const rows = await queryRows<{ id: string }>(database, "SELECT id FROM media_uploads WHERE updated_at <= $1", [time]);
-	return rows.map((row) => row.id);
+export function listUploadIdsIdleSince(database: Database, time: Date): Promise<string[]> {
+	return queryIds(database, "SELECT id FROM media_uploads WHERE updated_at <= $1", [time]);
 }
 
-export async function listUploadIdsOfOwner(database: Database, ownerId: string): Promise<string[]> {
-	const rows = await queryRows<{ id: string }>(database, "SELECT id FROM media_uploads WHERE owner_id = $1", [ownerId]);
-	return rows.map((row) => row.id);
+export function listUploadIdsOfOwner(database: Database, ownerId: string): Promise<string[]> {
+	return queryIds(database, "SELECT id FROM media_uploads WHERE owner_id = $1", [ownerId]);
 }

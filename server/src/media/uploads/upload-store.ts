@@ -8,9 +8,10 @@ import { checkFileSize, uploadMetadataSchema } from "@tern/protocol/media";
 import { DataStore, ERRORS, Upload } from "@tus/server";
 import type { ServerContext } from "../../context";
 import { runInTemporaryDirectory } from "../../core/temporary-directory";
+import { getUser } from "../../users/queries";
 import { deleteUpload } from "../cleanup";
 import { getUploadPrefix } from "../storage/keys";
-import { appendUploadPart, findUpload, getUploaderPlan, insertUpload } from "./queries";
+import { appendUploadPart, findUpload, insertUpload } from "./queries";
 
 /** One user's tus uploads, with offsets in PostgreSQL and bytes in `MediaStorage`. */
 export class UploadStore extends DataStore {
@@ -28,7 +29,7 @@ export class UploadStore extends DataStore {
 		const { kind, fileName, waveform } = uploadMetadataSchema.parse(upload.metadata ?? {});
 		const metadata = { kind, fileName, ...(waveform && { waveform: waveform.join() }) };
 		const totalBytes = upload.size ?? 0;
-		checkFileSize(totalBytes, await getUploaderPlan(database, this.ownerId));
+		checkFileSize(totalBytes, (await getUser(database, this.ownerId)).plan);
 		await rateLimiter.consumePoints("uploadsPerUser", this.ownerId);
 		await insertUpload(database, { id: upload.id, ownerId: this.ownerId, metadata, totalBytes }, clock.now());
 		return upload;

@@ -3,8 +3,9 @@ import { stat } from "node:fs/promises";
 import { join } from "node:path";
 import { TRACK_SOURCES, type TrackSource } from "@tern/protocol/media-rooms";
 import { chunk, compact, mapAsync } from "es-toolkit";
+import { runProgram } from "../../core/run-program";
 import { listTrackFileNames } from "../working-files";
-import { formatSeconds, runFfmpeg, runProgram } from "./programs";
+import { formatSeconds, runFfmpeg } from "./ffmpeg";
 
 const CONVERSION_CONCURRENCY = 4;
 const TRACK_FILE_NAME = /-user-(?<feedId>[\da-f-]{36})-\d+-(?:audio|video)-(?<mid>\d+)\.mjr$/;

@@ -1,6 +1,6 @@
 import { FILL_GAPS_FILTER } from "./convert-tracks";
+import { formatSeconds, runFfmpeg } from "./ffmpeg";
 import { FULL_FRAME, type Layer } from "./layout";
-import { formatSeconds, runFfmpeg } from "./programs";
 
 /** One video frame lasts exactly three AAC frames, so segments of whole frames join without drift. */
 export const FRAME_MS = 64;

@@ -9,7 +9,7 @@ import { COMPOSITION_QUEUE, enqueueProcessing, type Processor, SUMMARY_QUEUE } f
 import { findMeetingRow, type MeetingRow } from "../queries";
 import { deleteSegmentFiles, deleteWorkingFiles, downloadSegment } from "../working-files";
 import { composeSegment } from "./compose-segment";
-import { formatSeconds, runFfmpeg } from "./programs";
+import { formatSeconds, runFfmpeg } from "./ffmpeg";
 import { deleteSegments, listClosedSegments, markRecordingFailed, type Segment, saveRecording } from "./queries";
 
 const DOWNLOAD_CONCURRENCY = 4;

@@ -1,4 +1,4 @@
-import { type Database, queryOptionalRow, queryRows } from "../../core/database";
+import { type Database, queryIds, queryOptionalRow, queryRows } from "../../core/database";
 
 export interface Segment {
 	id: number;
@@ -129,13 +129,12 @@ export async function resetFailedStates(database: Database, meetingId: string): 
 	);
 }
 
-export async function listUnfinishedMeetingIds(database: Database): Promise<string[]> {
-	const rows = await queryRows<{ id: string }>(
+export function listUnfinishedMeetingIds(database: Database): Promise<string[]> {
+	return queryIds(
 		database,
 		`SELECT id FROM meetings WHERE summary_state = 'processing'
 		UNION
 		SELECT meeting_id FROM meeting_segments JOIN meetings ON meetings.id = meeting_id WHERE recording_state <> 'failed'`,
 		[],
 	);
-	return rows.map(({ id }) => id);
 }

@@ -1,6 +1,6 @@
 import { ApiError } from "@tern/protocol/errors";
 import type { Admission, MeetingLobby } from "@tern/protocol/meetings";
-import { type Database, queryOptionalRow, queryRow, queryRows } from "../../core/database";
+import { type Database, queryIds, queryOptionalRow, queryRow } from "../../core/database";
 
 /** A block between the viewer and the host gives the same error as an unknown link. */
 export async function requireLobby(database: Database, viewerId: string, linkCode: string): Promise<MeetingLobby> {
@@ -53,9 +53,8 @@ export async function markJoined(database: Database, meetingId: string, userId: 
 	);
 }
 
-export async function listLiveMeetingIds(database: Database): Promise<string[]> {
-	const rows = await queryRows<{ id: string }>(database, "SELECT id FROM meetings WHERE state = 'live'", []);
-	return rows.map(({ id }) => id);
+export function listLiveMeetingIds(database: Database): Promise<string[]> {
+	return queryIds(database, "SELECT id FROM meetings WHERE state = 'live'", []);
 }
 
 export async function markLive(database: Database, meetingId: string, now: Date, timeLimitAt: Date): Promise<void> {

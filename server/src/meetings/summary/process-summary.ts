@@ -7,6 +7,7 @@ import { chunk } from "es-toolkit";
 import type { ServerContext } from "../../context";
 import type { Database } from "../../core/database";
 import type { LanguageModel } from "../../language-model/language-model";
+import type { Transcriber } from "../../transcription/transcriber";
 import { getUser, listProfiles } from "../../users/queries";
 import { listMemberIds } from "../member-queries";
 import { broadcastMeetingUpdate } from "../notifications";
@@ -22,7 +23,6 @@ import {
 	updateLineText,
 } from "./queries";
 import { type SpokenLine, summarizeTranscript } from "./summarize-transcript";
-import type { Transcriber } from "./transcriber";
 
 const TRANSCRIPTION_BATCH_SIZE = 4;
 

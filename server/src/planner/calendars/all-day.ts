@@ -1,5 +1,5 @@
 import type { TimeSpan } from "@tern/protocol/agenda";
-import { parseZonedTime } from "../zoned-time";
+import { parseZonedTime } from "../../core/zoned-time";
 
 /** Moves an all-day span from its stored form, midnights in UTC, to the same dates' midnights in `timeZone`. */
 export function localizeAllDaySpan<Span extends TimeSpan>(span: Span, timeZone: string): Span {

@@ -1,5 +1,5 @@
 import type { CalendarLink, HostedProvider } from "@tern/protocol/calendars";
-import { type Database, queryOptionalRow, queryRow, queryRows } from "../../core/database";
+import { type Database, queryIds, queryOptionalRow, queryRow, queryRows } from "../../core/database";
 
 /** A link with the fields that never leave the server. */
 export interface StoredLink extends CalendarLink {
@@ -21,13 +21,12 @@ export function listLinks(database: Database, userId: string): Promise<CalendarL
 }
 
 /** Of every user when `userId` is omitted. */
-export async function listActiveLinkIds(database: Database, userId?: string): Promise<string[]> {
-	const links = await queryRows<{ id: string }>(
+export function listActiveLinkIds(database: Database, userId?: string): Promise<string[]> {
+	return queryIds(
 		database,
 		"SELECT id FROM calendar_links WHERE state = 'active' AND ($1::uuid IS NULL OR user_id = $1)",
 		[userId],
 	);
-	return links.map(({ id }) => id);
 }
 
 /** Reconnecting the same account keeps its task mappings. Another account replaces the link. */
