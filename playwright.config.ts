@@ -16,6 +16,7 @@ export default defineConfig({
 		{ name: "app", grepInvert: /@webrtc/ },
 		// Runs through dev/scripts/run-in-namespace.sh. One at a time, because each test encodes several videos.
 		{ name: "webrtc", grep: /@webrtc/, workers: 1, timeout: 240_000, expect: { timeout: 40_000 } },
+		{ name: "screenshots", testDir: "scripts", testMatch: "build-screenshots.mts" },
 	],
 	use: {
 		viewport: { width: 390, height: 844 },

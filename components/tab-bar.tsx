@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { CountBadge } from "@/components/ui/count-badge";
 import { Icon, type IconComponent } from "@/components/ui/icon";
 import { PressableScale } from "@/components/ui/pressable-scale";
-import { Text } from "@/components/ui/text";
+import { FittedText } from "@/components/ui/text";
 import { playHaptic } from "@/src/utils/haptics";
 import { FLOATING_SHADOW, RADIUS, SIZE, SPACING } from "@/theme/metrics";
 import { createStylesHook, useThemeColors } from "@/theme/theme-context";
@@ -53,15 +53,14 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactN
 							style={[styles.tab, isSelected && styles.selectedTab]}
 						>
 							<Icon icon={icon} color={color} />
-							<Text
+							<FittedText
 								variant="label"
 								weight={isSelected ? "semibold" : "medium"}
 								color={color}
-								numberOfLines={1}
 								maxFontSizeMultiplier={1.2}
 							>
 								{label}
-							</Text>
+							</FittedText>
 							<CountBadge count={badgeCount} size="small" style={styles.badge} />
 						</PressableScale>
 					);

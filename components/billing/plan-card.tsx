@@ -55,12 +55,15 @@ const styles = StyleSheet.create({
 	card: {
 		minHeight: 68,
 		flexDirection: "row",
+		flexWrap: "wrap",
 		alignItems: "center",
+		alignContent: "center",
+		justifyContent: "flex-end",
 		gap: SPACING.lg,
 		paddingHorizontal: SPACING.xl,
 		paddingVertical: SPACING.lg,
 		borderRadius: RADIUS.xl,
 		overflow: "hidden",
 	},
-	labels: { flex: 1 },
+	labels: { flexGrow: 1, flexBasis: 140 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Icon, type IconComponent } from "@/components/ui/icon";
 import { PressableScale } from "@/components/ui/pressable-scale";
-import { Text } from "@/components/ui/text";
+import { FittedText } from "@/components/ui/text";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 
@@ -17,9 +17,9 @@ export function InfoShortcut({ icon, label, onPress }: InfoShortcutProps): React
 	return (
 		<PressableScale aria-label={label} onPress={onPress} style={styles.tile}>
 			<Icon icon={icon} />
-			<Text variant="caption" weight="medium" numberOfLines={1}>
+			<FittedText variant="caption" weight="medium">
 				{label}
-			</Text>
+			</FittedText>
 		</PressableScale>
 	);
 }

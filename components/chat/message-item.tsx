@@ -74,6 +74,7 @@ export const MessageItem = memo(function MessageItem({
 					<MessageMenuTrigger
 						ref={bubbleRef}
 						hasControls={message.kind !== "text" || message.replyToId !== null}
+						body={message.body ?? ""}
 						onOpenMenu={() => onOpenMenu({ rowKey, bubbleRef, setIsLifted })}
 						onReply={handleReply}
 					>

@@ -2,6 +2,8 @@ import { type ReactNode, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type AccessibilityActionEvent, Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useOpenLink } from "@/hooks/useOpenLink";
+import { splitLinks } from "@/src/utils/links";
 import { SPACING } from "@/theme/metrics";
 
 const LONG_PRESS_DELAY_MS = 300;
@@ -10,6 +12,8 @@ interface MessageMenuTriggerProps {
 	ref: Ref<View>;
 	/** Whether the bubble contains buttons, which a screen reader must reach one by one. */
 	hasControls: boolean;
+	/** Each link in it becomes an action, because a screen reader reads the bubble as one element. */
+	body: string;
 	onOpenMenu(): void;
 	onReply?(): void;
 	children: ReactNode;
@@ -19,11 +23,13 @@ interface MessageMenuTriggerProps {
 export function MessageMenuTrigger({
 	ref,
 	hasControls,
+	body,
 	onOpenMenu,
 	onReply,
 	children,
 }: MessageMenuTriggerProps): ReactNode {
 	const { t } = useTranslation();
+	const openLink = useOpenLink();
 	const [longPressCount, setLongPressCount] = useState(0);
 
 	function handleLongPress(): void {
@@ -33,11 +39,16 @@ export function MessageMenuTrigger({
 	}
 
 	const longPress = Gesture.LongPress().minDuration(LONG_PRESS_DELAY_MS).runOnJS(true).onStart(handleLongPress);
-	const menuAction = { name: "longpress", label: t("common.options") };
+	const actions = [
+		{ name: "longpress", label: t("common.options"), run: onOpenMenu },
+		...(onReply ? [{ name: "reply", label: t("chat.reply"), run: onReply }] : []),
+		...splitLinks(body).flatMap(({ text, url }) =>
+			url ? [{ name: url, label: t("chat.openLink", { link: text }), run: () => openLink(url) }] : [],
+		),
+	];
 
 	function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-		if (nativeEvent.actionName === "reply") onReply?.();
-		else onOpenMenu();
+		actions.find(({ name }) => name === nativeEvent.actionName)?.run();
 	}
 
 	return (
@@ -46,7 +57,7 @@ export function MessageMenuTrigger({
 				<View
 					collapsable={false}
 					accessible={!hasControls}
-					accessibilityActions={onReply ? [menuAction, { name: "reply", label: t("chat.reply") }] : [menuAction]}
+					accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
 					onAccessibilityAction={handleAccessibilityAction}
 				>
 					{children}

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconComponent } from "@/components/ui/icon";
 import { PressableScale } from "@/components/ui/pressable-scale";
-import { Text } from "@/components/ui/text";
+import { FittedText } from "@/components/ui/text";
 import { playHaptic } from "@/src/utils/haptics";
 import type { ColorToken } from "@/theme/colors";
 import { RADIUS, SPACING } from "@/theme/metrics";
@@ -51,9 +51,9 @@ export function RoomControl({ icon, label, variant, isEngaged, disabled, onPress
 			<View style={[styles.circle, { backgroundColor: colors[background] }, variant === "hangUp" && styles.faceDown]}>
 				<Icon icon={icon} color={content} size={24} isFilled={variant !== undefined} />
 			</View>
-			<Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+			<FittedText variant="label" maxFontSizeMultiplier={1.2}>
 				{label}
-			</Text>
+			</FittedText>
 		</PressableScale>
 	);
 }

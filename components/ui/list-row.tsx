@@ -52,7 +52,7 @@ export function ListRow({
 					)}
 				</View>
 				{value !== undefined && (
-					<Text variant="bodySmall" color="textSecondary" numberOfLines={1} style={styles.value}>
+					<Text variant="bodySmall" color="textSecondary" style={styles.value}>
 						{value}
 					</Text>
 				)}
@@ -77,5 +77,5 @@ const useStyles = createStylesHook((colors) => ({
 		borderBottomColor: colors.border,
 	},
 	labels: { flexGrow: 1, flexShrink: 1, alignItems: "flex-start" },
-	value: { maxWidth: "55%" },
+	value: { maxWidth: "50%", flexShrink: 0, textAlign: "right" },
 }));

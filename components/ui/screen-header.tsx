@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SIZE, SPACING } from "@/theme/metrics";
 import { BackButton } from "./back-button";
-import { Text } from "./text";
+import { FittedText } from "./text";
 
 interface HeaderRowProps {
 	children?: ReactNode;
@@ -24,9 +24,9 @@ export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps): Re
 	return (
 		<HeaderRow>
 			<BackButton onPress={onBack} />
-			<Text role={title ? "heading" : undefined} variant="bodyStrong" isCentered numberOfLines={1} style={styles.title}>
+			<FittedText role={title ? "heading" : undefined} variant="bodyStrong" isCentered style={styles.title}>
 				{title}
-			</Text>
+			</FittedText>
 			<View style={styles.trailing}>{children}</View>
 		</HeaderRow>
 	);
@@ -41,9 +41,9 @@ interface TabHeaderProps {
 export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
 	return (
 		<HeaderRow>
-			<Text role="heading" variant="largeTitle" numberOfLines={1} style={styles.title}>
+			<FittedText role="heading" variant="largeTitle" style={styles.title}>
 				{title}
-			</Text>
+			</FittedText>
 			{children}
 		</HeaderRow>
 	);

@@ -2,6 +2,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { type ReactNode, type Ref, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { getTextDirection } from "@/src/utils/text-direction";
 import { RADIUS, SIZE, SPACING } from "@/theme/metrics";
 import { createStylesHook, useThemeColors } from "@/theme/theme-context";
@@ -48,6 +49,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
 	const styles = useStyles();
 	const [isFocused, setIsFocused] = useState(false);
+	useAnnouncement(errorText);
 	const note = errorText ?? hint;
 	return (
 		<View style={styles.field}>

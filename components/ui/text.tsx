@@ -15,6 +15,11 @@ export function Text({ variant = "body", color = "textPrimary", ...props }: Text
 	return <Span variant={variant} color={color} {...props} />;
 }
 
+/** One line that shrinks to fit. Only for short labels: React Native ignores `minimumFontScale`. */
+export function FittedText(props: TextProps): ReactNode {
+	return <Text numberOfLines={1} adjustsFontSizeToFit {...props} />;
+}
+
 /** Text inside `Text`. It inherits whatever it does not set. */
 export function Span({ variant, color, weight, isCentered, style, ...props }: TextProps): ReactNode {
 	const colors = useThemeColors();

@@ -24,5 +24,5 @@ export function formatListTime(time: string): string {
 	const daysAgo = countDaysAgo(time);
 	if (daysAgo <= 0) return formatTime(time);
 	if (daysAgo < 7) return dayjs(time).format("ddd");
-	return dayjs(time).format(dayjs().isSame(time, "year") ? t("common.shortDateFormat") : "ll");
+	return dayjs(time).format(dayjs().isSame(time, "year") ? t("common.shortDateFormat") : "l");
 }
