@@ -36,7 +36,7 @@ export const UnreadDivider = memo(function UnreadDivider({
 	return (
 		<View style={styles.unread}>
 			<View style={styles.line} />
-			<Text role="heading" variant="caption" weight="semibold" color="accent">
+			<Text role="heading" variant="caption" weight="semibold" color="accent" isCentered style={styles.unreadLabel}>
 				{t("chat.unreadMessages", { count: unreadCount })}
 			</Text>
 			<CatchUpButton onPress={() => onCatchUp(firstSequence)} />
@@ -55,5 +55,6 @@ const useStyles = createStylesHook((colors) => ({
 		paddingTop: SPACING.lg,
 		paddingBottom: SPACING.xs,
 	},
+	unreadLabel: { flexShrink: 1 },
 	line: { flex: 1, height: 1, opacity: 0.35, backgroundColor: colors.accent },
 }));

@@ -52,7 +52,7 @@ export function ListRow({
 					)}
 				</View>
 				{value !== undefined && (
-					<Text variant="bodySmall" color="textSecondary" style={styles.value}>
+					<Text variant="bodySmall" color="textSecondary" numberOfLines={3} style={styles.value}>
 						{value}
 					</Text>
 				)}
