@@ -13,7 +13,7 @@ import { createTestDevice } from "../support/test-device";
 import { setUpServer } from "../support/test-server";
 import { waitUntil } from "../support/wait-until";
 
-const server = setUpServer({}, "dev/scripts/serve-sample-server.mts");
+const server = setUpServer({}, "dev/scripts/serve-test-server-with-samples.mts");
 
 /** Read from app/, so no route can be left out. For example "(main)/chat/[id]/info". */
 const ROUTES = getMockContext("./app")

@@ -13,6 +13,10 @@ Object.assign(NativeModules, {
 	InCallManager: createNativeModule(),
 	NativeRNFBTurboApp: createNativeModule({ getConstants: () => ({ NATIVE_FIREBASE_APPS: [] }) }),
 	RNCallKeep: createNativeModule({ getInitialEvents: async () => [] }),
+	RNCDatePicker: createNativeModule(),
+	RNCMaterialDatePicker: createNativeModule(),
+	RNCMaterialTimePicker: createNativeModule(),
+	RNCTimePicker: createNativeModule(),
 	RNVoipPushNotificationManager: Platform.OS === "ios" ? createNativeModule() : undefined,
 	WebRTCModule: createNativeModule(),
 });

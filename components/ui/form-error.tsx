@@ -1,0 +1,17 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import type { ReactNode } from "react";
+import { Banner } from "./banner";
+
+interface FormErrorProps {
+	text: string | undefined;
+}
+
+/** A form's failure that belongs to no field. */
+export function FormError({ text }: FormErrorProps): ReactNode {
+	if (text === undefined) return null;
+	return (
+		<Banner variant="danger" icon={CircleAlert}>
+			{text}
+		</Banner>
+	);
+}
