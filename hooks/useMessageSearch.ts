@@ -4,12 +4,10 @@ import type { Message } from "@tern/protocol/messages";
 import { getSearchTerms } from "@tern/protocol/search";
 import { uniqBy } from "es-toolkit";
 import { useIsFocused } from "expo-router";
-import { useDebounce } from "use-debounce";
 import { useClient } from "@/contexts/session-context";
 import { searchMessages } from "@/src/actions/search";
 import { findMatchingText } from "@/src/utils/search-highlight";
-
-const SEARCH_DELAY_MS = 250;
+import { useDebouncedQuery } from "./useDebouncedQuery";
 
 export interface MessageSearch {
 	messages: Message[];
@@ -26,7 +24,7 @@ export interface MessageSearch {
 export function useMessageSearch(typedQuery: string, conversationId?: string): MessageSearch {
 	const client = useClient();
 	const isFocused = useIsFocused();
-	const [query] = useDebounce(typedQuery.trim(), SEARCH_DELAY_MS);
+	const query = useDebouncedQuery(typedQuery.trim());
 	const terms = getSearchTerms(query);
 	const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
 		queryKey: ["search", "messages", conversationId, terms],

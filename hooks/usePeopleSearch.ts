@@ -2,14 +2,12 @@ import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import { normalizeSearchText } from "@tern/protocol/text";
 import { isDeletedUser, normalizeUsername, type UserProfile } from "@tern/protocol/users";
 import { differenceBy } from "es-toolkit";
-import { useDebounce } from "use-debounce";
 import { useClient } from "@/contexts/session-context";
 import { type ContactList, loadContactList } from "@/src/actions/contacts";
 import { getUserSearchQuery } from "@/src/api/user-queries";
 import type { DeviceContact } from "@/src/services/contacts/types";
+import { useDebouncedQuery } from "./useDebouncedQuery";
 import { useRecords } from "./useStore";
-
-const SEARCH_DELAY_MS = 250;
 
 export interface PeopleSearch {
 	contactsQuery: UseQueryResult<ContactList>;
@@ -27,7 +25,7 @@ export function usePeopleSearch(query: string): PeopleSearch {
 	const client = useClient();
 	const conversations = useRecords(client.stores.conversations);
 	const username = normalizeUsername(query);
-	const [debouncedUsername] = useDebounce(username, SEARCH_DELAY_MS);
+	const debouncedUsername = useDebouncedQuery(username);
 	const contactsQuery = useQuery({ queryKey: ["contacts"], queryFn: () => loadContactList(client) });
 	const usernameQuery = useQuery(getUserSearchQuery(client, debouncedUsername));
 

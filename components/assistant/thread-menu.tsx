@@ -9,10 +9,10 @@ import { z } from "zod";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { FormError } from "@/components/ui/form-error";
 import { FormField } from "@/components/ui/form-field";
 import { ListRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
-import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { deleteThread, renameThread } from "@/src/actions/assistant-threads";
@@ -47,11 +47,7 @@ function RenameForm({ thread, onClose }: ThreadMenuProps): ReactNode {
 				returnKeyType="done"
 				onSubmitEditing={form.submitForm}
 			/>
-			{form.errorText !== undefined && (
-				<Text role="alert" variant="caption" color="danger">
-					{form.errorText}
-				</Text>
-			)}
+			<FormError text={form.errorText} />
 			<Button label={t("common.save")} isBusy={form.isSubmitting} onPress={form.submitForm} />
 		</>
 	);

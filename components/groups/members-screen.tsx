@@ -6,7 +6,6 @@ import UserRoundSearch from "lucide-react-native/icons/user-round-search";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useDebounce } from "use-debounce";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
 import { ListRow } from "@/components/ui/list-row";
@@ -15,14 +14,13 @@ import { HeaderRow, ScreenHeader } from "@/components/ui/screen-header";
 import { SearchField } from "@/components/ui/search-field";
 import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { useClient } from "@/contexts/session-context";
+import { useDebouncedQuery } from "@/hooks/useDebouncedQuery";
 import { getMembersQuery } from "@/src/api/group-queries";
 import { getMemberListTitle } from "@/src/utils/conversation-text";
 import { filterMembers } from "@/src/utils/member-search";
 import type { ConversationProps } from "./conversation-props";
 import { MemberMenu } from "./member-menu";
 import { MemberRow } from "./member-row";
-
-const SEARCH_DELAY_MS = 250;
 
 export function MembersScreen({ conversation }: ConversationProps): ReactNode {
 	const { t } = useTranslation();
@@ -31,7 +29,7 @@ export function MembersScreen({ conversation }: ConversationProps): ReactNode {
 	const [selectedMember, setSelectedMember] = useState<Member>();
 	// One response holds a whole group. Only a larger channel is searched on the server.
 	const isTruncated = conversation.memberCount > MAX_GROUP_MEMBERS && isAdminRole(conversation.role);
-	const [serverQuery] = useDebounce(isTruncated ? query : "", SEARCH_DELAY_MS);
+	const serverQuery = useDebouncedQuery(isTruncated ? query : "");
 	const { data: members, error, refetch } = useQuery(getMembersQuery(useClient(), conversation.id, serverQuery));
 
 	function renderContent(): ReactNode {

@@ -1,15 +1,14 @@
 import { MAX_TASK_NOTES_LENGTH, MAX_TASK_TITLE_LENGTH, type Task, taskFieldsSchema } from "@tern/protocol/tasks";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactNode, useEffect, useState } from "react";
 import { Controller, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { navigateBack } from "@/components/ui/back-button";
-import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { DiscardGuard } from "@/components/ui/discard-guard";
+import { FormError } from "@/components/ui/form-error";
 import { FormField } from "@/components/ui/form-field";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
@@ -109,11 +108,7 @@ export function TaskEditor({ task, date, draft }: TaskEditorProps): ReactNode {
 						render={({ field }) => <ProgressField value={field.value} onChange={field.onChange} />}
 					/>
 				</View>
-				{form.errorText !== undefined && (
-					<Banner variant="danger" icon={CircleAlert}>
-						{form.errorText}
-					</Banner>
-				)}
+				<FormError text={form.errorText} />
 				<Button label={t("common.save")} isBusy={form.isSubmitting} disabled={isFinished} onPress={form.submitForm} />
 			</ScrollContent>
 			<DiscardGuard hasChanges={isDirty && !isFinished} />

@@ -1,15 +1,14 @@
 import type { Conversation } from "@tern/protocol/conversations";
 import { MAX_POLL_QUESTION_LENGTH } from "@tern/protocol/polls";
 import { useLocalSearchParams } from "expo-router";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { type ReactNode, useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { navigateBack } from "@/components/ui/back-button";
-import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { DiscardGuard } from "@/components/ui/discard-guard";
+import { FormError } from "@/components/ui/form-error";
 import { FormField } from "@/components/ui/form-field";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -75,11 +74,7 @@ export function NewPollScreen({ conversation }: NewPollScreenProps): ReactNode {
 						onChange={(isOn) => form.setValue("anonymous", isOn)}
 					/>
 				</Card>
-				{form.errorText !== undefined && (
-					<Banner variant="danger" icon={CircleAlert}>
-						{form.errorText}
-					</Banner>
-				)}
+				<FormError text={form.errorText} />
 				<Button label={t("chat.poll.send")} isBusy={form.isSubmitting} disabled={isSent} onPress={form.submitForm} />
 			</ScrollContent>
 			<DiscardGuard hasChanges={!isSent && (Boolean(question) || options.some(({ text }) => text))} />

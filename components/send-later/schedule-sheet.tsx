@@ -1,16 +1,15 @@
 import { MAX_MESSAGE_LENGTH } from "@tern/protocol/limits";
 import { isValidSendTime, type ScheduledFields, scheduledFieldsSchema } from "@tern/protocol/scheduled-messages";
 import { isEqual } from "es-toolkit";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { type ReactNode, useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from "react-native";
-import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { DateTimeField } from "@/components/ui/date-time-field";
 import { DiscardDialog } from "@/components/ui/discard-dialog";
+import { FormError } from "@/components/ui/form-error";
 import { FormField } from "@/components/ui/form-field";
 import { Sheet } from "@/components/ui/sheet";
 import { useCurrentMinute } from "@/hooks/useCurrentMinute";
@@ -81,11 +80,7 @@ export function ScheduleSheet({ title, initialFields, onSubmit, onClose }: Sched
 						))}
 					</ChipGroup>
 				</View>
-				{form.errorText !== undefined && (
-					<Banner variant="danger" icon={CircleAlert}>
-						{form.errorText}
-					</Banner>
-				)}
+				<FormError text={form.errorText} />
 				<Button label={t("planning.sendLater.submit")} isBusy={form.isSubmitting} onPress={form.submitForm} />
 			</ScrollView>
 			{isConfirmingDiscard && <DiscardDialog onConfirm={onClose} onClose={() => setIsConfirmingDiscard(false)} />}

@@ -1,10 +1,9 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { FormSubmission } from "@/hooks/useValidatedForm";
 import { SPACING } from "@/theme/metrics";
-import { Banner } from "./banner";
 import { Button } from "./button";
+import { FormError } from "./form-error";
 import { Screen } from "./screen";
 import { ScrollContent } from "./scroll-content";
 import { Text } from "./text";
@@ -46,11 +45,7 @@ export function FormScreen({
 						<Text color="textSecondary">{subtitle}</Text>
 					</View>
 					{children}
-					{form.errorText !== undefined && (
-						<Banner variant="danger" icon={CircleAlert}>
-							{form.errorText}
-						</Banner>
-					)}
+					<FormError text={form.errorText} />
 				</View>
 				{aboveButton}
 				<View>

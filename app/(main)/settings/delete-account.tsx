@@ -7,12 +7,11 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { PasswordField } from "@/components/account/password-field";
-import { BackButton } from "@/components/ui/back-button";
 import { Card } from "@/components/ui/card";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { FormScreen } from "@/components/ui/form-screen";
 import { ListRow } from "@/components/ui/list-row";
-import { HeaderRow } from "@/components/ui/screen-header";
+import { ScreenHeader } from "@/components/ui/screen-header";
 import { useClient } from "@/contexts/session-context";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { deleteAccount } from "@/src/actions/account-security";
@@ -43,11 +42,7 @@ export default function DeleteAccountRoute(): ReactNode {
 
 	return (
 		<FormScreen
-			header={
-				<HeaderRow>
-					<BackButton />
-				</HeaderRow>
-			}
+			header={<ScreenHeader />}
 			title={t("settings.deletion.title")}
 			subtitle={t("settings.deletion.subtitle")}
 			form={{ ...form, submitForm: requestConfirmation }}

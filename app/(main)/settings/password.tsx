@@ -2,9 +2,9 @@ import { changePasswordSchema } from "@tern/protocol/auth";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { PasswordField } from "@/components/account/password-field";
-import { BackButton, navigateBack } from "@/components/ui/back-button";
+import { navigateBack } from "@/components/ui/back-button";
 import { FormScreen } from "@/components/ui/form-screen";
-import { HeaderRow } from "@/components/ui/screen-header";
+import { ScreenHeader } from "@/components/ui/screen-header";
 import { useClient } from "@/contexts/session-context";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { changePassword } from "@/src/actions/account-security";
@@ -24,11 +24,7 @@ export default function ChangePasswordRoute(): ReactNode {
 	});
 	return (
 		<FormScreen
-			header={
-				<HeaderRow>
-					<BackButton />
-				</HeaderRow>
-			}
+			header={<ScreenHeader />}
 			title={t("settings.password.title")}
 			subtitle={t("settings.password.subtitle")}
 			form={form}

@@ -27,7 +27,7 @@ jest.mock("expo-localization", () => ({
 	getCalendars: () => [{ timeZone: "UTC", uses24hourClock: true, firstWeekday: 2 }],
 }));
 
-// A query that settles or loses its observer after `queryClient.clear()` still starts a garbage-collection timer.
+// A query that is created after its client has stopped keeps a five-minute garbage-collection timer.
 require("@tanstack/react-query").timeoutManager.setTimeoutProvider({
 	setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
 	clearTimeout,
