@@ -63,6 +63,9 @@ async function runExpo(apiPort: string): Promise<number> {
 }
 
 try {
+	if (!(await which("ffmpeg", { nothrow: true }))) {
+		console.warn('"ffmpeg" is not on PATH, so videos, new recordings and transcripts are unavailable.');
+	}
 	const janus = await startLocalJanus();
 	const server = await startSeededServer(janus);
 	const { port } = new URL(server.url);
