@@ -1,5 +1,5 @@
-import { router, useLocalSearchParams } from "expo-router";
-import { useEffect, useEffectEvent, useState } from "react";
+import { router, useIsFocused, useLocalSearchParams } from "expo-router";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useClient } from "@/contexts/session-context";
 import { loadHistoryWindow } from "@/src/actions/messages";
 import type { MessageShard } from "@/src/stores/message-shard";
@@ -16,6 +16,8 @@ export interface ChatJump {
 interface ChatJumpState {
 	/** Undefined until the first jump. */
 	jump?: ChatJump;
+	/** Changes when the list must be rebuilt at the jump's target, instead of scrolling there. */
+	listKey: string;
 	jumpToLatest(): void;
 }
 
@@ -30,16 +32,27 @@ export function useChatJump(conversationId: string, shard: MessageShard): ChatJu
 	const { messageId: requestedId } = useLocalSearchParams<{ messageId?: string }>();
 	const [jump, setJump] = useState<ChatJump>();
 
+	const [rebuildCount, setRebuildCount] = useState(0);
+	const isFocused = useIsFocused();
+	const wasFocusedRef = useRef(isFocused);
+
 	const startJump = useEffectEvent(async (messageId: string) => {
+		const isFromOtherScreen = !wasFocusedRef.current;
 		router.setParams({ messageId: undefined });
 		const isCached = shard.messages.get(messageId) !== undefined;
 		const anchorSequence = isCached ? undefined : await loadHistoryWindow(client, conversationId, messageId);
 		setJump({ messageId, anchorSequence });
+		// A list that comes back into view returns to its end, which would undo a scroll.
+		if (isFromOtherScreen) setRebuildCount((count) => count + 1);
 	});
 
 	useEffect(() => {
 		if (requestedId) startJump(requestedId).catch(showErrorToast);
 	}, [requestedId]);
+
+	useEffect(() => {
+		wasFocusedRef.current = isFocused;
+	}, [isFocused]);
 
 	// Sending from old history returns to the newest messages, where the sent one appears.
 	const isInHistoryWindow = jump?.anchorSequence !== undefined;
@@ -53,5 +66,5 @@ export function useChatJump(conversationId: string, shard: MessageShard): ChatJu
 		});
 	}, [client, conversationId, isInHistoryWindow]);
 
-	return { jump, jumpToLatest: () => setJump({}) };
+	return { jump, listKey: `${jump?.anchorSequence}:${rebuildCount}`, jumpToLatest: () => setJump({}) };
 }

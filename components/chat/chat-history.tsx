@@ -24,7 +24,7 @@ interface ChatHistoryProps {
 export function ChatHistory({ conversation, shard }: ChatHistoryProps): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
-	const { jump, jumpToLatest } = useChatJump(conversation.id, shard);
+	const { jump, listKey, jumpToLatest } = useChatJump(conversation.id, shard);
 	const history = useChatMessages(conversation.id, shard, jump?.anchorSequence);
 	const rows = useChatRows(conversation, history.messages);
 	const catchUpError = useStoreValue(client.stores.catchUpError);
@@ -44,8 +44,7 @@ export function ChatHistory({ conversation, shard }: ChatHistoryProps): ReactNod
 		return <ScrollView contentContainerStyle={styles.placeholder}>{renderPlaceholder()}</ScrollView>;
 	return (
 		<MessageList
-			// Another part of the history has no scroll position in common with this one.
-			key={jump?.anchorSequence}
+			key={listKey}
 			conversation={conversation}
 			shard={shard}
 			rows={rows}
