@@ -35,7 +35,8 @@ function LockScreen({ isLocked, onUnlock }: LockScreenProps): ReactNode {
 
 /** Each screen has its own cover, so that a swipe back from the call screen reveals nothing. */
 function renderScreenLayout({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
-	return route.name === "call/index" ? children : <Coverable>{children}</Coverable>;
+	if (route.name === "call/index") return <CoverContext value={{}}>{children}</CoverContext>;
+	return <Coverable>{children}</Coverable>;
 }
 
 /** The signed-in navigator. App lock covers its modals and all its screens except the call screen. */
@@ -65,7 +66,7 @@ export function LockableStack(): ReactNode {
 
 	const view = status === "unlocked" ? undefined : <LockScreen isLocked={isLocked} onUnlock={requestUnlock} />;
 	return (
-		<CoverContext value={{ view, areModalsHidden: isLocked && isCallScreenOpen }}>
+		<CoverContext value={{ view, areModalsHidden: isCallScreenOpen }}>
 			<Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
 		</CoverContext>
 	);
