@@ -60,7 +60,7 @@ export async function saveEditedTask(
 ): Promise<void> {
 	const task = findTask(client, openedTask.id);
 	if (!task) {
-		await createTask(client, fields);
+		await createTask(client, { ...fields, source: openedTask.source ?? undefined });
 		return;
 	}
 	const { title, notes, deadline, progress, status } = fields;
