@@ -2,6 +2,7 @@ import { ApiError, hasErrorCode, isTransientErrorCode } from "@tern/protocol/err
 import type { Media } from "@tern/protocol/media";
 import type { Message, SendMessageInput } from "@tern/protocol/messages";
 import { maxBy, minBy, partition, sortBy, uniqBy } from "es-toolkit";
+import { t } from "i18next";
 import { sendRequest } from "@/src/api/socket";
 import type { AppClient } from "@/src/client";
 import type { OutboxItem } from "@/src/stores/schema";
@@ -34,6 +35,14 @@ export function addToOutbox({ stores }: AppClient, payload: SendMessageInput, me
 	});
 }
 
+/** The original was deleted, so the failed forward must not go on showing it. */
+function eraseForwardedContent({ conversationId, clientId, forwardedFromId }: SendMessageInput): Partial<OutboxItem> {
+	return {
+		media: undefined,
+		payload: { conversationId, clientId, forwardedFromId, kind: "text", body: t("errors.message_gone") },
+	};
+}
+
 function getFailureChanges(item: OutboxItem, error: unknown): Partial<OutboxItem> {
 	const errorCode = error instanceof ApiError ? error.code : "internal_error";
 	if (error instanceof ApiError && errorCode === "rate_limited")
@@ -45,6 +54,7 @@ function getFailureChanges(item: OutboxItem, error: unknown): Partial<OutboxItem
 		errorCode,
 		status: canRetry ? "pending" : "failed",
 		nextTryAtMs: Date.now() + getRetryDelayMs(attempts),
+		...(errorCode === "not_found" && item.payload.forwardedFromId && eraseForwardedContent(item.payload)),
 	};
 }
 

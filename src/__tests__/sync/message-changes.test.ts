@@ -96,14 +96,18 @@ describe("changes to messages", () => {
 		await waitForCachedBodies(tablet, conversationId, Array(119).fill("Filler"));
 	});
 
-	it("drop a queued forward whose original was deleted", async () => {
+	it("fail a queued forward whose original was deleted, without keeping its text", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
 		const [message] = await sendTexts(ana, conversationId, ["Gate code"]);
 		ben.setOnline(false);
 		await forwardMessage(ben.client, conversationId, message);
 		await deleteMessageForEveryone(ana.client, message.id);
 		ben.setOnline(true);
-		await waitUntil(() => expect(ben.client.stores.outbox.getAll()).toEqual([]));
+		await waitUntil(() =>
+			expect(ben.client.stores.outbox.getAll()).toMatchObject([
+				{ status: "failed", payload: { body: "That message is no longer here." } },
+			]),
+		);
 	});
 });
 
