@@ -2,8 +2,7 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ErrorState } from "@/components/ui/error-state";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { useClient } from "@/contexts/session-context";
 import { useStoreValue } from "@/hooks/useStore";
 import { restartSync } from "@/src/actions/sync";
@@ -20,5 +19,5 @@ export function FirstSyncPlaceholder({ error }: FirstSyncPlaceholderProps): Reac
 	const isOffline = useStoreValue(client.stores.connectionStatus) === "offline";
 	if (isOffline)
 		return <EmptyState icon={WifiOff} title={t("chat.offlineTitle")} message={t("errors.network_error")} />;
-	return error ? <ErrorState error={error} onRetry={() => restartSync(client)} /> : <SkeletonRows />;
+	return <QueryPlaceholder error={error} onRetry={() => restartSync(client)} />;
 }

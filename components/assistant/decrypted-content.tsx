@@ -1,8 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { hasErrorCode } from "@tern/protocol/errors";
 import type { ReactNode } from "react";
-import { ErrorState } from "@/components/ui/error-state";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { LockedState } from "./locked-state";
 
 interface DecryptedContentProps<Data> {
@@ -17,5 +16,5 @@ export function DecryptedContent<Data>({
 }: DecryptedContentProps<Data>): ReactNode {
 	if (hasErrorCode(error, "assistant_key_mismatch")) return <LockedState />;
 	if (data !== undefined) return children(data);
-	return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+	return <QueryPlaceholder error={error} onRetry={refetch} />;
 }

@@ -6,11 +6,10 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PeoplePicker } from "@/components/contacts/people-picker";
-import { ErrorState } from "@/components/ui/error-state";
 import { ListRow, type ListRowProps } from "@/components/ui/list-row";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { HeaderRow, ScreenHeader } from "@/components/ui/screen-header";
 import { SearchField } from "@/components/ui/search-field";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { UserAvatar } from "@/components/user-avatar";
 import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
@@ -31,7 +30,7 @@ function GroupMemberList({ conversationId, getRowProps }: GroupMemberListProps):
 	const [query, setQuery] = useState("");
 	const { data: members, error, refetch } = useQuery(getMembersQuery(useClient(), conversationId));
 
-	if (!members) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+	if (!members) return <QueryPlaceholder error={error} onRetry={refetch} />;
 	return (
 		<>
 			<HeaderRow>

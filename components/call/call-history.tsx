@@ -8,8 +8,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ErrorState } from "@/components/ui/error-state";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
 import { useIsScreenVisible } from "@/hooks/useIsScreenVisible";
@@ -58,7 +57,7 @@ export function CallHistory({ filter, query }: CallHistoryProps): ReactNode {
 		if (needsNextPage) void fetchNextPage();
 	}, [needsNextPage, fetchNextPage]);
 
-	if (!calls) return error ? <ErrorState error={error} onRetry={history.refetch} /> : <SkeletonRows />;
+	if (!calls) return <QueryPlaceholder error={error} onRetry={history.refetch} />;
 	if (matchingCalls.length === 0) {
 		const cause = query === "" ? filter : "search";
 		return (

@@ -7,12 +7,11 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ErrorState } from "@/components/ui/error-state";
 import { ListRow } from "@/components/ui/list-row";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { Screen } from "@/components/ui/screen";
 import { HeaderRow, ScreenHeader } from "@/components/ui/screen-header";
 import { SearchField } from "@/components/ui/search-field";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { useClient } from "@/contexts/session-context";
 import { useDebouncedQuery } from "@/hooks/useDebouncedQuery";
 import { getMembersQuery } from "@/src/api/group-queries";
@@ -33,7 +32,7 @@ export function MembersScreen({ conversation }: ConversationProps): ReactNode {
 	const { data: members, error, refetch } = useQuery(getMembersQuery(useClient(), conversation.id, serverQuery));
 
 	function renderContent(): ReactNode {
-		if (!members) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+		if (!members) return <QueryPlaceholder error={error} onRetry={refetch} />;
 		return (
 			<FlashList
 				data={filterMembers(members, query)}

@@ -8,10 +8,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { Banner } from "@/components/ui/banner";
-import { ErrorState } from "@/components/ui/error-state";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { useClient } from "@/contexts/session-context";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { getChatInviteesQuery } from "@/src/api/planning-queries";
@@ -36,7 +35,7 @@ export function ChatMeetingScreen({ conversation }: ChatMeetingScreenProps): Rea
 		return (
 			<Screen>
 				<ScreenHeader />
-				{error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />}
+				<QueryPlaceholder error={error} onRetry={refetch} />
 			</Screen>
 		);
 	}

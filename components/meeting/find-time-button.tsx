@@ -7,9 +7,8 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ErrorState } from "@/components/ui/error-state";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { Sheet } from "@/components/ui/sheet";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
 import { getSlotsQuery } from "@/src/api/agenda-queries";
@@ -35,7 +34,7 @@ function SlotList({ inviteeIds, durationMin, onSelect }: FindTimeProps): ReactNo
 		return t("planning.findTime.someChecked", { checkedCount, totalCount });
 	}
 
-	if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+	if (!data) return <QueryPlaceholder error={error} onRetry={refetch} />;
 	if (data.startTimes.length === 0) {
 		return (
 			<EmptyState

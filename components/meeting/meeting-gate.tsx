@@ -3,10 +3,9 @@ import { hasErrorCode } from "@tern/protocol/errors";
 import type { Meeting } from "@tern/protocol/meetings";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { ErrorState } from "@/components/ui/error-state";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { useClient } from "@/contexts/session-context";
 import { getMeetingQuery } from "@/src/api/meeting-queries";
 
@@ -26,7 +25,7 @@ export function MeetingGate({ children }: MeetingGateProps): ReactNode {
 	return (
 		<Screen>
 			<ScreenHeader />
-			{error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />}
+			<QueryPlaceholder error={error} onRetry={refetch} />
 		</Screen>
 	);
 }

@@ -11,9 +11,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ErrorState } from "@/components/ui/error-state";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { useClient } from "@/contexts/session-context";
 import { useCurrentMinute } from "@/hooks/useCurrentMinute";
 import { getMeetingListQuery } from "@/src/api/meeting-queries";
@@ -46,7 +45,7 @@ export function MeetingList({ period }: MeetingListProps): ReactNode {
 	const query = useInfiniteQuery(getMeetingListQuery(useClient(), period));
 	const { data: meetings, error } = query;
 
-	if (!meetings) return error ? <ErrorState error={error} onRetry={query.refetch} /> : <SkeletonRows />;
+	if (!meetings) return <QueryPlaceholder error={error} onRetry={query.refetch} />;
 	if (meetings.length === 0) {
 		return (
 			<ScrollContent hasTabBar>

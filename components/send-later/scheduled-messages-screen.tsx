@@ -4,11 +4,10 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConnectionBanner } from "@/components/connection-banner";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ErrorState } from "@/components/ui/error-state";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { useClient } from "@/contexts/session-context";
 import { useScheduledMessages } from "@/hooks/useScheduledMessages";
 import { updateScheduledMessage } from "@/src/actions/scheduled-messages";
@@ -28,7 +27,7 @@ export function ScheduledMessagesScreen({ conversationId }: ScheduledMessagesScr
 	const [editedMessage, setEditedMessage] = useState<ScheduledMessage>();
 
 	function renderContent(): ReactNode {
-		if (!messages) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+		if (!messages) return <QueryPlaceholder error={error} onRetry={refetch} />;
 		if (messages.length === 0) {
 			return (
 				<EmptyState

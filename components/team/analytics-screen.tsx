@@ -5,12 +5,11 @@ import Phone from "lucide-react-native/icons/phone";
 import Video from "lucide-react-native/icons/video";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ErrorState } from "@/components/ui/error-state";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
 import { SegmentedControl } from "@/components/ui/segmented-control";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
 import { getTeamAnalyticsQuery } from "@/src/api/billing-queries";
@@ -30,7 +29,7 @@ export function AnalyticsScreen({ team }: TeamProps): ReactNode {
 	const { data: days, error, refetch } = useQuery(getTeamAnalyticsQuery(useClient(), team.id));
 
 	function renderContent(): ReactNode {
-		if (!days) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+		if (!days) return <QueryPlaceholder error={error} onRetry={refetch} />;
 		return (
 			<ScrollContent>
 				<SegmentedControl

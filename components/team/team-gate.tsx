@@ -2,10 +2,9 @@ import { useQuery } from "@tanstack/react-query";
 import type { TeamDetails } from "@tern/protocol/teams";
 import type { ComponentType, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ErrorState } from "@/components/ui/error-state";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { useClient } from "@/contexts/session-context";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { getTeamQuery } from "@/src/api/billing-queries";
@@ -25,7 +24,7 @@ export function TeamGate({ screen: TeamScreen }: TeamGateProps): ReactNode {
 	const { teamId } = useCurrentUser();
 	const { data: team, error, refetch } = useQuery(getTeamQuery(useClient(), teamId));
 	if (team) return <TeamScreen team={team} />;
-	const placeholder = error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+	const placeholder = <QueryPlaceholder error={error} onRetry={refetch} />;
 	return (
 		<Screen>
 			<ScreenHeader title={t("teams.title")} />

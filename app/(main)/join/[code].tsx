@@ -11,11 +11,10 @@ import { INFO_AVATAR_SIZE, InfoIdentity } from "@/components/chat-info/info-iden
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ErrorState } from "@/components/ui/error-state";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
 import { useRecord } from "@/hooks/useStore";
@@ -35,7 +34,7 @@ export default function JoinRoute(): ReactNode {
 	function renderContent(): ReactNode {
 		if (hasErrorCode(error, "invalid_invite_link") || hasErrorCode(error, "invalid_input"))
 			return <EmptyState icon={Link2Off} title={t("common.notFoundTitle")} message={t("common.notFoundMessage")} />;
-		if (!preview) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+		if (!preview) return <QueryPlaceholder error={error} onRetry={refetch} />;
 		const { conversationId, type, title, description } = preview;
 		return (
 			<ScrollContent>

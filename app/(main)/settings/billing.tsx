@@ -7,12 +7,11 @@ import { useTranslation } from "react-i18next";
 import { PlanCard } from "@/components/billing/plan-card";
 import { SubscriptionCard } from "@/components/billing/subscription-card";
 import { Card } from "@/components/ui/card";
-import { ErrorState } from "@/components/ui/error-state";
 import { ListRow } from "@/components/ui/list-row";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { Spinner } from "@/components/ui/spinner";
 import { useClient } from "@/contexts/session-context";
 import { useRestorePurchases } from "@/hooks/useRestorePurchases";
@@ -24,7 +23,7 @@ export default function BillingRoute(): ReactNode {
 	const restoration = useRestorePurchases();
 
 	function renderContent(): ReactNode {
-		if (!billing) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+		if (!billing) return <QueryPlaceholder error={error} onRetry={refetch} />;
 		return (
 			<ScrollContent>
 				<PlanCard hasButton={false} />

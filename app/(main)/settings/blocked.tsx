@@ -5,12 +5,11 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ErrorState } from "@/components/ui/error-state";
 import { ListRow } from "@/components/ui/list-row";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { UserAvatar } from "@/components/user-avatar";
 import { useClient } from "@/contexts/session-context";
 import { setUserBlocked } from "@/src/actions/safety";
@@ -24,7 +23,7 @@ export default function BlockedUsersRoute(): ReactNode {
 	const { data: users, error, refetch } = useQuery(getBlockedUsersQuery(client));
 
 	function renderContent(): ReactNode {
-		if (!users) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+		if (!users) return <QueryPlaceholder error={error} onRetry={refetch} />;
 		if (users.length === 0)
 			return <EmptyState icon={Ban} title={t("safety.emptyTitle")} message={t("safety.emptyMessage")} />;
 		return (

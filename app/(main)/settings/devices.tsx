@@ -3,15 +3,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { DeviceList } from "@/components/settings/device-list";
 import { SettingsScreen } from "@/components/settings/settings-screen";
-import { ErrorState } from "@/components/ui/error-state";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { useClient } from "@/contexts/session-context";
 import { getSessionsQuery } from "@/src/api/session-queries";
 
 export default function DevicesRoute(): ReactNode {
 	const { t } = useTranslation();
 	const { data: sessions, error, refetch } = useQuery(getSessionsQuery(useClient()));
-	const fallback = error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+	const fallback = <QueryPlaceholder error={error} onRetry={refetch} />;
 	return (
 		<SettingsScreen title={t("settings.devices.title")}>
 			{sessions ? <DeviceList sessions={sessions} /> : fallback}

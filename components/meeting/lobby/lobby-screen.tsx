@@ -12,9 +12,8 @@ import { CameraControl, FlipControl, MuteControl } from "@/components/media-room
 import { LocalTile } from "@/components/media-room/video-tile";
 import { Banner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ErrorState } from "@/components/ui/error-state";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
 import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
 import { useStoreValue } from "@/hooks/useStore";
@@ -77,7 +76,7 @@ export function LobbyScreen({ linkCode }: Pick<LobbyProps, "linkCode">): ReactNo
 
 	if (hasErrorCode(error, "not_found") || hasErrorCode(error, "invalid_input"))
 		return <EmptyState icon={Link2Off} title={t("common.notFoundTitle")} message={t("common.notFoundMessage")} />;
-	if (!lobby) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+	if (!lobby) return <QueryPlaceholder error={error} onRetry={refetch} />;
 	if (lobby.id === joinedMeetingId) return <Redirect href="/meeting/room" />;
 	if (isMeetingOver(lobby)) return renderRefusal("over");
 	if (lobby.admission === "denied") return renderRefusal("denied");

@@ -7,8 +7,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { EmptyState } from "@/components/ui/empty-state";
-import { ErrorState } from "@/components/ui/error-state";
-import { SkeletonRows } from "@/components/ui/skeleton-rows";
+import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { Span, Text } from "@/components/ui/text";
 import { UserText } from "@/components/ui/user-text";
 import { UserAvatar } from "@/components/user-avatar";
@@ -45,7 +44,7 @@ export function TranscriptList({ meetingId }: TranscriptListProps): ReactNode {
 	const { t } = useTranslation();
 	const paddingBottom = useSafeAreaInsets().bottom + SPACING.xl;
 	const { data: lines, error, refetch } = useQuery(getTranscriptQuery(useClient(), meetingId));
-	if (!lines) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />;
+	if (!lines) return <QueryPlaceholder error={error} onRetry={refetch} />;
 	if (lines.length === 0) {
 		return (
 			<EmptyState
