@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import type { Message } from "@tern/protocol/messages";
-import { sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { useMemo } from "react";
 import { useClient } from "@/contexts/session-context";
 import { getHistoryWindowQuery } from "@/src/api/message-queries";

@@ -2,7 +2,7 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 import { MESSAGE_PAGE_SIZE } from "@tern/protocol/limits";
 import type { Message } from "@tern/protocol/messages";
 import { getSearchTerms } from "@tern/protocol/search";
-import { uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 import { useIsFocused } from "expo-router";
 import { useClient } from "@/contexts/session-context";
 import { searchMessages } from "@/src/actions/search";

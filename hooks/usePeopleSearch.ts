@@ -1,7 +1,7 @@
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import { normalizeSearchText } from "@tern/protocol/text";
 import { isDeletedUser, normalizeUsername, type UserProfile } from "@tern/protocol/users";
-import { differenceBy } from "es-toolkit";
+import { differenceBy } from "es-toolkit/array/differenceBy";
 import { useClient } from "@/contexts/session-context";
 import { type ContactList, loadContactList } from "@/src/actions/contacts";
 import { getUserSearchQuery } from "@/src/api/user-queries";

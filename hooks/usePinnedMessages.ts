@@ -1,6 +1,7 @@
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 import type { Message } from "@tern/protocol/messages";
-import { orderBy, uniqBy } from "es-toolkit";
+import { orderBy } from "es-toolkit/array/orderBy";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 import { EMPTY_SHARD } from "@/contexts/chat-context";
 import { useClient } from "@/contexts/session-context";
 import { getPinnedMessagesQuery } from "@/src/api/message-queries";

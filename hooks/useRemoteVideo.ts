@@ -1,5 +1,5 @@
 import { getTrackKey, type TrackSource, type VideoLayer } from "@tern/protocol/media-rooms";
-import { without } from "es-toolkit";
+import { without } from "es-toolkit/array/without";
 import { useEffect } from "react";
 import { useClient } from "@/contexts/session-context";
 import type { MediaTrack } from "@/src/services/webrtc/types";

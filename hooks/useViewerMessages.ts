@@ -1,4 +1,5 @@
-import { sortBy, uniqBy } from "es-toolkit";
+import { sortBy } from "es-toolkit/array/sortBy";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 import { useEffect } from "react";
 import type { MessageShard } from "@/src/stores/message-shard";
 import { hasMedia, type MediaMessage } from "@/src/utils/media-sources";

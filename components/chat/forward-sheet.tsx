@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import type { Conversation } from "@tern/protocol/conversations";
 import type { Message } from "@tern/protocol/messages";
-import { xor } from "es-toolkit";
+import { xor } from "es-toolkit/array/xor";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";

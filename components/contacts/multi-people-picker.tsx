@@ -1,5 +1,5 @@
 import type { UserProfile } from "@tern/protocol/users";
-import { xorBy } from "es-toolkit";
+import { xorBy } from "es-toolkit/array/xorBy";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,4 +1,4 @@
-import { chunk } from "es-toolkit";
+import { chunk } from "es-toolkit/array/chunk";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { type ReactNode, useState } from "react";

@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit";
+import { clamp } from "es-toolkit/math/clamp";
 import FileText from "lucide-react-native/icons/file-text";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";

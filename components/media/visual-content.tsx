@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit";
+import { clamp } from "es-toolkit/math/clamp";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { type MessageContentProps, MessageTextContent } from "@/components/chat/message-text-content";

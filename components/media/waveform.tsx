@@ -1,5 +1,5 @@
 import { MAX_WAVEFORM_LEVEL, WAVEFORM_LENGTH } from "@tern/protocol/media";
-import { range } from "es-toolkit";
+import { range } from "es-toolkit/math/range";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ColorToken } from "@/theme/colors";

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import type { FindSlotsInput } from "@tern/protocol/availability";
-import { groupBy } from "es-toolkit";
+import { groupBy } from "es-toolkit/array/groupBy";
 import CalendarSearch from "lucide-react-native/icons/calendar-search";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";

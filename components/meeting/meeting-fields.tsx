@@ -1,5 +1,5 @@
 import { MAX_MEETING_TITLE_LENGTH } from "@tern/protocol/meetings";
-import { union } from "es-toolkit";
+import { union } from "es-toolkit/array/union";
 import CircleDot from "lucide-react-native/icons/circle-dot";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import UserRoundPlus from "lucide-react-native/icons/user-round-plus";

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import type { MeetingPeriod } from "@tern/protocol/meetings";
-import { partition } from "es-toolkit";
+import { partition } from "es-toolkit/array/partition";
 import { router } from "expo-router";
 import Video from "lucide-react-native/icons/video";
 import type { ReactElement, ReactNode } from "react";

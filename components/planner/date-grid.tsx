@@ -1,6 +1,6 @@
 import type { AgendaEntry } from "@tern/protocol/agenda";
 import dayjs from "dayjs";
-import { uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";

@@ -1,6 +1,6 @@
 import type { AgendaEntry, TimeRange } from "@tern/protocol/agenda";
 import dayjs from "dayjs";
-import { range } from "es-toolkit";
+import { range } from "es-toolkit/math/range";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
 import { PressableRow } from "@/components/ui/pressable-row";

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { xor } from "es-toolkit";
+import { xor } from "es-toolkit/array/xor";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";

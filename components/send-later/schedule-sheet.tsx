@@ -1,6 +1,6 @@
 import { MAX_MESSAGE_LENGTH } from "@tern/protocol/limits";
 import { isValidSendTime, type ScheduledFields, scheduledFieldsSchema } from "@tern/protocol/scheduled-messages";
-import { isEqual } from "es-toolkit";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { type ReactNode, useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";

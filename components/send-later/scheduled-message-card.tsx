@@ -1,6 +1,6 @@
 import { convertToUnicodeText } from "@tern/protocol/emoji";
 import type { ScheduledMessage } from "@tern/protocol/scheduled-messages";
-import { compact } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Pencil from "lucide-react-native/icons/pencil";

@@ -1,5 +1,5 @@
 import type { DeviceSession } from "@tern/protocol/auth";
-import { partition } from "es-toolkit";
+import { partition } from "es-toolkit/array/partition";
 import LogOut from "lucide-react-native/icons/log-out";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import { type ReactNode, useState } from "react";

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import type { UserProfile } from "@tern/protocol/users";
-import { differenceBy, unionBy } from "es-toolkit";
+import { differenceBy } from "es-toolkit/array/differenceBy";
+import { unionBy } from "es-toolkit/array/unionBy";
 import UsersRound from "lucide-react-native/icons/users-round";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";

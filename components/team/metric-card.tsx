@@ -1,6 +1,7 @@
 import type { TeamActivityDay } from "@tern/protocol/teams";
 import dayjs from "dayjs";
-import { round, sum } from "es-toolkit";
+import { round } from "es-toolkit/math/round";
+import { sum } from "es-toolkit/math/sum";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit";
+import { clamp } from "es-toolkit/math/clamp";
 import { type ReactNode, useState } from "react";
 import { type AccessibilityActionEvent, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";

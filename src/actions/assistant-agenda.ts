@@ -1,7 +1,7 @@
 import { MAX_AGENDA_ITEMS, type SharedAgenda, type Turn } from "@tern/protocol/assistant";
 import { normalizeSearchText } from "@tern/protocol/text";
 import dayjs from "dayjs";
-import { sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { t } from "i18next";
 import { fetchCalendarEntries } from "@/src/api/agenda-queries";
 import type { AppClient } from "@/src/client";

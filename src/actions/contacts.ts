@@ -1,6 +1,8 @@
 import { MAX_CONTACT_MATCH_NUMBERS } from "@tern/protocol/limits";
 import type { ContactMatch, UserProfile } from "@tern/protocol/users";
-import { chunk, uniq, uniqBy } from "es-toolkit";
+import { chunk } from "es-toolkit/array/chunk";
+import { uniq } from "es-toolkit/array/uniq";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 import { t } from "i18next";
 import type { AppClient } from "@/src/client";
 import type { DeviceContact } from "@/src/services/contacts/types";

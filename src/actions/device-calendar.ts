@@ -1,7 +1,8 @@
 import { getTaskUrl, parseTaskId, syncTaskWithEvent } from "@tern/protocol/task-events";
 import { Mutex } from "async-mutex";
 import dayjs from "dayjs";
-import { debounce, union } from "es-toolkit";
+import { union } from "es-toolkit/array/union";
+import { debounce } from "es-toolkit/function/debounce";
 import type { AppClient } from "@/src/client";
 import { getModuleLogger } from "@/src/logger/logger";
 import type { DeviceEvent } from "@/src/services/device-calendar/types";

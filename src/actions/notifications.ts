@@ -1,5 +1,5 @@
 import { dismissalSchema, type NotificationData, type NotificationSettings, type PushToken } from "@tern/protocol/push";
-import { throttle } from "es-toolkit";
+import { throttle } from "es-toolkit/function/throttle";
 import type { AppClient } from "@/src/client";
 import { getModuleLogger } from "@/src/logger/logger";
 import type { PushService } from "@/src/services/push/types";

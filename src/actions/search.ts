@@ -1,7 +1,8 @@
 import { hasErrorCode } from "@tern/protocol/errors";
 import type { Message, MessagePage } from "@tern/protocol/messages";
 import { getSearchTerms, type SearchMessagesInput } from "@tern/protocol/search";
-import { orderBy, sortBy } from "es-toolkit";
+import { orderBy } from "es-toolkit/array/orderBy";
+import { sortBy } from "es-toolkit/array/sortBy";
 import type { AppClient } from "@/src/client";
 import { findMatchingText } from "@/src/utils/search-highlight";
 

@@ -6,7 +6,7 @@ import {
 	type TaskSource,
 	updateTaskSchema,
 } from "@tern/protocol/tasks";
-import { isEqual } from "es-toolkit";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import type { AppClient } from "@/src/client";
 import type { TaskMutation } from "@/src/stores/planner-stores";
 import { createId } from "@/src/utils/ids";

@@ -1,6 +1,6 @@
 import type { ReplyEvent, ReplyRequest } from "@tern/protocol/assistant";
 import { ApiError, hasErrorCode } from "@tern/protocol/errors";
-import { debounce } from "es-toolkit";
+import { debounce } from "es-toolkit/function/debounce";
 import { createParser } from "eventsource-parser";
 import { fetch } from "expo/fetch";
 import type { AppClient } from "@/src/client";

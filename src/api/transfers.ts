@@ -1,5 +1,5 @@
 import { ApiError, type ErrorBody } from "@tern/protocol/errors";
-import { attempt } from "es-toolkit";
+import { attempt } from "es-toolkit/util/attempt";
 import type { AppClient } from "@/src/client";
 import type { TransferRequest, TransferResponse } from "@/src/services/files/types";
 

@@ -1,4 +1,4 @@
-import { mapValues } from "es-toolkit";
+import { mapValues } from "es-toolkit/object/mapValues";
 import type { CrashReporter } from "@/src/services/crash-reporter/types";
 import { redactError, redactValue } from "./redaction";
 

@@ -1,4 +1,4 @@
-import { range } from "es-toolkit";
+import { range } from "es-toolkit/math/range";
 import type { KeyValueStorage } from "@/src/services/storage/types";
 import { decryptText, type EncryptionKey, encryptText } from "@/src/utils/cipher";
 import { createId } from "@/src/utils/ids";

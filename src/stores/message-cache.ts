@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import { sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { getModuleLogger } from "@/src/logger/logger";
 import { getEarliestExpiryMs } from "@/src/utils/expiry";
 import type { Unsubscribe } from "@/src/utils/subscriptions";

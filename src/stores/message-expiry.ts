@@ -1,5 +1,5 @@
 import type { Conversation } from "@tern/protocol/conversations";
-import { maxBy } from "es-toolkit";
+import { maxBy } from "es-toolkit/array/maxBy";
 import { getExpiryMs, type MessagePredicate } from "@/src/utils/expiry";
 import { isUnreadMessage } from "@/src/utils/messages";
 import type { ClientStores } from "./client-stores";

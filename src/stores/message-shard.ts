@@ -1,5 +1,5 @@
 import type { Message } from "@tern/protocol/messages";
-import { sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit/array/sortBy";
 import { type Content, createStore, type Store } from "tinybase/store";
 import { createRecordTable, createRecordValue, type RecordTable, type RecordValue } from "./records";
 

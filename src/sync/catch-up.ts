@@ -1,5 +1,6 @@
 import type { User } from "@tern/protocol/users";
-import { debounce, orderBy } from "es-toolkit";
+import { orderBy } from "es-toolkit/array/orderBy";
+import { debounce } from "es-toolkit/function/debounce";
 import type { AppClient } from "@/src/client";
 import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";
 import { sendCancellations } from "./cancelled-sends";

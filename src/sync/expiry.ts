@@ -1,5 +1,5 @@
 import type { ExpiryEvent } from "@tern/protocol/events";
-import { clamp } from "es-toolkit";
+import { clamp } from "es-toolkit/math/clamp";
 import type { AppClient } from "@/src/client";
 import { getModuleLogger } from "@/src/logger/logger";
 import {

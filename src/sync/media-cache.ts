@@ -1,7 +1,8 @@
 import type { FetchQueryOptions } from "@tanstack/react-query";
 import { ApiError } from "@tern/protocol/errors";
 import type { Message } from "@tern/protocol/messages";
-import { orderBy, pick } from "es-toolkit";
+import { orderBy } from "es-toolkit/array/orderBy";
+import { pick } from "es-toolkit/object/pick";
 import { runTransfer } from "@/src/api/transfers";
 import type { AppClient } from "@/src/client";
 import { getModuleLogger } from "@/src/logger/logger";

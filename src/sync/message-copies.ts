@@ -1,6 +1,6 @@
 import type { InfiniteData, QueryFilters } from "@tanstack/react-query";
 import type { Message } from "@tern/protocol/messages";
-import { isEqual } from "es-toolkit";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { getPinnedMessagesQuery, type MessageList } from "@/src/api/message-queries";
 import type { AppClient } from "@/src/client";
 

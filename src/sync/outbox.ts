@@ -1,7 +1,11 @@
 import { ApiError, hasErrorCode, isTransientErrorCode } from "@tern/protocol/errors";
 import type { Media } from "@tern/protocol/media";
 import type { Message, SendMessageInput } from "@tern/protocol/messages";
-import { maxBy, minBy, partition, sortBy, uniqBy } from "es-toolkit";
+import { maxBy } from "es-toolkit/array/maxBy";
+import { minBy } from "es-toolkit/array/minBy";
+import { partition } from "es-toolkit/array/partition";
+import { sortBy } from "es-toolkit/array/sortBy";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 import { t } from "i18next";
 import { sendRequest } from "@/src/api/socket";
 import type { AppClient } from "@/src/client";

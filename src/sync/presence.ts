@@ -1,5 +1,6 @@
 import type { Presence } from "@tern/protocol/users";
-import { union, without } from "es-toolkit";
+import { union } from "es-toolkit/array/union";
+import { without } from "es-toolkit/array/without";
 import type { AppClient } from "@/src/client";
 import type { Unsubscribe } from "@/src/utils/subscriptions";
 

@@ -1,6 +1,6 @@
 import type { Message } from "@tern/protocol/messages";
 import { MAX_PROFILE_LOOKUP_IDS, type UserProfile } from "@tern/protocol/users";
-import { chunk } from "es-toolkit";
+import { chunk } from "es-toolkit/array/chunk";
 import type { AppClient } from "@/src/client";
 import { getEventUserIds } from "@/src/utils/system-message-text";
 

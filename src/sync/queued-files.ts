@@ -1,6 +1,7 @@
 import type { Media } from "@tern/protocol/media";
 import type { Message } from "@tern/protocol/messages";
-import { compact, difference } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
+import { difference } from "es-toolkit/array/difference";
 import type { AppClient } from "@/src/client";
 import { getModuleLogger } from "@/src/logger/logger";
 import type { FilePath } from "@/src/services/files/types";

@@ -8,7 +8,7 @@ import {
 } from "@tern/protocol/agenda";
 import { parseTaskId } from "@tern/protocol/task-events";
 import type { Task } from "@tern/protocol/tasks";
-import { differenceBy } from "es-toolkit";
+import { differenceBy } from "es-toolkit/array/differenceBy";
 import type { DeviceEvent } from "../services/device-calendar/types";
 
 interface AgendaSources {

@@ -1,6 +1,6 @@
 import type { TimeRange } from "@tern/protocol/agenda";
 import dayjs from "dayjs";
-import { range } from "es-toolkit";
+import { range } from "es-toolkit/math/range";
 import { convertToLocalDate } from "./local-date-time";
 
 // A `date` is `YYYY-MM-DD` in the phone's time zone.

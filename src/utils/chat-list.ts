@@ -1,6 +1,7 @@
 import type { Conversation } from "@tern/protocol/conversations";
 import { normalizeSearchText } from "@tern/protocol/text";
-import { orderBy, sortBy } from "es-toolkit";
+import { orderBy } from "es-toolkit/array/orderBy";
+import { sortBy } from "es-toolkit/array/sortBy";
 import type { OutboxItem } from "@/src/stores/schema";
 import { getConversationTitle } from "./names";
 

@@ -1,5 +1,5 @@
 import { MAX_DEVICE_NAME_LENGTH } from "@tern/protocol/auth";
-import { compact } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
 import Constants from "expo-constants";
 import * as Device from "expo-device";
 import { Platform } from "react-native";

@@ -1,7 +1,9 @@
 import { findAnimatedEmoji } from "@tern/protocol/emoji";
 import { ANIMATED_EMOJI, type AnimatedEmoji, type AnimatedEmojiCode } from "@tern/protocol/emoji-catalog";
 import { normalizeSearchText } from "@tern/protocol/text";
-import { memoize, partition, uniq } from "es-toolkit";
+import { partition } from "es-toolkit/array/partition";
+import { uniq } from "es-toolkit/array/uniq";
+import { memoize } from "es-toolkit/function/memoize";
 import i18next, { t } from "i18next";
 import unicodeEmojiData from "@/locales/en/unicode-emoji.json";
 import spanishEmojiNames from "@/locales/es/unicode-emoji-names.json";

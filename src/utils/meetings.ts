@@ -1,6 +1,7 @@
 import type { Meeting, MeetingMember, MeetingPeriod } from "@tern/protocol/meetings";
 import dayjs from "dayjs";
-import { compact, groupBy } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
+import { groupBy } from "es-toolkit/array/groupBy";
 import { t } from "i18next";
 import { listWeekDates } from "./calendar-dates";
 import { getFirstWeekday } from "./calendar-locale";

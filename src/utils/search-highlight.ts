@@ -1,6 +1,7 @@
 import type { Message } from "@tern/protocol/messages";
 import { foldMessageText } from "@tern/protocol/search";
-import { compact, memoize } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
+import { memoize } from "es-toolkit/function/memoize";
 
 /** A character with the marks, Hangul vowels and finals, and kana voicing signs that fold together with it. */
 const CLUSTER = /.(?:\p{M}|[\u1160-\u11ff\uff9e\uff9f])*/gu;

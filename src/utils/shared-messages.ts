@@ -1,6 +1,7 @@
 import { convertToUnicodeText } from "@tern/protocol/emoji";
 import type { Message } from "@tern/protocol/messages";
-import { sortBy, takeRightWhile } from "es-toolkit";
+import { sortBy } from "es-toolkit/array/sortBy";
+import { takeRightWhile } from "es-toolkit/array/takeRightWhile";
 import { getMediaPreview } from "./media-text";
 import { getMessagePreview } from "./message-preview";
 

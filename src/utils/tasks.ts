@@ -1,7 +1,8 @@
 import { applyTaskEdit, buildTask, isTaskOverdue, type Task, type TaskFilter } from "@tern/protocol/tasks";
 import { normalizeSearchText } from "@tern/protocol/text";
 import dayjs from "dayjs";
-import { groupBy, orderBy } from "es-toolkit";
+import { groupBy } from "es-toolkit/array/groupBy";
+import { orderBy } from "es-toolkit/array/orderBy";
 import type { TaskMutation } from "@/src/stores/planner-stores";
 
 const SECTION_NAMES = ["overdue", "today", "upcoming", "done"] as const;

@@ -1,5 +1,5 @@
 import { MAX_WAVEFORM_LEVEL, WAVEFORM_LENGTH } from "@tern/protocol/media";
-import { mean } from "es-toolkit";
+import { mean } from "es-toolkit/math/mean";
 
 /** Resamples loudness readings to `WAVEFORM_LENGTH` bars, scaled so that the loudest is at full height. */
 export function createWaveform(levels: number[]): number[] {

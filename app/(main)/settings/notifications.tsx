@@ -1,5 +1,5 @@
 import { NOTIFICATION_CATEGORIES, type NotificationCategory } from "@tern/protocol/push";
-import { xor } from "es-toolkit";
+import { xor } from "es-toolkit/array/xor";
 import BellDot from "lucide-react-native/icons/bell-dot";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Eye from "lucide-react-native/icons/eye";

@@ -1,5 +1,5 @@
 import type { ActionItem } from "@tern/protocol/meetings";
-import { compact } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";

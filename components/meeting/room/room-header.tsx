@@ -1,4 +1,4 @@
-import { compact } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
 import { router } from "expo-router";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Ellipsis from "lucide-react-native/icons/ellipsis";

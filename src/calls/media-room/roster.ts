@@ -1,5 +1,6 @@
 import type { MediaRoomEvents, RoomParticipant } from "@tern/protocol/media-rooms";
-import { union, without } from "es-toolkit";
+import { union } from "es-toolkit/array/union";
+import { without } from "es-toolkit/array/without";
 import type { AppClient } from "@/src/client";
 
 /** The SFU reports silence at every pause between words. */

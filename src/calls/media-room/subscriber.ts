@@ -1,6 +1,6 @@
 import { getTrackKey, type Subscription } from "@tern/protocol/media-rooms";
 import { Mutex } from "async-mutex";
-import { isEqual } from "es-toolkit";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { sendRequest } from "@/src/api/socket";
 import type { AppClient } from "@/src/client";
 import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";

@@ -1,5 +1,7 @@
 import { getTrackKey, type RoomParticipant, type Subscription, VIDEO_LAYERS } from "@tern/protocol/media-rooms";
-import { orderBy, sortBy, uniqBy } from "es-toolkit";
+import { orderBy } from "es-toolkit/array/orderBy";
+import { sortBy } from "es-toolkit/array/sortBy";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 
 /** Keeps a phone's load the same in a room of any size. */
 const MAX_AUDIO_SUBSCRIPTIONS = 9;

@@ -1,6 +1,6 @@
 import { isProductId, PRODUCT_IDS, type ProductId } from "@tern/protocol/billing";
 import { ApiError } from "@tern/protocol/errors";
-import { compact } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
 import Constants from "expo-constants";
 import * as Iap from "expo-iap";
 import { Platform } from "react-native";

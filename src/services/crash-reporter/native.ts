@@ -1,6 +1,7 @@
 import { getApps } from "@react-native-firebase/app";
 import { getCrashlytics, log, recordError, setCrashlyticsCollectionEnabled } from "@react-native-firebase/crashlytics";
-import { asyncNoop, noop } from "es-toolkit";
+import { asyncNoop } from "es-toolkit/function/asyncNoop";
+import { noop } from "es-toolkit/function/noop";
 import { redactError } from "@/src/logger/redaction";
 import type { CrashReporter } from "./types";
 

@@ -1,4 +1,4 @@
-import { delay } from "es-toolkit";
+import { delay } from "es-toolkit/promise/delay";
 import * as DocumentPicker from "expo-document-picker";
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";

@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit";
+import { clamp } from "es-toolkit/math/clamp";
 import * as Audio from "expo-audio";
 import { File } from "expo-file-system";
 import * as KeepAwake from "expo-keep-awake";
