@@ -1,10 +1,8 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Span } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
-import { useAction } from "@/hooks/useAction";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
-import { openConversationByUsername } from "@/src/actions/conversations";
+import { openMention } from "@/hooks/useMentionActions";
 import { splitMentions } from "@/src/utils/mentions";
 import type { ColorToken } from "@/theme/colors";
 
@@ -25,11 +23,9 @@ interface MentionProps extends MentionTextProps {
 	username: string;
 }
 
-/** Opens the direct chat with the mentioned user. */
 function Mention({ text, username, color }: MentionProps): ReactNode {
 	const client = useClient();
 	const isCurrentUser = useCurrentUser().username === username;
-	const opening = useAction(async () => router.navigate(`/chat/${await openConversationByUsername(client, username)}`));
 
 	if (isCurrentUser)
 		return (
@@ -38,7 +34,7 @@ function Mention({ text, username, color }: MentionProps): ReactNode {
 			</Span>
 		);
 	return (
-		<Span role="link" color={color} weight="medium" onPress={() => opening.run()}>
+		<Span role="link" color={color} weight="medium" onPress={() => openMention(client, username)}>
 			{text}
 		</Span>
 	);

@@ -15,6 +15,8 @@ import { type PermissionName, usePermissionGate } from "./permission-gate";
 
 interface AttachmentPicker {
 	actions: MenuAction[];
+	/** Also true after the picker has closed, while the phone copies and converts the files. */
+	isPicking: boolean;
 	/** The sheet or dialog that follows an action. */
 	overlay: ReactNode;
 }
@@ -41,6 +43,7 @@ export function useAttachmentPicker(
 			{ label: t("media.attach.video"), icon: Video, onPress: () => pick.run("cameraVideo", "camera", "microphone") },
 			{ label: t("media.attach.file"), icon: FileText, onPress: () => pick.run("documents") },
 		],
+		isPicking: pick.isPending,
 		overlay: selection ? (
 			<AttachmentSheet
 				conversationId={conversationId}
