@@ -39,6 +39,8 @@ export interface User extends UserProfile {
 	/** Whether "Find a time" may use the user's free and busy times. */
 	shareAvailability: boolean;
 	createdAt: string;
+	/** Null for every account that can sign in. */
+	deletedAt: string | null;
 }
 
 /** Hidden presence is `online: false` with `lastSeenAt: null`. */

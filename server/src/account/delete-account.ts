@@ -35,6 +35,7 @@ async function attemptErasure(context: ServerContext, userId: string): Promise<b
 export async function finishErasures(context: ServerContext): Promise<void> {
 	const { database, clock } = context;
 	for (const userId of await listUnerasedUserIds(database, addSeconds(clock.now(), -FINAL_ERASURE_DELAY_SECONDS))) {
+		await markUserDeleted(database, userId, clock.now());
 		if (await attemptErasure(context, userId)) await markUserErased(database, userId, clock.now());
 	}
 }

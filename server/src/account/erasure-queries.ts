@@ -26,7 +26,7 @@ export async function deleteUserRows(database: Database, userId: string): Promis
 	for (const sql of USER_ROW_STATEMENTS) await database.query(sql, [userId]);
 }
 
-/** Frees the user's identifiers, and leaves a row that holds an id and no personal data. */
+/** Frees the user's identifiers, and leaves a row that holds an id and no personal data. Idempotent. */
 export async function markUserDeleted(database: Database, userId: string, now: Date): Promise<void> {
 	await database.query(
 		`WITH deleted_codes AS (
@@ -34,7 +34,8 @@ export async function markUserDeleted(database: Database, userId: string, now: D
 			WHERE users.id = $1 AND (identifier IN (email, phone_e164) OR scope = 'user:' || users.id)
 		)
 		UPDATE users SET
-			deleted_at = $2, created_at = $2, username = '', display_name = '', password_hash = '', avatar_media_id = NULL,
+			deleted_at = coalesce(deleted_at, $2), created_at = coalesce(deleted_at, $2),
+			username = '', display_name = '', password_hash = '', avatar_media_id = NULL,
 			email = NULL, email_confirmed = DEFAULT, phone_e164 = NULL, region_code = NULL, time_zone = 'UTC',
 			language_preference = DEFAULT, system_language = DEFAULT, last_seen_at = NULL, show_last_seen = false,
 			read_receipts = false, group_add_policy = DEFAULT, assistant_consent = DEFAULT, suspended_at = NULL,
@@ -44,9 +45,8 @@ export async function markUserDeleted(database: Database, userId: string, now: D
 	);
 }
 
-/** Closing the user's sockets writes `last_seen_at` again, so it is cleared here too. */
 export async function markUserErased(database: Database, userId: string, now: Date): Promise<void> {
-	await database.query("UPDATE users SET erased_at = $2, last_seen_at = NULL WHERE id = $1", [userId, now]);
+	await database.query("UPDATE users SET erased_at = $2 WHERE id = $1", [userId, now]);
 }
 
 export function listUnerasedUserIds(database: Database, deletedBefore: Date): Promise<string[]> {
@@ -69,14 +69,12 @@ export async function closeDirectConversations(database: Database, userId: strin
 export function eraseConversationContent(database: Database, userId: string): Promise<string[]> {
 	return queryIds(
 		database,
-		`WITH RECURSIVE originals AS (
+		`WITH targets AS (
 			SELECT id FROM messages WHERE sender_id = $1 AND kind <> 'system'
 			UNION
-			SELECT messages.id FROM messages JOIN media ON media.id = media_id WHERE owner_id = $1
-		), targets AS (
-			SELECT id FROM originals
+			SELECT id FROM messages WHERE original_sender_id = $1
 			UNION
-			SELECT messages.id FROM messages JOIN targets ON targets.id = forwarded_from_id
+			SELECT messages.id FROM messages JOIN media ON media.id = media_id WHERE owner_id = $1
 		), erased_messages AS (
 			UPDATE messages SET ${ERASED_MESSAGE_ASSIGNMENTS}
 			WHERE id = ANY(ARRAY(TABLE targets)) AND NOT deleted RETURNING conversation_id

@@ -25,7 +25,8 @@ const USER_COLUMNS = `${PROFILE_COLUMNS},
 	group_add_policy AS "groupAddPolicy",
 	show_last_seen AS "showLastSeen",
 	share_availability AS "shareAvailability",
-	created_at AS "createdAt"`;
+	created_at AS "createdAt",
+	deleted_at AS "deletedAt"`;
 
 export function getUser(database: Database, userId: string): Promise<User> {
 	return queryRow(database, `SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [userId]);

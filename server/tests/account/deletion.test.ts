@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from "vitest";
 import { finishErasures } from "../../src/account/delete-account";
+import { getUser, updateUserRow } from "../../src/users/queries";
 import { createActiveCall, listLiveCalls } from "../support/calls";
 import {
 	createConnectedUser,
@@ -14,7 +15,7 @@ import { createHttpClient } from "../support/http-client";
 import { listStoredObjects, uploadPhoto } from "../support/media";
 import { setUpServer } from "../support/test-server";
 import { createTestUser, PASSWORD } from "../support/users";
-import { deleteAccount, signIn } from "./support";
+import { deleteAccount, forwardText, signIn } from "./support";
 
 const server = await setUpServer();
 
@@ -65,6 +66,15 @@ describe("POST /auth/delete", () => {
 		expect((await createTestUser(server, { username: "reused" })).username).toBe("reused");
 	});
 
+	it("erases a profile update that raced with the deletion", async () => {
+		const user = await createTestUser(server);
+		await deleteAccount(user);
+		await updateUserRow(server.context.database, user.id, { displayName: "Ana" });
+		server.clock.advanceSeconds(300);
+		await finishErasures(server.context);
+		expect((await getUser(server.context.database, user.id)).displayName).toBe("");
+	});
+
 	it("finishes an erasure that a storage failure interrupted", async () => {
 		const user = await createTestUser(server);
 		const photo = await uploadPhoto(server, user);
@@ -73,6 +83,41 @@ describe("POST /auth/delete", () => {
 		server.clock.advanceSeconds(300);
 		await finishErasures(server.context);
 		expect(await listStoredObjects(server, `media/${photo.id}`)).toEqual([]);
+	});
+});
+
+describe("forwarded copies of a deleted user's text", () => {
+	/** Ben forwards Ana's post to a group of his own. */
+	async function createForwardedPost(type) {
+		const { ana, ben, conversationId } = await createGroupChat(server, { type });
+		const { body: group } = await ben.api.post("/conversations", { type: "group", title: "Notes", memberIds: [] });
+		const copy = await forwardText(ben, group.id, await sendText(ana, conversationId, "Gate code 4471"));
+		return { ana, ben, conversationId, copy };
+	}
+
+	async function getLastMessage(user, conversationId) {
+		return (await listMessages(user, conversationId)).at(-1);
+	}
+
+	it("are erased when the original's group was deleted first", async () => {
+		const { ana, ben, conversationId, copy } = await createForwardedPost("group");
+		expect((await ana.api.delete(`/conversations/${conversationId}`)).status).toBe(204);
+		await deleteAccount(ana);
+		expect(await getLastMessage(ben, copy.conversationId)).toMatchObject({ deleted: true, body: null });
+	});
+
+	it("are erased when the original's channel is deleted with the account", async () => {
+		const { ana, ben, copy } = await createForwardedPost("channel");
+		await deleteAccount(ana);
+		expect(await getLastMessage(ben, copy.conversationId)).toMatchObject({ deleted: true, body: null });
+	});
+
+	it("are erased when the copy that they were forwarded from was deleted first", async () => {
+		const { ana, ben, copy } = await createForwardedPost("group");
+		await forwardText(ben, copy.conversationId, copy);
+		await ben.sendRequest("message:delete", { messageId: copy.id, deleteScope: "everyone" });
+		await deleteAccount(ana);
+		expect(await getLastMessage(ben, copy.conversationId)).toMatchObject({ deleted: true, body: null });
 	});
 });
 

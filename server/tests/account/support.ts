@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { insertTranscriptLines } from "../../src/meetings/summary/queries";
 import { linkCalendar } from "../planner/support";
 import { requestReply } from "../support/assistant";
 import { createTeamOf } from "../support/billing";
@@ -38,6 +39,10 @@ function sendMessage(user, conversationId, fields) {
 	return sendEvent(user, "message:send", { conversationId, clientId: randomUUID(), ...fields });
 }
 
+export function forwardText(user, conversationId, { id, body }) {
+	return sendMessage(user, conversationId, { kind: "text", body, forwardedFromId: id });
+}
+
 function createConversation(owner, type, members) {
 	const memberIds = members.map(({ id }) => id);
 	return requireBody(owner.api.post("/conversations", { type, memberIds, title: "Book club" }));
@@ -53,8 +58,7 @@ async function addChatActivity(server, user, peer) {
 	await sendMessage(user, peerGroup.id, { kind: "poll", poll: { ...poll, options: [MARKER, "No"] } });
 	await requireBody(removeMember(peer, peerGroup.id, user));
 
-	const forward = await sendMessage(peer, peerGroup.id, { kind: "text", body: text.body, forwardedFromId: text.id });
-	await sendMessage(peer, peerGroup.id, { kind: "text", body: text.body, forwardedFromId: forward.id });
+	await forwardText(peer, peerGroup.id, await forwardText(peer, peerGroup.id, text));
 	await sendMessage(peer, peerGroup.id, { kind: "image", mediaId: photo.mediaId, forwardedFromId: photo.id });
 
 	const { id: messageId } = await sendMessage(peer, group.id, { kind: "poll", poll });
@@ -105,6 +109,9 @@ async function addMeetingsAndTeams(server, user, peer) {
 		"INSERT INTO meeting_action_items (id, meeting_id, title, owner_id) VALUES ($1, $2, 'Book a room', $3)",
 		[randomUUID(), meeting.id, user.id],
 	);
+	await insertTranscriptLines(server.context.database, meeting.id, [
+		{ id: randomUUID(), speakerId: user.id, offsetMs: 0, text: MARKER },
+	]);
 	const peerTeam = await createTeamOf(server, peer);
 	await createTeamOf(server, user);
 	await requireBody(peer.api.post(`${peerTeam.path}/invitations`, { userIds: [user.id] }));
