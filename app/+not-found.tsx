@@ -4,15 +4,15 @@ import { useTranslation } from "react-i18next";
 import { navigateBack } from "@/components/ui/back-button";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Screen } from "@/components/ui/screen";
+import { MessageScreen } from "@/components/ui/message-screen";
 
 export default function NotFoundRoute(): ReactNode {
 	const { t } = useTranslation();
 	return (
-		<Screen>
+		<MessageScreen>
 			<EmptyState icon={Link2Off} title={t("common.notFoundTitle")} message={t("common.notFoundMessage")}>
 				<Button label={t("common.back")} onPress={navigateBack} />
 			</EmptyState>
-		</Screen>
+		</MessageScreen>
 	);
 }

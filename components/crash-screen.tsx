@@ -2,7 +2,7 @@ import type { ErrorBoundaryProps } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
 import { ErrorState } from "@/components/ui/error-state";
-import { Screen } from "@/components/ui/screen";
+import { MessageScreen } from "@/components/ui/message-screen";
 import { useColorSchemeName } from "@/hooks/useColorSchemeName";
 import { getModuleLogger } from "@/src/logger/logger";
 import { ThemeProvider } from "./theme-provider";
@@ -18,9 +18,9 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
 
 	return (
 		<ThemeProvider scheme={useColorSchemeName()}>
-			<Screen>
+			<MessageScreen>
 				<ErrorState error={error} onRetry={retry} />
-			</Screen>
+			</MessageScreen>
 		</ThemeProvider>
 	);
 }

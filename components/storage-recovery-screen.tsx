@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Screen } from "@/components/ui/screen";
+import { MessageScreen } from "@/components/ui/message-screen";
 import { useAction } from "@/hooks/useAction";
 
 interface StorageRecoveryScreenProps {
@@ -18,7 +18,7 @@ export function StorageRecoveryScreen({ onRetry, onDiscard }: StorageRecoveryScr
 	const [isConfirming, setIsConfirming] = useState(false);
 	const retry = useAction(onRetry);
 	return (
-		<Screen>
+		<MessageScreen>
 			<EmptyState
 				icon={HardDrive}
 				variant="danger"
@@ -38,6 +38,6 @@ export function StorageRecoveryScreen({ onRetry, onDiscard }: StorageRecoveryScr
 					onClose={() => setIsConfirming(false)}
 				/>
 			)}
-		</Screen>
+		</MessageScreen>
 	);
 }

@@ -51,7 +51,7 @@ export default function SignInRoute(): ReactNode {
 				label={t("auth.signIn.forgotPassword")}
 				variant="link"
 				size="small"
-				onPress={() => router.push("/reset-password")}
+				onPress={() => router.navigate("/reset-password")}
 				style={styles.forgotPassword}
 			/>
 		</FormScreen>

@@ -34,8 +34,8 @@ export default function WelcomeRoute(): ReactNode {
 						</Text>
 					</View>
 					<View style={styles.actions}>
-						<Button label={t("auth.welcome.createAccount")} onPress={() => router.push("/sign-up")} />
-						<Button label={t("auth.signIn.submit")} variant="translucent" onPress={() => router.push("/sign-in")} />
+						<Button label={t("auth.welcome.createAccount")} onPress={() => router.navigate("/sign-up")} />
+						<Button label={t("auth.signIn.submit")} variant="translucent" onPress={() => router.navigate("/sign-in")} />
 						<View style={styles.promise}>
 							<Icon icon={ShieldCheck} size={16} />
 							<Text variant="caption" weight="medium">

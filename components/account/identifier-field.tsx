@@ -27,9 +27,12 @@ export function IdentifierField<Input extends FieldValues, Output>({
 	...props
 }: IdentifierFieldProps<Input, Output>): ReactNode {
 	const { t } = useTranslation();
-	const [kind, setKind] = useState(fixedKind ?? "email");
-	const isValid =
-		parseIdentifier(useWatch({ control: props.control, name: props.name }), getDeviceRegionCode())?.kind === kind;
+	const typedKind = parseIdentifier(
+		useWatch({ control: props.control, name: props.name }),
+		getDeviceRegionCode(),
+	)?.kind;
+	// The form keeps its value while the code screen replaces this field.
+	const [kind, setKind] = useState(fixedKind ?? typedKind ?? "email");
 
 	return (
 		<>
@@ -51,8 +54,9 @@ export function IdentifierField<Input extends FieldValues, Output>({
 				invalidText={t(`auth.${kind}.invalid`)}
 				autoCapitalize="none"
 				autoCorrect={false}
+				enterKeyHint="next"
 				trailing={
-					isValid && (
+					typedKind === kind && (
 						<View style={styles.check}>
 							<Icon icon={Check} color="success" size={20} />
 						</View>

@@ -1,11 +1,10 @@
-import type { RequestIdentifierCodeInput } from "@tern/protocol/auth";
-import { passwordSchema } from "@tern/protocol/auth";
+import { passwordSchema, type RequestIdentifierCodeInput } from "@tern/protocol/auth";
 import { type Identifier, parseIdentifier } from "@tern/protocol/identifiers";
 import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { navigateBack } from "@/components/ui/back-button";
+import { ExitGuard } from "@/components/ui/exit-guard";
 import { FormScreen } from "@/components/ui/form-screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useClient } from "@/contexts/session-context";
@@ -28,6 +27,7 @@ export function IdentifierForm({ kind }: IdentifierFormProps): ReactNode {
 	const client = useClient();
 	const { email, emailConfirmed } = useCurrentUser();
 	const [codeRequest, setCodeRequest] = useState<RequestIdentifierCodeInput>();
+	const [isConfirmed, setIsConfirmed] = useState(false);
 	const form = useValidatedForm({
 		schema: z
 			.object({ identifier: createIdentifierSchema(kind), password: passwordSchema.or(z.literal("")) })
@@ -44,17 +44,20 @@ export function IdentifierForm({ kind }: IdentifierFormProps): ReactNode {
 	async function handleCode(identifier: string, verificationCode: string): Promise<void> {
 		await confirmIdentifier(client, { identifier, verificationCode });
 		showToast(t(`settings.${kind}.confirmed`));
-		navigateBack();
+		setIsConfirmed(true);
 	}
 
 	if (codeRequest) {
 		return (
-			<VerificationCodeScreen
-				identifier={codeRequest.identifier}
-				onSubmit={(code) => handleCode(codeRequest.identifier, code)}
-				onResend={() => requestIdentifierCode(client, codeRequest)}
-				onBack={() => setCodeRequest(undefined)}
-			/>
+			<>
+				<VerificationCodeScreen
+					identifier={codeRequest.identifier}
+					onSubmit={(code) => handleCode(codeRequest.identifier, code)}
+					onResend={() => requestIdentifierCode(client, codeRequest)}
+					onBack={() => setCodeRequest(undefined)}
+				/>
+				<ExitGuard isSaved={isConfirmed} />
+			</>
 		);
 	}
 	return (
@@ -65,7 +68,12 @@ export function IdentifierForm({ kind }: IdentifierFormProps): ReactNode {
 			form={form}
 			submitLabel={t("auth.code.send")}
 		>
-			<IdentifierField control={form.control} name="identifier" fixedKind={kind} />
+			<IdentifierField
+				control={form.control}
+				name="identifier"
+				fixedKind={kind}
+				onSubmitEditing={isCurrentEmail ? form.submitForm : () => form.setFocus("password")}
+			/>
 			{!isCurrentEmail && <PasswordField control={form.control} name="password" onSubmitEditing={form.submitForm} />}
 		</FormScreen>
 	);

@@ -9,7 +9,7 @@ import { FormField, type FormFieldProps } from "@/components/ui/form-field";
 import { IconButton } from "@/components/ui/icon-button";
 
 interface PasswordFieldProps<Input extends FieldValues, Output>
-	extends Pick<FormFieldProps<Input, Output>, "control" | "name" | "onSubmitEditing"> {
+	extends Pick<FormFieldProps<Input, Output>, "control" | "name" | "enterKeyHint" | "onSubmitEditing"> {
 	label?: string;
 	/** The user is choosing a password, not repeating one. */
 	isNew?: boolean;
@@ -26,6 +26,7 @@ export function PasswordField<Input extends FieldValues, Output>({
 	const limits = { minLength: MIN_PASSWORD_LENGTH, maxLength: MAX_PASSWORD_LENGTH };
 	return (
 		<FormField
+			enterKeyHint="go"
 			{...props}
 			label={label ?? t("auth.password.label")}
 			icon={Lock}
@@ -36,7 +37,6 @@ export function PasswordField<Input extends FieldValues, Output>({
 			autoComplete={isNew ? "new-password" : "current-password"}
 			autoCapitalize="none"
 			autoCorrect={false}
-			enterKeyHint="go"
 			trailing={
 				<IconButton
 					icon={isRevealed ? EyeOff : Eye}

@@ -7,6 +7,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { AvatarPicker } from "@/components/media/avatar-picker";
 import { Avatar } from "@/components/ui/avatar";
+import { FormExitGuard } from "@/components/ui/exit-guard";
 import { FormField } from "@/components/ui/form-field";
 import { FormScreen } from "@/components/ui/form-screen";
 import { useClient } from "@/contexts/session-context";
@@ -21,10 +22,11 @@ interface ProfileFormProps {
 	title: string;
 	submitLabel: string;
 	belowButton?: ReactNode;
-	onSaved?(): void;
+	/** For a route. The onboarding step has no screen to go back to. */
+	hasExitGuard?: boolean;
 }
 
-export function ProfileForm({ onSaved, ...screenProps }: ProfileFormProps): ReactNode {
+export function ProfileForm({ hasExitGuard, ...screenProps }: ProfileFormProps): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
 	const user = useCurrentUser();
@@ -33,10 +35,7 @@ export function ProfileForm({ onSaved, ...screenProps }: ProfileFormProps): Reac
 		schema: profileSchema,
 		// Until profile setup, the username is a generated one that the user never chose.
 		defaultValues: { displayName: user.displayName, username: user.displayName ? user.username : "" },
-		async onSubmit(profile) {
-			await updateAccount(client, profile);
-			onSaved?.();
-		},
+		onSubmit: (profile) => updateAccount(client, profile),
 	});
 	const displayName = useWatch({ control: form.control, name: "displayName" }).trim();
 
@@ -65,6 +64,7 @@ export function ProfileForm({ onSaved, ...screenProps }: ProfileFormProps): Reac
 				invalidText={t("auth.profile.nameInvalid", { maxLength: MAX_DISPLAY_NAME_LENGTH })}
 				autoComplete="name"
 				autoCapitalize="words"
+				enterKeyHint="next"
 				onSubmitEditing={() => form.setFocus("username")}
 			/>
 			<FormField
@@ -79,8 +79,10 @@ export function ProfileForm({ onSaved, ...screenProps }: ProfileFormProps): Reac
 				})}
 				autoCapitalize="none"
 				autoCorrect={false}
+				enterKeyHint="done"
 				onSubmitEditing={form.submitForm}
 			/>
+			{hasExitGuard && <FormExitGuard control={form.control} />}
 		</FormScreen>
 	);
 }

@@ -31,7 +31,7 @@ export function BillingRows(): ReactNode {
 				title={t("billing.title")}
 				value={t(`billing.plans.${plan}`)}
 				hasChevron
-				onPress={() => router.push("/settings/billing")}
+				onPress={() => router.navigate("/settings/billing")}
 			/>
 			<ListRow
 				icon={UsersRound}
@@ -39,7 +39,7 @@ export function BillingRows(): ReactNode {
 				value={getTeamSummary()}
 				trailing={invitationCount > 0 && <Tag label={t("teams.invitationCount", { count: invitationCount })} />}
 				hasChevron
-				onPress={() => router.push("/team")}
+				onPress={() => router.navigate("/team")}
 			/>
 		</>
 	);

@@ -4,17 +4,21 @@ import type { Plan } from "@tern/protocol/plans";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { LegalDocument } from "@/components/legal-document";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { MessageScreen } from "@/components/ui/message-screen";
+import { Overlay } from "@/components/ui/overlay";
 import { Screen } from "@/components/ui/screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { getBillingQuery } from "@/src/api/billing-queries";
 import { SPACING } from "@/theme/metrics";
-import { type LegalDocumentName, PaywallFooter } from "./paywall-footer";
 import { PaywallHeader } from "./paywall-header";
+import { type LegalDocumentName, PaywallNotice } from "./paywall-notice";
 import { PlanComparison } from "./plan-comparison";
 import { PlanOptions } from "./plan-options";
 import { PurchaseButton } from "./purchase-button";
@@ -30,6 +34,8 @@ interface PaywallProps {
 export function Paywall({ initialPlan, onClose }: PaywallProps): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
+	const insets = useSafeAreaInsets();
+	const isCompact = useIsCompactHeight();
 	const [plan, setPlan] = useState(initialPlan);
 	const [selectedTierId, setSelectedTierId] = useState<ProductId>();
 	const [purchasedId, setPurchasedId] = useState<ProductId>();
@@ -42,18 +48,28 @@ export function Paywall({ initialPlan, onClose }: PaywallProps): ReactNode {
 	const tierId = selectedTierId ?? subscribedTierId ?? "tern.business.5.monthly";
 	const productIds = { free: undefined, pro: "tern.pro.monthly", business: tierId } as const;
 
-	if (documentName) return <LegalDocument name={documentName} onBack={() => setDocumentName(undefined)} />;
+	const closeDocument = (): void => setDocumentName(undefined);
+
+	if (documentName) {
+		// An overlay, so that Android's Back returns to the plans.
+		return (
+			<Overlay onClose={closeDocument}>
+				<LegalDocument name={documentName} onBack={closeDocument} />
+			</Overlay>
+		);
+	}
 	if (purchasedId) {
 		const textKey = `billing.purchased.${PRODUCTS[purchasedId].plan}` as const;
 		return (
-			<Screen>
+			<MessageScreen>
 				<EmptyState title={t(`${textKey}.title`)} message={t(`${textKey}.message`)}>
 					<Button label={t("common.continue")} onPress={onClose} />
 				</EmptyState>
-			</Screen>
+			</MessageScreen>
 		);
 	}
 
+	const notice = <PaywallNotice onOpenDocument={setDocumentName} />;
 	return (
 		<Screen style={styles.screen}>
 			<ScrollView bounces={false}>
@@ -71,24 +87,27 @@ export function Paywall({ initialPlan, onClose }: PaywallProps): ReactNode {
 						/>
 					)}
 					<PlanComparison selectedPlan={plan} />
+					{isCompact && notice}
 					<Text variant="caption" color="textSecondary" isCentered>
 						{t(`billing.paywall.terms.${store}`)}
 					</Text>
 				</View>
 			</ScrollView>
-			<PaywallFooter onOpenDocument={setDocumentName}>
+			<View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
 				<PurchaseButton
 					productId={productIds[plan]}
 					subscription={subscription}
 					onPurchased={setPurchasedId}
 					onClose={onClose}
 				/>
-			</PaywallFooter>
+				{!isCompact && notice}
+			</View>
 		</Screen>
 	);
 }
 
 const styles = StyleSheet.create({
 	screen: { paddingTop: 0 },
+	footer: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
 	body: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
 });

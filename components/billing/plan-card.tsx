@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BrandGradient } from "@/components/ui/brand-gradient";
 import { Button } from "@/components/ui/button";
 import { Logo } from "@/components/ui/logo";
@@ -12,6 +12,8 @@ import { RADIUS, SPACING } from "@/theme/metrics";
 import { ColorSchemeContext } from "@/theme/theme-context";
 
 const GRADIENT_ELLIPSE = { centerX: 1.08, centerY: 1.6, radiusX: 0.9, radiusY: 2.6 };
+/** In a narrower window the logo would push the button onto a second line. */
+const MIN_WIDTH_FOR_LOGO = 360;
 
 interface PlanCardProps {
 	hasButton?: boolean;
@@ -21,13 +23,16 @@ export function PlanCard({ hasButton = true }: PlanCardProps): ReactNode {
 	const { t } = useTranslation();
 	const { plan } = useCurrentUser();
 	const summary = usePlanSummary();
+	const hasLogo = useWindowDimensions().width >= MIN_WIDTH_FOR_LOGO;
 	return (
 		<ColorSchemeContext value="light">
 			<View style={styles.card}>
 				<BrandGradient ellipse={GRADIENT_ELLIPSE} />
-				<View>
-					<Logo size={40} color="white" />
-				</View>
+				{hasLogo && (
+					<View>
+						<Logo size={40} color="white" />
+					</View>
+				)}
 				<View style={styles.labels}>
 					<Text variant="bodyStrong" color="white">
 						{t("billing.planName", { plan: t(`billing.plans.${plan}`) })}
@@ -43,7 +48,7 @@ export function PlanCard({ hasButton = true }: PlanCardProps): ReactNode {
 						label={t(plan === "free" ? "billing.upgrade" : "billing.manage")}
 						variant="elevated"
 						size="small"
-						onPress={() => router.push(plan === "free" ? "/paywall" : "/settings/billing")}
+						onPress={() => router.navigate(plan === "free" ? "/paywall" : "/settings/billing")}
 					/>
 				)}
 			</View>

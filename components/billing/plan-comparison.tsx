@@ -5,7 +5,7 @@ import Minus from "lucide-react-native/icons/minus";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
+import { FittedText, Text } from "@/components/ui/text";
 import { formatAllowance } from "@/src/utils/plan-text";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
@@ -21,7 +21,7 @@ const LIMITS: (keyof PlanRules)[] = [
 	"hasTeamManagement",
 ];
 
-/** The paywall's footer states the fair-use limit behind "Unlimited". */
+/** The paywall's notice states the fair-use limit behind "Unlimited". */
 function formatCell(plan: Plan, limit: keyof PlanRules): string {
 	const isUnlimited = limit === "dailyAssistantReplies" && plan !== "free";
 	return isUnlimited ? t("billing.allowance.unlimited") : formatAllowance(plan, limit);
@@ -39,9 +39,9 @@ function renderCell(plan: Plan, limit: keyof PlanRules, isSelected: boolean): Re
 	if (value === true) return <Icon icon={Check} color={color} size={20} />;
 	if (value === false) return <Icon icon={Minus} color="borderStrong" size={16} />;
 	return (
-		<Text variant="caption" weight={isSelected ? "semibold" : "regular"} color={color} isCentered>
+		<FittedText variant="caption" weight={isSelected ? "semibold" : "regular"} color={color} isCentered>
 			{formatCell(plan, limit)}
-		</Text>
+		</FittedText>
 	);
 }
 
@@ -58,15 +58,15 @@ export function PlanComparison({ selectedPlan }: PlanComparisonProps): ReactNode
 			<View aria-hidden style={styles.headerRow}>
 				{PLANS.map((plan) => (
 					<View key={plan} style={styles.cell}>
-						<Text variant="caption" weight="semibold" color={plan === selectedPlan ? "accent" : "textPrimary"}>
+						<FittedText variant="caption" weight="semibold" color={plan === selectedPlan ? "accent" : "textPrimary"}>
 							{t(`billing.plans.${plan}`)}
-						</Text>
+						</FittedText>
 					</View>
 				))}
 			</View>
 			{LIMITS.map((limit) => (
 				<View key={limit} accessible aria-label={getRowLabel(limit)} style={styles.row}>
-					<Text variant="bodySmall" style={styles.label}>
+					<Text variant="bodySmall" maxFontSizeMultiplier={1.4} style={styles.label}>
 						{t(`billing.limits.${limit}.label`)}
 					</Text>
 					{PLANS.map((plan) => (

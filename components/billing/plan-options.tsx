@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { PressableScale } from "@/components/ui/pressable-scale";
-import { Text } from "@/components/ui/text";
+import { FittedText, Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { getProductsQuery } from "@/src/api/billing-queries";
@@ -52,13 +52,11 @@ export function PlanOptions({ selectedPlan, productIds, onSelect }: PlanOptionsP
 					onPress={() => handleSelect(plan)}
 					style={[styles.option, plan === selectedPlan && styles.selectedOption]}
 				>
-					<Text variant="bodySmall" weight="semibold" color={plan === selectedPlan ? "accent" : "textPrimary"}>
+					<FittedText variant="bodySmall" weight="semibold" color={plan === selectedPlan ? "accent" : "textPrimary"}>
 						{t(`billing.plans.${plan}`)}
-					</Text>
-					<Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
-						{formatPrice(products, productIds[plan]) ?? "–"}
-					</Text>
-					<Text variant="caption" color="textSecondary" isCentered>
+					</FittedText>
+					<FittedText variant="title">{formatPrice(products, productIds[plan]) ?? "–"}</FittedText>
+					<Text variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.4}>
 						{t(plan === currentPlan ? "billing.currentPlan" : "billing.paywall.perMonth")}
 					</Text>
 					{plan === selectedPlan && (

@@ -11,8 +11,8 @@ export function LegalNotice(): ReactNode {
 			<Trans
 				i18nKey="auth.signUp.legal"
 				components={{
-					terms: <Span {...LINK_PROPS} onPress={() => router.push("/terms")} />,
-					privacy: <Span {...LINK_PROPS} onPress={() => router.push("/privacy")} />,
+					terms: <Span {...LINK_PROPS} onPress={() => router.navigate("/terms")} />,
+					privacy: <Span {...LINK_PROPS} onPress={() => router.navigate("/privacy")} />,
 				}}
 			/>
 		</Text>

@@ -7,5 +7,5 @@ interface LinkRowProps extends Omit<ListRowProps, "onPress"> {
 }
 
 export function LinkRow({ href, ...props }: LinkRowProps): ReactNode {
-	return <ListRow hasChevron {...props} onPress={() => router.push(href)} />;
+	return <ListRow hasChevron {...props} onPress={() => router.navigate(href)} />;
 }

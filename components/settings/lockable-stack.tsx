@@ -6,7 +6,7 @@ import { Keyboard } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Coverable, CoverContext } from "@/components/ui/cover";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Screen } from "@/components/ui/screen";
+import { MessageScreen } from "@/components/ui/message-screen";
 import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
 import { useStoreValue } from "@/hooks/useStore";
@@ -21,7 +21,7 @@ interface LockScreenProps {
 function LockScreen({ isLocked, onUnlock }: LockScreenProps): ReactNode {
 	const { t } = useTranslation();
 	return (
-		<Screen>
+		<MessageScreen>
 			{isLocked ? (
 				<EmptyState title={t("settings.appLock.lockedTitle")} message={t("settings.appLock.lockedMessage")}>
 					<Button icon={LockOpen} label={t("settings.appLock.unlock")} onPress={onUnlock} />
@@ -29,7 +29,7 @@ function LockScreen({ isLocked, onUnlock }: LockScreenProps): ReactNode {
 			) : (
 				<EmptyState title={t("common.appName")} message={t("settings.appLock.coveredMessage")} />
 			)}
-		</Screen>
+		</MessageScreen>
 	);
 }
 

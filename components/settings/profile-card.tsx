@@ -18,7 +18,7 @@ export function ProfileCard(): ReactNode {
 		<Card>
 			<PressableRow
 				aria-label={t("settings.editProfile")}
-				onPress={() => router.push("/settings/profile")}
+				onPress={() => router.navigate("/settings/profile")}
 				style={styles.row}
 			>
 				<UserAvatar user={user} size={56} />

@@ -2,8 +2,8 @@ import type { UserProfile } from "@tern/protocol/users";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { MemberPicker } from "@/components/groups/member-picker";
-import { navigateBack } from "@/components/ui/back-button";
 import { Button } from "@/components/ui/button";
+import { ExitGuard } from "@/components/ui/exit-guard";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useClient } from "@/contexts/session-context";
@@ -15,10 +15,11 @@ export function InviteScreen({ team }: TeamProps): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
 	const [invitees, setInvitees] = useState<UserProfile[]>([]);
+	const [isSent, setIsSent] = useState(false);
 	const invitation = useAction(async () => {
 		const userIds = invitees.map(({ id }) => id);
 		await inviteToTeam(client, team.id, userIds);
-		navigateBack();
+		setIsSent(true);
 	});
 
 	return (
@@ -32,6 +33,7 @@ export function InviteScreen({ team }: TeamProps): ReactNode {
 					onPress={invitation.run}
 				/>
 			</MemberPicker>
+			<ExitGuard hasChanges={invitees.length > 0} isSaved={isSent} />
 		</Screen>
 	);
 }

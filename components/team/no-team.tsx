@@ -21,7 +21,9 @@ export function NoTeam(): ReactNode {
 				title={t("teams.empty.title")}
 				message={t(hasTeamManagement ? "teams.empty.businessMessage" : "teams.empty.upgradeMessage")}
 			>
-				{hasTeamManagement && <Button label={t("teams.form.new.submit")} onPress={() => router.push("/team/new")} />}
+				{hasTeamManagement && (
+					<Button label={t("teams.form.new.submit")} onPress={() => router.navigate("/team/new")} />
+				)}
 				<UpgradeButton limit="hasTeamManagement" />
 			</EmptyState>
 		</ScrollContent>

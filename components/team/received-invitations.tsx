@@ -58,6 +58,6 @@ export function ReceivedInvitations(): ReactNode {
 const styles = StyleSheet.create({
 	card: { paddingTop: SPACING.md },
 	body: { gap: SPACING.lg, padding: SPACING.xl, paddingTop: SPACING.lg },
-	buttons: { flexDirection: "row", gap: SPACING.md },
-	button: { flex: 1 },
+	buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
+	button: { flexGrow: 1 },
 });

@@ -1,9 +1,7 @@
 import { MAX_TEAM_NAME_LENGTH, teamSchema } from "@tern/protocol/teams";
-import { type ReactNode, useEffect } from "react";
-import { useFormState } from "react-hook-form";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { navigateBack } from "@/components/ui/back-button";
-import { DiscardGuard } from "@/components/ui/discard-guard";
+import { FormExitGuard } from "@/components/ui/exit-guard";
 import { FormField } from "@/components/ui/form-field";
 import { FormScreen } from "@/components/ui/form-screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -22,11 +20,6 @@ export function TeamForm({ team }: Partial<TeamProps>): ReactNode {
 		defaultValues: { name: team?.name ?? "" },
 		onSubmit: ({ name }) => (team ? renameTeam(client, team.id, name) : createTeam(client, name)),
 	});
-	const { isDirty, isSubmitSuccessful } = useFormState({ control: form.control });
-
-	useEffect(() => {
-		if (isSubmitSuccessful) navigateBack();
-	}, [isSubmitSuccessful]);
 
 	return (
 		<FormScreen
@@ -43,10 +36,10 @@ export function TeamForm({ team }: Partial<TeamProps>): ReactNode {
 				invalidText={t("teams.form.invalidName", { maxLength: MAX_TEAM_NAME_LENGTH })}
 				autoFocus
 				autoCapitalize="words"
-				returnKeyType="done"
+				enterKeyHint="done"
 				onSubmitEditing={form.submitForm}
 			/>
-			<DiscardGuard hasChanges={isDirty && !isSubmitSuccessful} />
+			<FormExitGuard control={form.control} />
 		</FormScreen>
 	);
 }

@@ -37,7 +37,7 @@ export function TeamMembers({ team }: TeamProps): ReactNode {
 					<ListRow
 						key={member.id}
 						{...getRowProps(member)}
-						value={member.id === team.adminId ? t("teams.admin") : undefined}
+						{...(member.id === team.adminId && { subtitle: t("teams.adminUsername", { username: member.username }) })}
 						trailing={member.hasSeat && <Tag label={t("teams.seat")} />}
 						onPress={isAdmin && member.id !== team.adminId ? () => setSelectedMember(member) : undefined}
 					/>

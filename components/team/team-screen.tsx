@@ -39,7 +39,11 @@ export function TeamScreen({ team }: TeamProps): ReactNode {
 		<Screen>
 			<ScreenHeader title={t("teams.title")}>
 				{isAdmin && (
-					<IconButton icon={Pencil} label={t("teams.form.rename.title")} onPress={() => router.push("/team/rename")} />
+					<IconButton
+						icon={Pencil}
+						label={t("teams.form.rename.title")}
+						onPress={() => router.navigate("/team/rename")}
+					/>
 				)}
 			</ScreenHeader>
 			<ScrollContent>
@@ -61,7 +65,7 @@ export function TeamScreen({ team }: TeamProps): ReactNode {
 							title={t("teams.seats")}
 							value={isPaid ? t("teams.seatUsage", { usedCount, seatCount: team.seats }) : t("teams.renew")}
 							hasChevron
-							onPress={() => router.push("/paywall?plan=business")}
+							onPress={() => router.navigate("/paywall?plan=business")}
 						/>
 						{isPaid && (
 							<>
@@ -69,13 +73,13 @@ export function TeamScreen({ team }: TeamProps): ReactNode {
 									icon={ChartColumn}
 									title={t("teams.analytics.title")}
 									hasChevron
-									onPress={() => router.push("/team/analytics")}
+									onPress={() => router.navigate("/team/analytics")}
 								/>
 								<ListRow
 									icon={UserRoundPlus}
 									title={t("teams.invitePeople")}
 									hasChevron
-									onPress={() => router.push("/team/invite")}
+									onPress={() => router.navigate("/team/invite")}
 								/>
 							</>
 						)}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAction } from "@/hooks/useAction";
 import { MOTION, RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
@@ -29,6 +30,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
+	const insets = useSafeAreaInsets();
 	const confirmation = useAction(async () => {
 		await onConfirm();
 		onClose();
@@ -40,7 +42,7 @@ export function ConfirmDialog({
 				role="alertdialog"
 				aria-label={title}
 				entering={FadeIn.duration(MOTION.fadeMs)}
-				style={styles.dialog}
+				style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}
 			>
 				<ScrollView contentContainerStyle={styles.content}>
 					<Text role="heading" variant="heading" isCentered>
@@ -55,7 +57,7 @@ export function ConfirmDialog({
 						isBusy={confirmation.isPending}
 						onPress={confirmation.run}
 					/>
-					<Button label={t("common.cancel")} variant="secondary" onPress={onClose} />
+					<Button label={t("common.cancel")} variant="secondary" disabled={confirmation.isPending} onPress={onClose} />
 				</ScrollView>
 			</Animated.View>
 		</Overlay>

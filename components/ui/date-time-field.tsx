@@ -1,6 +1,5 @@
 import dayjs from "dayjs";
 import Calendar from "lucide-react-native/icons/calendar";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
 import { type ReactNode, use, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,6 +10,7 @@ import { formatTime } from "@/src/utils/dates";
 import { isExistingLocalTime, type LocalDateTime } from "@/src/utils/local-date-time";
 import { RADIUS, SIZE, SPACING } from "@/theme/metrics";
 import { ColorSchemeContext, createStylesHook, useThemeColors } from "@/theme/theme-context";
+import { FieldNote } from "./field-note";
 import { Icon } from "./icon";
 import { PressableScale } from "./pressable-scale";
 import { Text } from "./text";
@@ -52,28 +52,27 @@ export function DateTimeField({ label, value, errorText, trailing, onChange }: D
 				{label}
 			</Text>
 			<View style={styles.row}>
-				{buttons.map(({ mode, icon, text }) => (
-					<PressableScale
-						key={mode}
-						aria-label={t(`dateTime.${mode}Button`, { label, value: text })}
-						aria-expanded={mode === openMode}
-						onPress={() => togglePicker(mode)}
-						style={[styles.button, mode === openMode && styles.openButton, error !== undefined && styles.invalidButton]}
-					>
-						<Icon icon={icon} color="textSecondary" size={18} />
-						<Text>{text}</Text>
-					</PressableScale>
-				))}
+				<View style={styles.buttons}>
+					{buttons.map(({ mode, icon, text }) => (
+						<PressableScale
+							key={mode}
+							aria-label={t(`dateTime.${mode}Button`, { label, value: text })}
+							aria-expanded={mode === openMode}
+							onPress={() => togglePicker(mode)}
+							style={[
+								styles.button,
+								mode === openMode && styles.openButton,
+								error !== undefined && styles.invalidButton,
+							]}
+						>
+							<Icon icon={icon} color="textSecondary" size={18} />
+							<Text>{text}</Text>
+						</PressableScale>
+					))}
+				</View>
 				{trailing}
 			</View>
-			{error !== undefined && (
-				<View role="alert" style={styles.error}>
-					<Icon icon={CircleAlert} color="danger" size={16} />
-					<Text variant="caption" color="danger" style={styles.errorText}>
-						{error}
-					</Text>
-				</View>
-			)}
+			<FieldNote errorText={error} />
 			{openMode && (
 				<Picker
 					key={openMode}
@@ -92,7 +91,8 @@ export function DateTimeField({ label, value, errorText, trailing, onChange }: D
 const useStyles = createStylesHook((colors) => ({
 	field: { gap: SPACING.sm },
 	label: { paddingHorizontal: SPACING.xl },
-	row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.md },
+	row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+	buttons: { flex: 1, flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
 	button: {
 		flexGrow: 1,
 		minHeight: SIZE.control,
@@ -107,6 +107,4 @@ const useStyles = createStylesHook((colors) => ({
 	},
 	openButton: { borderColor: colors.accent },
 	invalidButton: { borderColor: colors.danger },
-	error: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, paddingHorizontal: SPACING.xl },
-	errorText: { flex: 1 },
 }));

@@ -35,6 +35,10 @@ export function FormScreen({
 	return (
 		<Screen>
 			{header}
+			{/* Outside the scroll view, where neither the keyboard nor a small screen can hide it. */}
+			<View style={styles.error}>
+				<FormError text={form.errorText} />
+			</View>
 			<ScrollContent>
 				<View style={styles.body}>
 					{illustration}
@@ -45,7 +49,6 @@ export function FormScreen({
 						<Text color="textSecondary">{subtitle}</Text>
 					</View>
 					{children}
-					<FormError text={form.errorText} />
 				</View>
 				{aboveButton}
 				<View>
@@ -58,6 +61,7 @@ export function FormScreen({
 }
 
 const styles = StyleSheet.create({
+	error: { paddingHorizontal: SPACING.xl },
 	body: { flexGrow: 1, gap: SPACING.xl, paddingTop: SPACING.lg },
 	titles: { gap: SPACING.sm, marginBottom: SPACING.md },
 });

@@ -16,7 +16,7 @@ export interface ListRowProps
 	/** The current value, at the trailing edge. */
 	value?: string;
 	icon?: IconComponent;
-	/** An avatar in place of the icon. It makes the title bold. */
+	/** An avatar in place of the icon. It makes the title bold, and cuts the title and subtitle to one line. */
 	leading?: ReactNode;
 	trailing?: ReactNode;
 	color?: ColorToken;
@@ -37,16 +37,17 @@ export function ListRow({
 }: ListRowProps): ReactNode {
 	const styles = useStyles();
 	const Container = props.onPress ? PressableRow : View;
+	const lineCount = leading ? 1 : undefined;
 	return (
 		<Container {...props} style={styles.row}>
 			{leading ?? (icon && <Icon icon={icon} color={color} />)}
 			<View style={styles.content}>
 				<View style={styles.labels}>
-					<Text color={color} weight={leading ? "semibold" : "regular"} numberOfLines={leading ? 1 : undefined}>
+					<Text color={color} weight={leading ? "semibold" : "regular"} numberOfLines={lineCount} style={styles.label}>
 						{title}
 					</Text>
 					{subtitle !== undefined && (
-						<Text variant="caption" color="textSecondary">
+						<Text variant="caption" color="textSecondary" numberOfLines={lineCount} style={styles.label}>
 							{subtitle}
 						</Text>
 					)}
@@ -77,5 +78,6 @@ const useStyles = createStylesHook((colors) => ({
 		borderBottomColor: colors.border,
 	},
 	labels: { flexGrow: 1, flexShrink: 1, alignItems: "flex-start" },
+	label: { maxWidth: "100%" },
 	value: { maxWidth: "50%", flexShrink: 0, textAlign: "right" },
 }));

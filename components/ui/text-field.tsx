@@ -1,12 +1,10 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import { type ReactNode, type Ref, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { getTextDirection } from "@/src/utils/text-direction";
 import { RADIUS, SIZE, SPACING } from "@/theme/metrics";
 import { createStylesHook, useThemeColors } from "@/theme/theme-context";
 import { DIRECTION_STYLES, TYPOGRAPHY } from "@/theme/typography";
+import { FieldNote, type FieldNoteProps } from "./field-note";
 import { Icon, type IconComponent } from "./icon";
 import { Text } from "./text";
 
@@ -28,12 +26,9 @@ export function Input({ style, ...props }: InputProps): ReactNode {
 	);
 }
 
-export interface TextFieldProps extends InputProps {
+export interface TextFieldProps extends InputProps, FieldNoteProps {
 	label: string;
 	icon?: IconComponent;
-	hint?: string;
-	isHintSatisfied?: boolean;
-	errorText?: string;
 	trailing?: ReactNode;
 }
 
@@ -49,8 +44,6 @@ export function TextField({
 }: TextFieldProps): ReactNode {
 	const styles = useStyles();
 	const [isFocused, setIsFocused] = useState(false);
-	useAnnouncement(errorText);
-	const note = errorText ?? hint;
 	return (
 		<View style={styles.field}>
 			<Text variant="bodySmall" weight="medium" style={styles.label}>
@@ -67,15 +60,7 @@ export function TextField({
 				/>
 				{trailing}
 			</View>
-			{note !== undefined && (
-				<View role={errorText ? "alert" : undefined} style={styles.note}>
-					{errorText !== undefined && <Icon icon={CircleAlert} color="danger" size={16} />}
-					{errorText === undefined && isHintSatisfied && <Icon icon={CircleCheck} color="success" size={16} />}
-					<Text variant="caption" color={errorText ? "danger" : "textSecondary"} style={styles.noteText}>
-						{note}
-					</Text>
-				</View>
-			)}
+			<FieldNote hint={hint} isHintSatisfied={isHintSatisfied} errorText={errorText} />
 		</View>
 	);
 }
@@ -99,6 +84,4 @@ const useStyles = createStylesHook((colors) => ({
 	boxInput: { minHeight: SIZE.touchTarget, paddingVertical: 10, paddingRight: 14 },
 	focusedBox: { borderColor: colors.accent, backgroundColor: colors.background },
 	invalidBox: { borderColor: colors.danger },
-	note: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, paddingHorizontal: SPACING.xl },
-	noteText: { flex: 1 },
 }));

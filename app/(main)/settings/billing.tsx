@@ -31,7 +31,7 @@ export default function BillingRoute(): ReactNode {
 					<SubscriptionCard key={`${subscription.productId}:${subscription.expiresAt}`} subscription={subscription} />
 				))}
 				<Card>
-					<ListRow icon={Layers} title={t("billing.seePlans")} hasChevron onPress={() => router.push("/paywall")} />
+					<ListRow icon={Layers} title={t("billing.seePlans")} hasChevron onPress={() => router.navigate("/paywall")} />
 					<ListRow
 						icon={RotateCcw}
 						title={t("billing.restorePurchases")}

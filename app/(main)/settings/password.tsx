@@ -2,7 +2,7 @@ import { changePasswordSchema } from "@tern/protocol/auth";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { PasswordField } from "@/components/account/password-field";
-import { navigateBack } from "@/components/ui/back-button";
+import { FormExitGuard } from "@/components/ui/exit-guard";
 import { FormScreen } from "@/components/ui/form-screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useClient } from "@/contexts/session-context";
@@ -19,7 +19,6 @@ export default function ChangePasswordRoute(): ReactNode {
 		async onSubmit(input) {
 			await changePassword(client, input);
 			showToast(t("settings.password.changed"));
-			navigateBack();
 		},
 	});
 	return (
@@ -34,6 +33,7 @@ export default function ChangePasswordRoute(): ReactNode {
 				control={form.control}
 				name="password"
 				label={t("settings.password.current")}
+				enterKeyHint="next"
 				onSubmitEditing={() => form.setFocus("newPassword")}
 			/>
 			<PasswordField
@@ -43,6 +43,7 @@ export default function ChangePasswordRoute(): ReactNode {
 				isNew
 				onSubmitEditing={form.submitForm}
 			/>
+			<FormExitGuard control={form.control} />
 		</FormScreen>
 	);
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ProfileForm } from "@/components/account/profile-form";
-import { navigateBack } from "@/components/ui/back-button";
 import { ScreenHeader } from "@/components/ui/screen-header";
 
 export default function ProfileRoute(): ReactNode {
@@ -11,7 +10,7 @@ export default function ProfileRoute(): ReactNode {
 			header={<ScreenHeader />}
 			title={t("settings.profileTitle")}
 			submitLabel={t("common.save")}
-			onSaved={navigateBack}
+			hasExitGuard
 		/>
 	);
 }

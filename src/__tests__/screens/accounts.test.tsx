@@ -1,4 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { t } from "i18next";
+import { AccessibilityInfo } from "react-native";
 import { fillField, pressButton, renderApp } from "../support/render-app";
 import { createSignedInDevice, PASSWORD } from "../support/test-client";
 import { createTestDevice } from "../support/test-device";
@@ -43,6 +45,26 @@ describe("accounts", () => {
 		await pressButton("Sign in");
 		expect(await screen.findByText("Can't reach Tern. Check your connection and try again.")).toBeOnTheScreen();
 		expect(screen.getByLabelText("Password")).toHaveDisplayValue(PASSWORD);
+	});
+
+	it("announces a refused sign-in", async () => {
+		const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
+		await renderApp(await createTestDevice(server), "/sign-in");
+		await fillField("Email", "alex@tern.test");
+		await fillField("Password", "wrong-password");
+		await pressButton("Sign in");
+		await waitFor(() => expect(announce).toHaveBeenCalledWith(t("errors.invalid_credentials")));
+	});
+
+	it("returns from the code screen to the phone number field", async () => {
+		await renderApp(await createTestDevice(server), "/sign-up");
+		await pressButton("Phone", "radio");
+		await fillField("Phone number", "+14155550199");
+		await fillField("Password", PASSWORD);
+		await pressButton("Continue");
+		await screen.findByText("Enter your code");
+		fireEvent.press(screen.getByRole("button", { name: "Back" }));
+		expect(await screen.findByLabelText("Phone number")).toHaveDisplayValue("+14155550199");
 	});
 
 	it("offers recovery, and keeps the bytes, when a store is unreadable", async () => {

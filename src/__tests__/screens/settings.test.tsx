@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { setAppLockEnabled, setAppLockTimeout } from "@/src/actions/app-lock";
 import { startCall } from "@/src/actions/calls";
 import { fillField, pressButton, renderApp } from "../support/render-app";
@@ -45,6 +45,35 @@ describe("app lock", () => {
 		await startCall(ana.client, conversationId, "voice");
 		await pressButton("Answer");
 		expect(await screen.findByRole("button", { name: "End" })).toBeOnTheScreen();
+	});
+});
+
+describe("the profile form", () => {
+	async function editName(name) {
+		await renderApp(await createSignedInDevice(server, "Ana"), "/settings");
+		await pressButton("Edit profile");
+		await fillField("Name", name);
+	}
+
+	it("asks before discarding a changed name", async () => {
+		await editName("Ana Silva");
+		await pressButton("Back");
+		expect(await screen.findByRole("button", { name: "Discard" })).toBeOnTheScreen();
+	});
+
+	it("returns to Settings once it is saved", async () => {
+		await editName("Ana Silva");
+		await pressButton("Save");
+		expect(await screen.findByRole("button", { name: "Edit profile" })).toHaveTextContent(/Ana Silva/);
+	});
+
+	it("opens once after a double tap", async () => {
+		await renderApp(await createSignedInDevice(server), "/settings");
+		const row = await screen.findByRole("button", { name: "Edit profile" });
+		fireEvent.press(row);
+		fireEvent.press(row);
+		await screen.findByText("Your profile");
+		expect(screen.getAllByText("Your profile", { includeHiddenElements: true })).toHaveLength(1);
 	});
 });
 
