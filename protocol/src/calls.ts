@@ -28,6 +28,8 @@ export interface CallParticipant {
 export interface Call {
 	id: string;
 	conversationId: string;
+	/** Always null: a meeting enters its media room without a call. */
+	meetingId: string | null;
 	/** Null for a call in a direct conversation. */
 	groupTitle: string | null;
 	callerId: string;

@@ -64,6 +64,10 @@ export interface SubscriptionResult {
 	tracks: (TrackReference & { mid: string })[];
 }
 
+export function getSourceMid(source: TrackSource): string {
+	return String(TRACK_SOURCES.indexOf(source));
+}
+
 export function getTrackKey({ feedId, source }: TrackReference): string {
 	return `${feedId}/${source}`;
 }
@@ -74,7 +78,8 @@ export interface MediaRoomRequests {
 	/** Replaces the feed's whole set of subscriptions. */
 	"room:subscribe": (payload: z.infer<typeof subscribeSchema>) => SubscriptionResult;
 	"room:answer": (answer: z.infer<typeof feedSdpSchema>) => void;
-	"room:update": (payload: z.infer<typeof updateFeedSchema>) => void;
+	/** The ack's `isMuted` is also true while a host's mute holds. */
+	"room:update": (payload: z.infer<typeof updateFeedSchema>) => { isMuted: boolean };
 	"room:leave": (payload: FeedReference) => void;
 }
 

@@ -20,6 +20,8 @@ interface RequestBody {
 	room: string;
 	id: string;
 	record?: boolean;
+	mid: string;
+	mute?: boolean;
 	ptype?: "publisher" | "subscriber";
 	streams?: RequestedStream[];
 	subscribe?: RequestedStream[];
@@ -39,6 +41,7 @@ interface Handle {
 	roomId?: string;
 	feedId?: string;
 	isPublishing?: boolean;
+	mutedMids: Set<string>;
 	streams: SubscribedStream[];
 }
 
@@ -51,6 +54,7 @@ export interface FakeJanus extends FakeServer {
 	hasRoom(roomId: string): boolean;
 	isRecording(roomId: string): boolean;
 	listFeedIds(roomId: string): string[];
+	listMutedMids(feedId: string): string[];
 	/** What all of the room's subscribers receive. */
 	listStreams(roomId: string): SubscribedStream[];
 	setTalking(feedId: string, isTalking: boolean): void;
@@ -117,6 +121,12 @@ export async function startFakeJanus(): Promise<FakeJanus> {
 				if (publisher) sendEvent(publisher, { videoroom: "event", leaving: "ok", reason: "kicked" });
 				return { data: publisher ? {} : { error_code: 428 } };
 			}
+			case "moderate": {
+				const publisher = publishers.find(({ feedId, isPublishing }) => isPublishing && feedId === body.id);
+				if (body.mute) publisher?.mutedMids.add(body.mid);
+				else publisher?.mutedMids.delete(body.mid);
+				return { data: publisher ? {} : { error_code: 428 } };
+			}
 			case "listparticipants":
 				return {
 					data: { participants: publishers.map((entry) => ({ id: entry.feedId, publisher: entry.isPublishing })) },
@@ -147,7 +157,7 @@ export async function startFakeJanus(): Promise<FakeJanus> {
 			if (apisecret !== API_SECRET) return sendResponse({ janus: "error", error: { code: 403 } });
 			if (janus === "create" || janus === "attach") {
 				const id = nextId++;
-				if (janus === "attach") handles.push({ id, socket, streams: [] });
+				if (janus === "attach") handles.push({ id, socket, mutedMids: new Set(), streams: [] });
 				return sendResponse({ janus: "success", data: { id } });
 			}
 			sendResponse({ janus: "ack" });
@@ -175,6 +185,7 @@ export async function startFakeJanus(): Promise<FakeJanus> {
 		hasRoom: (roomId) => roomIds.has(roomId),
 		isRecording: (roomId) => recordedRoomIds.has(roomId),
 		listFeedIds: (roomId) => listHandles(roomId).flatMap(({ feedId }) => feedId ?? []),
+		listMutedMids: (feedId) => [...(handles.find((handle) => handle.feedId === feedId)?.mutedMids ?? [])],
 		listStreams: (roomId) => listHandles(roomId).flatMap(({ streams }) => streams),
 		setTalking(feedId, isTalking) {
 			const roomId = handles.find((handle) => handle.feedId === feedId)?.roomId;

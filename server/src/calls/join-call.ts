@@ -1,5 +1,6 @@
 import {
 	type Call,
+	findParticipant,
 	isCallLive,
 	type JoinedCall,
 	listParticipantIds,
@@ -66,8 +67,10 @@ export async function startCall(context: ServerContext, device: Device, input: S
 
 /** Answers a call, joins a running one, or moves it to another of the user's devices. */
 export async function joinCall(context: ServerContext, device: Device, callId: string): Promise<JoinedCall> {
-	const { groupTitle, callerId } = await requireVisibleCall(context.database, device.userId, callId);
-	if (groupTitle === null) await requireNotBlocked(context.database, device.userId, [callerId]);
+	const visibleCall = await requireVisibleCall(context.database, device.userId, callId);
+	const inviterId = findParticipant(visibleCall, device.userId)?.inviterId;
+	if (visibleCall.groupTitle === null && inviterId)
+		await requireNotBlocked(context.database, device.userId, [inviterId]);
 	const call = await changeCall(context, callId, (transaction, liveCall) => addDevice(transaction, liveCall, device));
 	return completeJoin(context, device, requireLiveCall(call));
 }

@@ -8,6 +8,7 @@ const CALL_PAGE_SIZE = 50;
 const CALL_COLUMNS = `
 	call.id,
 	call.conversation_id AS "conversationId",
+	NULL AS "meetingId",
 	call.group_title AS "groupTitle",
 	call.caller_id AS "callerId",
 	call.kind,

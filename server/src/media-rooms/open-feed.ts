@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { ApiError } from "@tern/protocol/errors";
+import type { RoomParticipant } from "@tern/protocol/media-rooms";
 import { requireAdapter, type ServerContext } from "../context";
 import type { ClientSocket } from "../core/socket-types";
 import { getParticipantsRoom } from "./membership";
@@ -25,13 +26,15 @@ function createNotAdmittedError(roomId: string): ApiError {
 	return new ApiError("forbidden", `device is not admitted to roomId=${roomId}`);
 }
 
+/** Applies `changes` and broadcasts the participant's state. */
 export async function changeFeed(
 	{ database, io }: ServerContext,
 	{ roomId, feedId }: FeedLocation,
 	changes: FeedChanges,
-): Promise<void> {
+): Promise<RoomParticipant | undefined> {
 	const participant = await updateFeed(database, feedId, changes);
 	if (participant) io.to(getParticipantsRoom(roomId)).emit("room:participant", { roomId, participant });
+	return participant;
 }
 
 function createFeedListeners(context: ServerContext, socket: ClientSocket, location: FeedLocation): FeedListeners {

@@ -20,7 +20,7 @@ const MEMBER_COLUMNS = `
 const PARTICIPANT_COLUMNS = `
 	${PROFILE_JSON} AS "user",
 	CASE WHEN is_publishing THEN feed_id END AS "feedId",
-	is_muted AS "isMuted",
+	is_muted OR is_force_muted AS "isMuted",
 	is_camera_on AS "isCameraOn"`;
 
 /** Puts the room on the instance with the fewest participants, unless the room exists. */
@@ -115,6 +115,33 @@ export function updateFeed(
 			is_camera_on = coalesce($4, is_camera_on)
 		WHERE feed_id = $1 RETURNING ${PARTICIPANT_COLUMNS}`,
 		[feedId, isPublishing, isMuted, isCameraOn],
+	);
+}
+
+export function markForceMuted(database: Database, roomId: string, userId: string): Promise<RoomMember | undefined> {
+	return queryOptionalRow(
+		database,
+		`UPDATE media_room_members SET is_force_muted = true FROM media_rooms
+		WHERE id = room_id AND room_id = $1 AND user_id = $2 RETURNING ${MEMBER_COLUMNS}`,
+		[roomId, userId],
+	);
+}
+
+export function lockForceMutedMember(database: Database, feedId: string): Promise<RoomMember | undefined> {
+	return queryOptionalRow(
+		database,
+		`SELECT ${MEMBER_COLUMNS} FROM media_room_members JOIN media_rooms ON id = room_id
+		WHERE feed_id = $1 AND is_force_muted FOR NO KEY UPDATE OF media_room_members`,
+		[feedId],
+	);
+}
+
+export function clearForcedMute(database: Database, feedId: string): Promise<RoomMember | undefined> {
+	return queryOptionalRow(
+		database,
+		`UPDATE media_room_members SET is_force_muted = false FROM media_rooms
+		WHERE id = room_id AND feed_id = $1 AND is_force_muted AND is_muted RETURNING ${MEMBER_COLUMNS}`,
+		[feedId],
 	);
 }
 

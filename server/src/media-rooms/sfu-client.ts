@@ -36,6 +36,8 @@ export interface SfuClient {
 	openFeed(room: MediaRoom, feedId: string, listeners: FeedListeners): Promise<SfuFeed>;
 	/** Closes a feed, whichever server process opened it. */
 	removeFeed(room: MediaRoom, feedId: string): Promise<void>;
+	/** Drops or forwards a feed's microphone track. Does nothing before the feed has published. */
+	setFeedMuted(room: MediaRoom, feedId: string, isMuted: boolean): Promise<void>;
 	/** The SFU writes one file for each track to `RECORDING_DIRECTORY/<room id>`. */
 	controlRecorder(room: MediaRoom, command: RecorderCommand): Promise<void>;
 	destroyRoom(room: MediaRoom): Promise<void>;

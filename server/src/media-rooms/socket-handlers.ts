@@ -9,6 +9,7 @@ import {
 import type { ServerContext } from "../context";
 import { handleEvent } from "../core/socket-events";
 import type { ClientSocket } from "../core/socket-types";
+import { liftForcedMute, restoreForcedMute } from "./forced-mute";
 import { getParticipantsRoom } from "./membership";
 import { changeFeed, type Feed, openFeed } from "./open-feed";
 import { listParticipants } from "./queries";
@@ -39,9 +40,11 @@ export function registerMediaRoomHandlers(context: ServerContext, socket: Client
 		return { feedId: feed.feedId, participants: await listParticipants(context.database, feed.roomId) };
 	});
 
-	handleEvent(context, socket, "room:publish", feedSdpSchema, async ({ feedId, sdp }) => ({
-		answerSdp: await requireFeed(feedId).publishTracks(sdp),
-	}));
+	handleEvent(context, socket, "room:publish", feedSdpSchema, async ({ feedId, sdp }) => {
+		const answerSdp = await requireFeed(feedId).publishTracks(sdp);
+		await restoreForcedMute(context, feedId);
+		return { answerSdp };
+	});
 
 	handleEvent(context, socket, "room:subscribe", subscribeSchema, ({ feedId, subscriptions }) =>
 		requireFeed(feedId).setSubscriptions(subscriptions),
@@ -51,9 +54,12 @@ export function registerMediaRoomHandlers(context: ServerContext, socket: Client
 		requireFeed(feedId).acceptAnswer(sdp),
 	);
 
-	handleEvent(context, socket, "room:update", updateFeedSchema, ({ feedId, ...mediaState }) =>
-		changeFeed(context, requireFeed(feedId), mediaState),
-	);
+	handleEvent(context, socket, "room:update", updateFeedSchema, async ({ feedId, ...mediaState }) => {
+		const feed = requireFeed(feedId);
+		if (!mediaState.isMuted) await liftForcedMute(context, feedId);
+		const { isMuted } = (await changeFeed(context, feed, mediaState)) ?? mediaState;
+		return { isMuted };
+	});
 
 	handleEvent(context, socket, "room:leave", feedReferenceSchema, ({ feedId }) => {
 		if (currentFeed?.feedId === feedId) replaceCurrentFeed(undefined);

@@ -84,6 +84,14 @@ describe("adding a participant", () => {
 		expect(getStates(call)).toEqual({ Ana: "joined", Ben: "joined", Cleo: "joined" });
 	});
 
+	it("lets in a user who blocked the caller but not the inviter", async () => {
+		const { ana, ben, callId } = await createActiveCall(server);
+		const cleo = await createConnectedUser(server);
+		await cleo.api.put(`/blocks/${ana.id}`);
+		await addParticipant(ben, callId, cleo.id);
+		expect((await cleo.api.post(`/calls/${callId}/join`)).status).toBe(200);
+	});
+
 	it("is required before an outsider can join", async () => {
 		const { callId } = await createActiveCall(server);
 		const outsider = await createConnectedUser(server);

@@ -35,6 +35,11 @@ describe("starting a call", () => {
 		expect(getStates(await ben.waitForEvent("call:update"))).toEqual({ Ana: "joined", Ben: "ringing" });
 	});
 
+	it("returns a call that belongs to the conversation and to no meeting", async () => {
+		const { ana, conversationId } = await createDirectChat(server);
+		expect(await startCall(ana, conversationId)).toMatchObject({ conversationId, meetingId: null, state: "ringing" });
+	});
+
 	it("sends a VoIP push that expires with the ring", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
 		const token = await registerToken(ben, "voip");

@@ -1,7 +1,9 @@
-import type { IceServer } from "@tern/protocol/media-rooms";
+import type { IceServer, MediaState } from "@tern/protocol/media-rooms";
+import { Mutex } from "async-mutex";
 import { sendRequest } from "@/src/api/socket";
 import type { AppClient } from "@/src/client";
 import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";
+import { setMuted } from "./local-media";
 
 /**
  * Lowest first. An overloaded encoder drops layers from the end of this list, and Janus
@@ -32,13 +34,22 @@ export function startPublisher(client: AppClient, { feedId, iceServers, onFailur
 	const camera = connection.addTransceiver("video", { direction: "sendonly", sendEncodings: SIMULCAST_ENCODINGS });
 	const screen = connection.addTransceiver("video", { direction: "sendonly" });
 
+	// The server handles events concurrently, so two quick changes could otherwise be stored out of order.
+	const updateLock = new Mutex();
+
+	async function reportMediaState(state: MediaState): Promise<void> {
+		const { isMuted } = await sendRequest(client.socket, "room:update", { feedId, ...state });
+		// A host muted this user while the device was disconnected.
+		if (isMuted && !state.isMuted) await setMuted(client, true);
+	}
+
 	async function sendLocalMedia(): Promise<void> {
 		const { microphoneTrack, cameraTrack, screenTrack, isMuted } = localMedia.get();
 		await Promise.all([
 			microphone.sender.replaceTrack(microphoneTrack),
 			camera.sender.replaceTrack(cameraTrack),
 			screen.sender.replaceTrack(screenTrack),
-			sendRequest(client.socket, "room:update", { feedId, isMuted, isCameraOn: cameraTrack !== null }),
+			updateLock.runExclusive(() => reportMediaState({ isMuted, isCameraOn: cameraTrack !== null })),
 		]);
 	}
 

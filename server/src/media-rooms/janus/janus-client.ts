@@ -1,4 +1,5 @@
 import { createFieldError } from "@tern/protocol/errors";
+import { getSourceMid } from "@tern/protocol/media-rooms";
 import type { ServerConfig } from "../../config";
 import { type FeedListeners, type MediaRoom, type SfuClient, type SfuFeed, SfuUnreachableError } from "../sfu-client";
 import {
@@ -113,6 +114,8 @@ export function createJanusClient(config: ServerConfig): SfuClient | undefined {
 			});
 		},
 		removeFeed: (room, feedId) => sendRoomRequest(room, "kick", { id: feedId }),
+		setFeedMuted: (room, feedId, isMuted) =>
+			sendRoomRequest(room, "moderate", { id: feedId, mid: getSourceMid("microphone"), mute: isMuted }),
 		async controlRecorder(room, command) {
 			if (command !== "start") await sendRoomRequest(room, "enable_recording", { record: false });
 			if (command !== "stop") await sendRoomRequest(room, "enable_recording", { record: true });

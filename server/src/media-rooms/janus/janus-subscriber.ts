@@ -1,4 +1,5 @@
 import {
+	getSourceMid,
 	getTrackKey,
 	type Subscription,
 	type SubscriptionResult,
@@ -14,8 +15,7 @@ function getSubstream({ layer }: Subscription): number | undefined {
 }
 
 function convertToStream(subscription: Subscription): object {
-	const mid = String(TRACK_SOURCES.indexOf(subscription.source));
-	return { feed: subscription.feedId, mid, substream: getSubstream(subscription) };
+	return { feed: subscription.feedId, mid: getSourceMid(subscription.source), substream: getSubstream(subscription) };
 }
 
 /** A stream without a feed is an unused m-line, which Janus reuses for a later subscription. */

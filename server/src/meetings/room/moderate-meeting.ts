@@ -2,6 +2,7 @@ import { ApiError } from "@tern/protocol/errors";
 import type { AdmissionDecision, Meeting } from "@tern/protocol/meetings";
 import type { ServerContext } from "../../context";
 import { getUserRoom } from "../../core/rooms";
+import { forceMute } from "../../media-rooms/forced-mute";
 import { changeMeeting, requireHost, requireLive, requireParticipant } from "../change-meeting";
 import { emitMeetingUpdate } from "../notifications";
 import { requireMeeting } from "../viewer-queries";
@@ -30,16 +31,18 @@ export function decideAdmission(
 	});
 }
 
-/** The participant's device mutes itself, and the participant may unmute again. */
+/** The participant may unmute again. */
 export async function muteParticipant(
-	{ database, io }: ServerContext,
+	context: ServerContext,
 	hostId: string,
 	meetingId: string,
 	userId: string,
 ): Promise<void> {
+	const { database, io } = context;
 	const meeting = await requireMeeting(database, hostId, meetingId);
 	requireHost(meeting, hostId);
 	await requireParticipant(database, meeting, userId);
+	await forceMute(context, meetingId, userId);
 	io.to(getUserRoom(userId)).emit("meeting:mute", { meetingId });
 }
 
