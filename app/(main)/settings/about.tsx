@@ -1,6 +1,8 @@
+import * as Linking from "expo-linking";
 import Activity from "lucide-react-native/icons/activity";
 import Bug from "lucide-react-native/icons/bug";
 import FileText from "lucide-react-native/icons/file-text";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,6 +17,7 @@ import { useAction } from "@/hooks/useAction";
 import { useRecords, useStoreValue } from "@/hooks/useStore";
 import { shareDiagnostics } from "@/src/actions/exports";
 import { getAppVersion } from "@/src/utils/device-info";
+import { showErrorToast } from "@/src/utils/toast";
 
 function CrashReportsRow(): ReactNode {
 	const { t } = useTranslation();
@@ -27,6 +30,20 @@ function CrashReportsRow(): ReactNode {
 	if (status === "unavailable") return null;
 	return (
 		<SwitchRow icon={Bug} title={t("settings.about.crashReports")} isOn={status === "enabled"} onChange={update.run} />
+	);
+}
+
+function SupportRow(): ReactNode {
+	const { t } = useTranslation();
+	const url = process.env.EXPO_PUBLIC_SUPPORT_URL;
+	if (!url) return null;
+	return (
+		<ListRow
+			icon={LifeBuoy}
+			title={t("settings.about.support")}
+			hasChevron
+			onPress={() => Linking.openURL(url).catch(showErrorToast)}
+		/>
 	);
 }
 
@@ -52,6 +69,7 @@ export default function AboutRoute(): ReactNode {
 				/>
 			</Card>
 			<Card>
+				<SupportRow />
 				<LinkRow icon={ShieldCheck} title={t("legal.privacy.title")} href="/privacy" />
 				<LinkRow icon={FileText} title={t("legal.terms.title")} href="/terms" />
 			</Card>

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
 import { setAppLockEnabled, setAppLockTimeout } from "@/src/actions/app-lock";
 import { startCall } from "@/src/actions/calls";
 import { fillField, pressButton, renderApp } from "../support/render-app";
@@ -75,6 +76,14 @@ describe("the profile form", () => {
 		await screen.findByText("Your profile");
 		expect(screen.getAllByText("Your profile", { includeHiddenElements: true })).toHaveLength(1);
 	});
+});
+
+it("About Tern opens the build's support address", async () => {
+	process.env.EXPO_PUBLIC_SUPPORT_URL = "mailto:help@example.com";
+	const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue();
+	await renderApp(await createSignedInDevice(server), "/settings/about");
+	await pressButton("Contact support");
+	expect(openUrl).toHaveBeenCalledWith("mailto:help@example.com");
 });
 
 describe("a notification tapped while signed out", () => {
