@@ -30,7 +30,7 @@ export function useChatScroll(
 	);
 	const listHeightRef = useRef(0);
 	const lastRow = rows.at(-1);
-	const pendingRowKey = lastRow?.type === "message" && lastRow.status === "pending" ? lastRow.key : undefined;
+	const pendingRowKey = lastRow?.type === "message" && lastRow.message.status === "pending" ? lastRow.key : undefined;
 
 	// Sending always reveals the sent message.
 	useEffect(() => {

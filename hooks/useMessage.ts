@@ -4,6 +4,7 @@ import { use } from "react";
 import { MessageShardContext } from "@/contexts/chat-context";
 import { useClient } from "@/contexts/session-context";
 import { getMessageQuery } from "@/src/api/message-queries";
+import { useChangedMessages } from "./useChangedMessages";
 import { useRecord } from "./useStore";
 
 interface LiveMessage {
@@ -20,5 +21,6 @@ export function useMessage(conversationId: string, messageId: string | undefined
 		...getMessageQuery(client, conversationId, messageId ?? ""),
 		enabled: messageId !== undefined && !cachedMessage,
 	});
-	return { message: cachedMessage ?? data?.messages[0], isLoading };
+	const [message] = useChangedMessages(cachedMessage ? [cachedMessage] : (data?.messages ?? []));
+	return { message, isLoading };
 }

@@ -7,6 +7,7 @@ import { useIsFocused } from "expo-router";
 import { useClient } from "@/contexts/session-context";
 import { searchMessages } from "@/src/actions/search";
 import { findMatchingText } from "@/src/utils/search-highlight";
+import { useChangedMessages } from "./useChangedMessages";
 import { useDebouncedQuery } from "./useDebouncedQuery";
 
 export interface MessageSearch {
@@ -36,7 +37,7 @@ export function useMessageSearch(typedQuery: string, conversationId?: string): M
 		gcTime: 0,
 	});
 	// A message that arrives between two pages shifts the offsets.
-	const messages = uniqBy(data?.pages.flatMap((page) => page.messages) ?? [], ({ id }) => id);
+	const messages = useChangedMessages(uniqBy(data?.pages.flatMap((page) => page.messages) ?? [], ({ id }) => id));
 
 	return {
 		// An edit or a deletion reaches the loaded results, and can end a match.

@@ -5,6 +5,7 @@ import { uniqBy } from "es-toolkit/array/uniqBy";
 import { EMPTY_SHARD } from "@/contexts/chat-context";
 import { useClient } from "@/contexts/session-context";
 import { getPinnedMessagesQuery } from "@/src/api/message-queries";
+import { useChangedMessages } from "./useChangedMessages";
 import { useMessageShard } from "./useMessageShard";
 import { useRecords } from "./useStore";
 
@@ -19,7 +20,7 @@ export function usePinnedMessages(conversationId: string): PinnedMessages {
 	const shard = useMessageShard(conversationId) ?? EMPTY_SHARD;
 	const cachedMessages = useRecords(shard.messages);
 	const query = useQuery(getPinnedMessagesQuery(useClient(), conversationId));
-	const candidates = uniqBy([...cachedMessages, ...(query.data?.messages ?? [])], ({ id }) => id);
+	const candidates = useChangedMessages(uniqBy([...cachedMessages, ...(query.data?.messages ?? [])], ({ id }) => id));
 	return {
 		messages: orderBy(
 			candidates.filter(({ pinned }) => pinned),

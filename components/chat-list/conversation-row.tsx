@@ -12,9 +12,10 @@ import { PressableRow } from "@/components/ui/pressable-row";
 import { SwipeActions } from "@/components/ui/swipe-actions";
 import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
+import { useChangedMessages } from "@/hooks/useChangedMessages";
 import { useLastMessagePreview } from "@/hooks/useLastMessagePreview";
 import { useRecord } from "@/hooks/useStore";
-import type { ChatListEntry } from "@/src/utils/chat-list";
+import { type ChatListEntry, formatUnreadCount } from "@/src/utils/chat-list";
 import { formatListTime } from "@/src/utils/dates";
 import { getMessageStatus, getUnsentMessage } from "@/src/utils/messages";
 import { getConversationTitle } from "@/src/utils/names";
@@ -38,15 +39,20 @@ export const ConversationRow = memo(function ConversationRow({
 	const { id, muted, pinned, unreadCount, hasUnreadMention } = conversation;
 	const presence = useRecord(client.stores.presences, conversation.peer?.id);
 	const title = getConversationTitle(conversation);
-	const message = unsentItem ? getUnsentMessage(unsentItem, client.userId) : conversation.lastMessage;
+	const [lastMessage = null] = useChangedMessages(conversation.lastMessage ? [conversation.lastMessage] : []);
+	const message = unsentItem ? getUnsentMessage(unsentItem, client.userId) : lastMessage;
 	const preview = useLastMessagePreview(conversation, message);
+	const isOwn = message?.senderId === client.userId && message.kind !== "system";
+	const status = isOwn && getMessageStatus(message, conversation.receipts);
 	const labelParts = [
 		title,
-		unreadCount > 0 && t("chat.unreadMessages", { count: unreadCount }),
+		unreadCount > 0 && formatUnreadCount(unreadCount),
 		hasUnreadMention && t("groups.mentionsYou"),
 		pinned && t("chatList.pinned"),
 		muted && t("chatList.muted"),
 		message && [preview.senderPrefix, preview.text].filter(Boolean).join(" "),
+		status && t(`chat.status.${status}`),
+		message && formatListTime(message.createdAt),
 	];
 
 	return (
@@ -67,9 +73,7 @@ export const ConversationRow = memo(function ConversationRow({
 					time={
 						message && (
 							<>
-								{message.senderId === client.userId && message.kind !== "system" && (
-									<StatusIcon status={getMessageStatus(message, conversation.receipts)} />
-								)}
+								{status && <StatusIcon status={status} />}
 								<Text variant="caption" color="textSecondary">
 									{formatListTime(message.createdAt)}
 								</Text>

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CatchUpButton } from "@/components/assistant/catch-up";
 import { Text } from "@/components/ui/text";
+import { formatUnreadCount } from "@/src/utils/chat-list";
 import { formatDay } from "@/src/utils/dates";
 import { SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
@@ -31,13 +31,12 @@ export const UnreadDivider = memo(function UnreadDivider({
 	firstSequence,
 	onCatchUp,
 }: UnreadDividerProps): ReactNode {
-	const { t } = useTranslation();
 	const styles = useStyles();
 	return (
 		<View style={styles.unread}>
 			<View style={styles.line} />
 			<Text role="heading" variant="caption" weight="semibold" color="accent" isCentered style={styles.unreadLabel}>
-				{t("chat.unreadMessages", { count: unreadCount })}
+				{formatUnreadCount(unreadCount)}
 			</Text>
 			<CatchUpButton onPress={() => onCatchUp(firstSequence)} />
 			<View style={styles.line} />

@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { FirstSyncPlaceholder } from "@/components/first-sync-placeholder";
 import { EmptyState } from "@/components/ui/empty-state";
 import { useClient } from "@/contexts/session-context";
+import { useChangedMessages } from "@/hooks/useChangedMessages";
 import { useChatJump } from "@/hooks/useChatJump";
 import { useChatMessages } from "@/hooks/useChatMessages";
 import { useChatRows } from "@/hooks/useChatRows";
@@ -26,7 +27,7 @@ export function ChatHistory({ conversation, shard }: ChatHistoryProps): ReactNod
 	const client = useClient();
 	const { jump, listKey, jumpToLatest } = useChatJump(conversation.id, shard);
 	const history = useChatMessages(conversation.id, shard, jump?.anchorSequence);
-	const rows = useChatRows(conversation, history.messages);
+	const rows = useChatRows(conversation, useChangedMessages(history.messages));
 	const catchUpError = useStoreValue(client.stores.catchUpError);
 	const isOffline = useStoreValue(client.stores.connectionStatus) === "offline";
 

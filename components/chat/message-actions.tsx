@@ -36,6 +36,7 @@ import {
 	setMessagePinned,
 } from "@/src/actions/message-changes";
 import { deleteUnsentMessage, retryUnsentMessage } from "@/src/actions/messages";
+import { getServerTimeMs } from "@/src/stores/message-expiry";
 import { copyText } from "@/src/utils/clipboard";
 import { canPostMessages, isActionableMessage, isUnsentMessage } from "@/src/utils/messages";
 import { showErrorToast } from "@/src/utils/toast";
@@ -60,7 +61,7 @@ export function useMessageActions(conversation: Conversation, message: Message):
 	const { t } = useTranslation();
 	const client = useClient();
 	const setComposerTarget = use(SetComposerTargetContext);
-	const [nowMs] = useState(Date.now);
+	const [nowMs] = useState(() => getServerTimeMs(client.stores));
 	const actor = { userId: client.userId, role: conversation.role, conversationType: conversation.type, nowMs };
 	const isActionable = isActionableMessage(message);
 	const canPost = canPostMessages(conversation);
@@ -78,7 +79,7 @@ export function useMessageActions(conversation: Conversation, message: Message):
 					message={t(`chat.${name}.message`)}
 					confirmLabel={t(`chat.${name}.label`)}
 					isDestructive
-					onConfirm={onConfirm}
+					onConfirm={() => void onConfirm().catch(showErrorToast)}
 					onClose={onClose}
 				/>
 			),
@@ -107,7 +108,7 @@ export function useMessageActions(conversation: Conversation, message: Message):
 		{
 			label: t(message.pinned ? "chat.pins.unpin" : "chat.pins.pin"),
 			icon: message.pinned ? PinOff : Pin,
-			isAvailable: isActionable && canPinMessages(actor),
+			isAvailable: isActionable && !conversation.isPeerBlocked && canPinMessages(actor),
 			onPress: () => setMessagePinned(client, message.id, !message.pinned).catch(showErrorToast),
 		},
 		{
@@ -125,7 +126,8 @@ export function useMessageActions(conversation: Conversation, message: Message):
 		{
 			...createConfirmation("closePoll", () => closePoll(client, message.id)),
 			icon: CircleStop,
-			isAvailable: isActionable && message.poll?.closed === false && canClosePoll(actor, message),
+			isAvailable:
+				isActionable && !conversation.isPeerBlocked && message.poll?.closed === false && canClosePoll(actor, message),
 		},
 		{
 			label: t("assistant.ask.title"),

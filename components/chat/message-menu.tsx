@@ -66,7 +66,7 @@ export function MessageMenu({
 	if (overlayAction) return overlayAction.renderOverlay?.(onClose);
 	if (isEmojiSheetOpen) return <EmojiSheet onSelect={handleReaction} onClose={onClose} />;
 
-	const canReact = isActionableMessage(message);
+	const canReact = isActionableMessage(message) && !conversation.isPeerBlocked;
 	const paddingTop = insets.top + SPACING.md;
 	const spacerHeight = Math.max(0, (bubbleFrame?.y ?? 0) - paddingTop - (canReact ? REACTION_BAR_HEIGHT : 0));
 	return (

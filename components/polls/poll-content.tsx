@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import { xor } from "es-toolkit/array/xor";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -22,20 +21,18 @@ export function PollContent({ message, isOwn, footer }: MessageContentProps): Re
 	const { t } = useTranslation();
 	const client = useClient();
 	const [areVotesOpen, setAreVotesOpen] = useState(false);
-	const vote = useMutation({
-		mutationFn: (optionIndexes: number[]) => votePoll(client, message.id, optionIndexes),
-		onMutate: () => playHaptic("selection"),
-		onError: showErrorToast,
-		// Sends quick taps one after another, so that the last one wins.
-		scope: { id: message.id },
-	});
 	const { poll } = message;
 	if (!poll) return null;
 
-	const selectedIndexes = vote.isPending ? vote.variables : (message.ownOptionIndexes ?? []);
+	const selectedIndexes = message.ownOptionIndexes ?? [];
 	const canVote = !poll.closed && !isUnsentMessage(message);
 	const secondaryColor = isOwn ? "onPrimarySecondary" : "textSecondary";
 	const instruction = t(poll.multi ? "chat.poll.chooseMany" : "chat.poll.chooseOne");
+
+	function submitVote(optionIndexes: number[]): void {
+		playHaptic("selection");
+		votePoll(client, message.id, optionIndexes).catch(showErrorToast);
+	}
 
 	function renderLink(label: string, onPress: () => void): ReactNode {
 		return (
@@ -62,7 +59,7 @@ export function PollContent({ message, isOwn, footer }: MessageContentProps): Re
 					index={index}
 					isSelected={selectedIndexes.includes(index)}
 					isOnPrimary={isOwn}
-					onPress={canVote ? () => vote.mutate(poll.multi ? xor(selectedIndexes, [index]) : [index]) : undefined}
+					onPress={canVote ? () => submitVote(poll.multi ? xor(selectedIndexes, [index]) : [index]) : undefined}
 				/>
 			))}
 			<View style={styles.bottomLine}>
@@ -74,7 +71,7 @@ export function PollContent({ message, isOwn, footer }: MessageContentProps): Re
 					) : (
 						renderLink(voteCountText, () => setAreVotesOpen(true))
 					)}
-					{canVote && selectedIndexes.length > 0 && renderLink(t("chat.poll.retract"), () => vote.mutate([]))}
+					{canVote && selectedIndexes.length > 0 && renderLink(t("chat.poll.retract"), () => submitVote([]))}
 				</View>
 				<MessageFooter {...footer} isOverlaid={false} />
 			</View>

@@ -11,4 +11,6 @@ export const MAX_CONTACT_MATCH_NUMBERS = 5_000;
 
 export const MAX_MESSAGE_LENGTH = 16_000;
 export const MESSAGE_PAGE_SIZE = 50;
+/** The server stops counting here. The app shows this count and any above it as "999+". */
+export const MAX_UNREAD_COUNT = 1_000;
 export const MAX_JSON_BODY_BYTES = 1_000_000;

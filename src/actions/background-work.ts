@@ -3,6 +3,7 @@ import type { AppClient } from "@/src/client";
 import { getModuleLogger } from "@/src/logger/logger";
 import { startAssistantSync } from "@/src/sync/assistant";
 import { startCatchUp } from "@/src/sync/catch-up";
+import { startChangeQueue } from "@/src/sync/change-queue";
 import { startConnection } from "@/src/sync/connection";
 import { startExpiry } from "@/src/sync/expiry";
 import { registerLiveEvents } from "@/src/sync/live-events";
@@ -44,6 +45,7 @@ export function startBackgroundWork(client: AppClient): Unsubscribe {
 		startAssistantSync(client),
 		startBilling(client),
 		startOutbox(client),
+		startChangeQueue(client),
 		startCatchUp(client),
 		startExpiry(client),
 		startMediaCache(client),

@@ -1,43 +1,43 @@
-import type { Message } from "@tern/protocol/messages";
-import { sendRequest } from "@/src/api/socket";
+import { editMessageSchema, type Message } from "@tern/protocol/messages";
 import type { AppClient } from "@/src/client";
+import { eraseMessages } from "@/src/stores/message-expiry";
+import { queueChange } from "@/src/sync/change-queue";
 import { removeQueriedMessages } from "@/src/sync/message-copies";
+import type { MessagePredicate } from "@/src/utils/expiry";
 
-// These need a connection. The stores change when the server's event arrives, as on the user's other devices.
+// Each of these shows at once, resolves when it is on disk, and is sent when there is a connection.
 
-export function editMessage(client: AppClient, messageId: string, body: string): Promise<void> {
-	return sendRequest(client.socket, "message:edit", { messageId, body });
+export async function editMessage(client: AppClient, messageId: string, body: string): Promise<void> {
+	await queueChange(client, { event: "message:edit", payload: editMessageSchema.parse({ messageId, body }) });
 }
 
 export function setMessagePinned(client: AppClient, messageId: string, pinned: boolean): Promise<void> {
-	return sendRequest(client.socket, "message:pin", { messageId, pinned });
+	return queueChange(client, { event: "message:pin", payload: { messageId, pinned } });
 }
 
 /** Choosing the current reaction again removes it. */
 export function toggleReaction(client: AppClient, { id, ownReaction }: Message, emojiCode: string): Promise<void> {
-	return sendRequest(client.socket, "reaction:set", {
-		messageId: id,
-		emojiCode: emojiCode === ownReaction ? null : emojiCode,
-	});
+	const payload = { messageId: id, emojiCode: emojiCode === ownReaction ? null : emojiCode };
+	return queueChange(client, { event: "reaction:set", payload });
 }
 
 /** An empty `optionIndexes` retracts the vote. */
 export function votePoll(client: AppClient, messageId: string, optionIndexes: number[]): Promise<void> {
-	return sendRequest(client.socket, "poll:vote", { messageId, optionIndexes });
+	return queueChange(client, { event: "poll:vote", payload: { messageId, optionIndexes } });
 }
 
 export function closePoll(client: AppClient, messageId: string): Promise<void> {
-	return sendRequest(client.socket, "poll:close", { messageId });
+	return queueChange(client, { event: "poll:close", payload: { messageId } });
 }
 
 export function deleteMessageForEveryone(client: AppClient, messageId: string): Promise<void> {
-	return sendRequest(client.socket, "message:delete", { messageId, deleteScope: "everyone" });
+	return queueChange(client, { event: "message:delete", payload: { messageId, deleteScope: "everyone" } });
 }
 
-/** Also removes the message at once, ahead of the reload that the new `cacheVersion` causes. */
+/** No rule forbids this change, so the stored message is erased at once and the chat list shows the previous one. */
 export async function deleteMessageForMe(client: AppClient, { id, conversationId }: Message): Promise<void> {
-	await sendRequest(client.socket, "message:delete", { messageId: id, deleteScope: "me" });
-	const shard = await client.stores.messageCache.openShard(conversationId);
-	shard.messages.delete(id);
-	removeQueriedMessages(client, (message) => message.id === id);
+	await queueChange(client, { event: "message:delete", payload: { messageId: id, deleteScope: "me" } });
+	const isDeleted: MessagePredicate = (message) => message.id === id;
+	removeQueriedMessages(client, isDeleted);
+	await eraseMessages(client.stores, conversationId, isDeleted);
 }

@@ -13,7 +13,15 @@ import { type MessageCache, openMessageCache } from "./message-cache";
 import type { Persister } from "./persister";
 import { openPlannerStores, type PlannerStores } from "./planner-stores";
 import { createRecordTable, createRecordValue, type RecordTable, type RecordValue } from "./records";
-import type { Appearance, CancelledSend, ConnectionStatus, OutboxItem, PendingRead, SessionEndReason } from "./schema";
+import type {
+	Appearance,
+	CancelledSend,
+	ConnectionStatus,
+	OutboxItem,
+	PendingChange,
+	PendingRead,
+	SessionEndReason,
+} from "./schema";
 
 export interface ClientStores {
 	persister: Persister;
@@ -39,6 +47,7 @@ export interface ClientStores {
 	media: MediaStores;
 
 	outbox: RecordTable<OutboxItem>;
+	pendingChanges: RecordTable<PendingChange>;
 	cancelledSends: RecordTable<CancelledSend>;
 	/** Unsent text by conversation id. */
 	drafts: RecordTable<string>;
@@ -96,6 +105,7 @@ export async function openClientStores(persister: Persister, signedInUser?: User
 		media: await openMediaStores(persister, outbox.store),
 
 		outbox: createRecordTable(outbox.store, "items"),
+		pendingChanges: createRecordTable(outbox.store, "pendingChanges"),
 		cancelledSends: createRecordTable(outbox.store, "cancelledSends"),
 		drafts: createRecordTable(outbox.store, "drafts"),
 		saveOutbox: outbox.save,

@@ -20,26 +20,26 @@ export function getConversationExpiryMs({ messageCache }: ClientStores, { id, la
 	return Math.min(messageCache.index.get(id)?.nextExpiryMs ?? Infinity, getExpiryMs(lastMessage));
 }
 
-function eraseFromShard({ messages, cursor }: MessageShard, isExpired: MessagePredicate): void {
+function eraseFromShard({ messages, cursor }: MessageShard, isErased: MessagePredicate): void {
 	messages.runTransaction(() => {
-		for (const message of messages.getAll().filter(isExpired)) {
+		for (const message of messages.getAll().filter(isErased)) {
 			messages.delete(message.id);
 			const currentCursor = cursor.get();
-			if (currentCursor && getExpiryMs(message) > (currentCursor.erasedThroughMs ?? 0)) {
+			if (currentCursor && message.expiresAt && getExpiryMs(message) > (currentCursor.erasedThroughMs ?? 0)) {
 				cursor.set({ ...currentCursor, erasedThroughMs: getExpiryMs(message) });
 			}
 		}
 	});
 }
 
-/** Erases a conversation's expired messages from its shard, its list preview and its unread count. */
+/** Erases the messages that match `isErased` from a conversation's shard, list preview and unread count. */
 export async function eraseMessages(
 	{ conversations, messageCache, currentUser }: ClientStores,
 	conversationId: string,
-	isExpired: MessagePredicate,
+	isErased: MessagePredicate,
 ): Promise<void> {
 	const shard = messageCache.index.get(conversationId) && (await messageCache.openShard(conversationId));
-	if (shard) eraseFromShard(shard, isExpired);
+	if (shard) eraseFromShard(shard, isErased);
 
 	const conversation = conversations.get(conversationId);
 	if (!conversation) return;
@@ -50,7 +50,7 @@ export async function eraseMessages(
 	).length;
 	const unreadState = { unreadCount, hasUnreadMention: conversation.hasUnreadMention && unreadCount > 0 };
 
-	if (lastMessage && isExpired(lastMessage)) {
+	if (lastMessage && isErased(lastMessage)) {
 		const newestMessage = maxBy(remainingMessages, ({ sequence }) => sequence) ?? null;
 		conversations.update(conversationId, { ...unreadState, lastMessage: newestMessage });
 	} else if (hasAllUnreadMessages(shard?.cursor.get(), conversation)) {

@@ -1,4 +1,5 @@
 import type { ErrorCode } from "@tern/protocol/errors";
+import type { EventPayload } from "@tern/protocol/events";
 import type { Media } from "@tern/protocol/media";
 import type { SendMessageInput } from "@tern/protocol/messages";
 
@@ -22,6 +23,21 @@ export interface OutboxItem {
 	errorCode?: ErrorCode;
 	createdAt: string;
 }
+
+type ChangeEventName = "message:edit" | "message:delete" | "message:pin" | "reaction:set" | "poll:vote" | "poll:close";
+
+/** A request that changes a message which the server has stored. */
+export type MessageChange = {
+	[Name in ChangeEventName]: { event: Name; payload: EventPayload<Name> };
+}[ChangeEventName];
+
+/** Screens draw it over the stored message, so deleting the record rolls the change back. */
+export type PendingChange = MessageChange & {
+	id: string;
+	/** Send order, shared with outbox items. */
+	queueIndex: number;
+	createdAt: string;
+};
 
 /** An outbox item that the user deleted. The server may have stored it all the same. */
 export interface CancelledSend {

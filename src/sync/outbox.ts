@@ -23,15 +23,20 @@ export function getRetryDelayMs(attemptCount: number): number {
 	return Math.min(2 ** attemptCount * 1000, MAX_RETRY_DELAY_MS);
 }
 
+export function getNextQueueIndex({ stores }: AppClient): number {
+	const lastEntry = maxBy([...stores.outbox.getAll(), ...stores.pendingChanges.getAll()], (entry) => entry.queueIndex);
+	return (lastEntry?.queueIndex ?? 0) + 1;
+}
+
 /** Puts `payload` at the end of the queue with a full set of attempts. A retried item keeps its upload. */
-export function addToOutbox({ stores }: AppClient, payload: SendMessageInput, media?: Media): void {
-	const lastItem = maxBy(stores.outbox.getAll(), (item) => item.queueIndex);
+export function addToOutbox(client: AppClient, payload: SendMessageInput, media?: Media): void {
+	const { stores } = client;
 	stores.outbox.set(payload.clientId, {
 		media,
 		...stores.outbox.get(payload.clientId),
 		clientId: payload.clientId,
 		payload,
-		queueIndex: (lastItem?.queueIndex ?? 0) + 1,
+		queueIndex: getNextQueueIndex(client),
 		status: "pending",
 		attempts: 0,
 		nextTryAtMs: 0,
@@ -60,6 +65,13 @@ function getFailureChanges(item: OutboxItem, error: unknown): Partial<OutboxItem
 		nextTryAtMs: Date.now() + getRetryDelayMs(attempts),
 		...(errorCode === "not_found" && item.payload.forwardedFromId && eraseForwardedContent(item.payload)),
 	};
+}
+
+/** The server copies a forward from its original, so an earlier edit of the original must arrive first. */
+function isWaitingForChange({ stores }: AppClient, { payload, queueIndex }: OutboxItem): boolean {
+	return stores.pendingChanges
+		.getAll()
+		.some((change) => change.payload.messageId === payload.forwardedFromId && change.queueIndex < queueIndex);
 }
 
 /** Sends pending items while connected: in order within a conversation, and conversations in parallel. */
@@ -104,7 +116,9 @@ export function startOutbox(client: AppClient): Unsubscribe {
 			.getAll()
 			.filter((item) => item.status === "pending" && !acknowledgedClientIds.has(item.clientId));
 		const firstItems = uniqBy(sortBy(pendingItems, ["queueIndex"]), (item) => item.payload.conversationId);
-		const idleItems = firstItems.filter((item) => !busyConversationIds.has(item.payload.conversationId));
+		const idleItems = firstItems.filter(
+			(item) => !busyConversationIds.has(item.payload.conversationId) && !isWaitingForChange(client, item),
+		);
 		const [dueItems, delayedItems] = partition(idleItems, (item) => item.nextTryAtMs <= Date.now());
 		for (const item of dueItems) void sendItem(item);
 
@@ -123,6 +137,7 @@ export function startOutbox(client: AppClient): Unsubscribe {
 	});
 	return combineSubscriptions(
 		stores.outbox.subscribe(flushOutbox),
+		stores.pendingChanges.subscribe(flushOutbox),
 		() => clearTimeout(retryTimer),
 		() => stopController.abort(),
 	);

@@ -1,7 +1,9 @@
 import type { Conversation } from "@tern/protocol/conversations";
+import { MAX_UNREAD_COUNT } from "@tern/protocol/limits";
 import { normalizeSearchText } from "@tern/protocol/text";
 import { orderBy } from "es-toolkit/array/orderBy";
 import { sortBy } from "es-toolkit/array/sortBy";
+import { t } from "i18next";
 import type { OutboxItem } from "@/src/stores/schema";
 import { getConversationTitle } from "./names";
 
@@ -45,6 +47,12 @@ export function buildChatList(
 function getActivityTime({ conversation, unsentItem }: ChatListEntry): string {
 	const { createdAt } = conversation.lastMessage ?? conversation;
 	return unsentItem && unsentItem.createdAt > createdAt ? unsentItem.createdAt : createdAt;
+}
+
+export function formatUnreadCount(unreadCount: number): string {
+	return unreadCount < MAX_UNREAD_COUNT
+		? t("chat.unreadMessages", { count: unreadCount })
+		: t("chat.manyUnreadMessages", { minCount: MAX_UNREAD_COUNT - 1 });
 }
 
 /** The number on the Chats tab: unmuted chats with unread messages. */

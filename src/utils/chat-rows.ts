@@ -1,5 +1,7 @@
 import type { Message, MessageStatus, Receipt } from "@tern/protocol/messages";
+import type { PendingChange } from "@/src/stores/schema";
 import { countReaders, getMessageStatus, isUnreadMessage } from "./messages";
+import { hasPendingContent } from "./pending-changes";
 
 /** Messages from one sender this close together are drawn as one run. */
 const MAX_RUN_GAP_MS = 5 * 60_000;
@@ -27,6 +29,8 @@ export type ChatRow =
 export interface UnreadRange {
 	lastReadSequence: number;
 	lastSequence: number;
+	/** Includes the messages that are not loaded. */
+	unreadCount: number;
 }
 
 interface ChatRowOptions {
@@ -36,6 +40,7 @@ interface ChatRowOptions {
 	receipts: Receipt[];
 	isGroup: boolean;
 	unreadRange: UnreadRange;
+	pendingChanges: readonly PendingChange[];
 }
 
 function continuesRun(previousRow: ChatRow | undefined, message: Message): boolean {
@@ -45,8 +50,9 @@ function continuesRun(previousRow: ChatRow | undefined, message: Message): boole
 }
 
 /** Interleaves messages with day separators and the unread divider. */
-export function buildChatRows({ messages, userId, receipts, isGroup, unreadRange }: ChatRowOptions): ChatRow[] {
-	const unreadMessages = messages.filter(
+export function buildChatRows(options: ChatRowOptions): ChatRow[] {
+	const { messages, userId, receipts, isGroup, unreadRange, pendingChanges } = options;
+	const firstUnreadMessage = messages.find(
 		(message) =>
 			message.sequence <= unreadRange.lastSequence && isUnreadMessage(message, userId, unreadRange.lastReadSequence),
 	);
@@ -60,8 +66,11 @@ export function buildChatRows({ messages, userId, receipts, isGroup, unreadRange
 			// Keyed by message: a key that moved when older rows load would drag the scroll position with it.
 			rows.push({ type: "day", key: `day:${message.senderId}:${message.clientId}`, time: message.createdAt });
 		}
-		if (message === unreadMessages[0])
-			rows.push({ type: "unread", key: "unread", unreadCount: unreadMessages.length, firstSequence: message.sequence });
+		if (message === firstUnreadMessage) {
+			const { unreadCount, lastReadSequence } = unreadRange;
+			rows.push({ type: "unread", key: `unread:${message.id}`, unreadCount, firstSequence: lastReadSequence + 1 });
+		}
+		const status = hasPendingContent(message, pendingChanges) ? "pending" : getMessageStatus(message, receipts);
 		const isOwn = message.senderId === userId;
 		const previousRow = rows.at(-1);
 		const isRunStart = !continuesRun(previousRow, message);
@@ -71,7 +80,7 @@ export function buildChatRows({ messages, userId, receipts, isGroup, unreadRange
 			// The same before and after the ack, so the bubble is not remounted.
 			key: `${message.senderId}:${message.clientId}`,
 			message,
-			status: isOwn ? getMessageStatus(message, receipts) : undefined,
+			status: isOwn ? status : undefined,
 			isRunStart,
 			showsSender: isGroup && !isOwn,
 			showsAvatar: isGroup && !isOwn,

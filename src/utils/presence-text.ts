@@ -1,7 +1,7 @@
 import type { Presence } from "@tern/protocol/users";
 import dayjs from "dayjs";
 import { t } from "i18next";
-import { formatListTime, formatTime } from "./dates";
+import { formatListTime } from "./dates";
 
 /** Undefined when the presence is unknown or hidden. */
 export function getPresenceText(presence: Presence | undefined): string | undefined {
@@ -9,7 +9,5 @@ export function getPresenceText(presence: Presence | undefined): string | undefi
 	const lastSeenAt = presence?.lastSeenAt;
 	if (!lastSeenAt) return undefined;
 	const wasYesterday = dayjs().subtract(1, "day").isSame(lastSeenAt, "day");
-	return wasYesterday
-		? t("chat.lastSeenYesterday", { time: formatTime(lastSeenAt) })
-		: t("chat.lastSeen", { time: formatListTime(lastSeenAt) });
+	return wasYesterday ? t("chat.lastSeenYesterday") : t("chat.lastSeen", { time: formatListTime(lastSeenAt) });
 }

@@ -1,4 +1,5 @@
 import type { Conversation, CreateGroupInput } from "@tern/protocol/conversations";
+import { MAX_UNREAD_COUNT } from "@tern/protocol/limits";
 import { MENTION_END_PATTERN, MENTION_START_PATTERN } from "@tern/protocol/mentions";
 import { type Database, queryRow } from "../core/database";
 import { createNotMemberError } from "../memberships/queries";
@@ -6,9 +7,6 @@ import { SELECT_VISIBLE_MESSAGES } from "../messages/queries";
 import { PROFILE_COLUMNS } from "../users/queries";
 
 export type ConversationSettings = Pick<Conversation, "title" | "description" | "disappearSeconds">;
-
-/** The app shows this count and any above it as "999+". */
-const MAX_UNREAD_COUNT = 1_000;
 
 const UNREAD_MESSAGES = `visible_messages($1, $2)
 	WHERE conversation_id = conversations.id AND sequence > viewer.read_sequence

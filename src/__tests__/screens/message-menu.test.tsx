@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
 import { sendTextMessage } from "@/src/actions/messages";
+import { setUserBlocked } from "@/src/actions/safety";
 import { fillField, pressButton, renderApp } from "../support/render-app";
 import { createDirectChat, createSecondDevice, sendTexts, waitForCachedBodies } from "../support/test-client";
 import { setUpServer } from "../support/test-server";
@@ -12,18 +13,27 @@ const server = setUpServer();
 
 /** Ana's open chat, with her own message "Train at 6". */
 async function renderChat() {
-	const { ana, conversationId } = await createDirectChat(server);
+	const { ana, ben, conversationId } = await createDirectChat(server);
 	await sendTextMessage(ana.client, conversationId, "Train at 6");
 	await waitForCachedBodies(ana, conversationId, ["Train at 6"]);
 	await renderApp(ana, `/chat/${conversationId}`);
 	await screen.findByText("Train at 6");
 	await waitUntil(() => expect(ana.client.socket.connected).toBe(true));
-	return ana;
+	return { ana, ben };
 }
 
 async function chooseMenuAction(label) {
 	fireEvent(screen.getByText("Train at 6"), "accessibilityAction", { nativeEvent: { actionName: "longpress" } });
 	await pressButton(label);
+}
+
+async function editOffline({ ana }, body) {
+	ana.setOnline(false);
+	await chooseMenuAction("Edit");
+	await fillField("Message", body);
+	await pressButton("Save");
+	await waitFor(() => expect(screen.queryByLabelText("Cancel editing")).toBeNull());
+	await screen.findByText(body);
 }
 
 describe("message menu", () => {
@@ -42,14 +52,18 @@ describe("message menu", () => {
 		await waitFor(() => expect(screen.getByLabelText("Message")).toHaveDisplayValue("Half a thought"));
 	});
 
-	it("keeps an edit that fails offline", async () => {
-		const ana = await renderChat();
-		await chooseMenuAction("Edit");
-		await fillField("Message", "Train at 7");
-		ana.setOnline(false);
-		await pressButton("Save");
-		await screen.findByText(/Can't reach Tern/);
-		expect(screen.getByLabelText("Message")).toHaveDisplayValue("Train at 7");
+	it("shows an offline edit at once, with a clock", async () => {
+		await editOffline(await renderChat(), "Train at 7");
+		expect(screen.getByLabelText("Waiting to send")).toBeOnTheScreen();
+	});
+
+	it("rolls back an offline edit that the server refuses, and says so", async () => {
+		const { ana, ben } = await renderChat();
+		await editOffline({ ana }, "Train at 7");
+		await setUserBlocked(ben.client, ana.client.userId, true);
+		ana.setOnline(true);
+		await screen.findByText("Your edit wasn't saved. You can't contact this person.");
+		expect(await screen.findByText("Train at 6")).toBeOnTheScreen();
 	});
 });
 

@@ -132,6 +132,7 @@ async function waitForConvergence(devices, conversationId) {
 		for (const device of devices) {
 			requestMessageSync(device.client, conversationId);
 			expect(device.client.stores.outbox.getAll().filter((item) => item.status === "pending")).toEqual([]);
+			expect(device.client.stores.pendingChanges.getAll()).toEqual([]);
 			expect(await getCachedState(device, conversationId)).toEqual(await fetchServerState(device, conversationId));
 		}
 	});

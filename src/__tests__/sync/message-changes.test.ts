@@ -1,6 +1,9 @@
+import Toast from "react-native-toast-message";
 import {
+	closePoll,
 	deleteMessageForEveryone,
 	deleteMessageForMe,
+	editMessage,
 	setMessagePinned,
 	toggleReaction,
 	votePoll,
@@ -35,6 +38,10 @@ function waitForCachedMessages(device, conversationId, expectedMessages) {
 	);
 }
 
+function waitForNoPendingChanges({ client }) {
+	return waitUntil(() => expect(client.stores.pendingChanges.getAll()).toEqual([]));
+}
+
 function serializeQueryCache({ client }) {
 	return JSON.stringify(client.queryClient.getQueriesData({}));
 }
@@ -59,6 +66,7 @@ describe("changes to messages", () => {
 		await deleteMessageForEveryone(ana.client, code.id);
 		await setMessagePinned(ana.client, ferry.id, true);
 		await votePoll(ana.client, poll.id, [1]);
+		await waitForNoPendingChanges(ana);
 		ben.setOnline(true);
 		await waitForCachedMessages(ben, conversationId, [
 			{ body: null },
@@ -71,6 +79,7 @@ describe("changes to messages", () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);
 		const [message] = await sendTexts(ana, conversationId, ["Lunch?"]);
 		await toggleReaction(ben.client, message, "👍");
+		await waitForNoPendingChanges(ben);
 		await toggleReaction(ana.client, message, "🔥");
 		await waitForCachedMessages(ben, conversationId, [{ changeId: 3, ownReaction: "👍" }]);
 	});
@@ -81,6 +90,7 @@ describe("changes to messages", () => {
 	])("erase text deleted for %s from the queries for quotes, pins and old history", async (_scope, deleteMessage) => {
 		const { ana, tablet, conversationId, oldMessage } = await createLongChat();
 		await setMessagePinned(ana.client, oldMessage.id, true);
+		await waitForNoPendingChanges(ana);
 		await loadHistoryWindow(tablet.client, conversationId, oldMessage.id);
 		await tablet.client.queryClient.prefetchQuery(getPinnedMessagesQuery(tablet.client, conversationId));
 		expect(serializeQueryCache(tablet)).toContain("Gate code");
@@ -102,12 +112,74 @@ describe("changes to messages", () => {
 		ben.setOnline(false);
 		await forwardMessage(ben.client, conversationId, message);
 		await deleteMessageForEveryone(ana.client, message.id);
+		await waitForNoPendingChanges(ana);
 		ben.setOnline(true);
 		await waitUntil(() =>
 			expect(ben.client.stores.outbox.getAll()).toMatchObject([
 				{ status: "failed", payload: { body: "That message is no longer here." } },
 			]),
 		);
+	});
+});
+
+describe("changes made offline", () => {
+	/** Ana is offline, and both devices have her text "Train at 6" and her poll. */
+	async function createOfflineChat() {
+		const chat = await createDirectChat(server);
+		await sendTexts(chat.ana, chat.conversationId, ["Train at 6"]);
+		await sendPoll(chat.ana.client, chat.conversationId, POLL);
+		await waitForCachedBodies(chat.ana, chat.conversationId, ["Train at 6", "Which trail?"]);
+		const [text, poll] = await listCachedMessages(chat.ana, chat.conversationId);
+		chat.ana.setOnline(false);
+		return { ...chat, text, poll };
+	}
+
+	it("go out in order after a force-quit", async () => {
+		const { ana, ben, conversationId, text, poll } = await createOfflineChat();
+		await editMessage(ana.client, text.id, "Train at 7");
+		await editMessage(ana.client, text.id, "Train at 8");
+		await deleteMessageForEveryone(ana.client, poll.id);
+		await relaunchApp(ana);
+		ana.setOnline(true);
+		await waitForCachedBodies(ben, conversationId, ["Train at 8", null]);
+	});
+
+	it("leave a forward with the text that its original had when it was forwarded", async () => {
+		const { ana, ben, conversationId, text } = await createOfflineChat();
+		await editMessage(ana.client, text.id, "Train at 7");
+		await editMessage(ana.client, text.id, "Train at 8");
+		await sendTextMessage(ana.client, conversationId, "Again:");
+		await forwardMessage(ana.client, conversationId, text);
+		await deleteMessageForEveryone(ana.client, text.id);
+		ana.setOnline(true);
+		await waitForCachedBodies(ben, conversationId, [null, "Which trail?", "Again:", "Train at 8"]);
+	});
+
+	it("show the previous message in the chat list after a delete for me", async () => {
+		const { ana, conversationId, poll } = await createOfflineChat();
+		await deleteMessageForMe(ana.client, poll);
+		expect(ana.client.stores.conversations.get(conversationId).lastMessage.body).toBe("Train at 6");
+	});
+
+	it.each([
+		["delete for me", deleteMessageForMe],
+		["delete for everyone", (client, { id }) => deleteMessageForEveryone(client, id)],
+		["poll closure", (client, { id }) => closePoll(client, id)],
+	])("report no refusal for a %s that the server has already applied", async (_name, changeMessage) => {
+		const showToast = jest.spyOn(Toast, "show").mockClear();
+		const { ana, poll } = await createOfflineChat();
+		await changeMessage(ana.client, poll);
+		await changeMessage(ana.client, poll);
+		ana.setOnline(true);
+		await waitForNoPendingChanges(ana);
+		expect(showToast).not.toHaveBeenCalled();
+	});
+
+	it("are not queued when they cannot be saved", async () => {
+		const { ana, text } = await createOfflineChat();
+		jest.spyOn(ana.services.storage, "setItem").mockRejectedValue(new Error("Disk full"));
+		await expect(editMessage(ana.client, text.id, "Train at 7")).rejects.toThrow("Disk full");
+		expect(ana.client.stores.pendingChanges.getAll()).toEqual([]);
 	});
 });
 
