@@ -2,7 +2,7 @@ import type { Conversation } from "@tern/protocol/conversations";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AskJunoButton } from "@/components/assistant/ask-juno-button";
 import { CallButtons } from "@/components/call/call-buttons";
 import { ConversationAvatar } from "@/components/conversation-avatar";
@@ -14,6 +14,9 @@ import { SIZE, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 import { ChatSubtitle } from "./chat-subtitle";
 
+/** On a narrower screen, or with larger text, the name needs the avatar's room. */
+const MIN_WIDTH_FOR_AVATAR = 340;
+
 interface ChatHeaderProps {
 	conversation: Conversation;
 }
@@ -21,6 +24,7 @@ interface ChatHeaderProps {
 export function ChatHeader({ conversation }: ChatHeaderProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
+	const { width, fontScale } = useWindowDimensions();
 	return (
 		<View style={styles.header}>
 			<BackButton variant="plain" />
@@ -29,7 +33,7 @@ export function ChatHeader({ conversation }: ChatHeaderProps): ReactNode {
 				onPress={() => router.push(`/chat/${conversation.id}/info`)}
 				style={styles.identity}
 			>
-				<ConversationAvatar conversation={conversation} size={40} />
+				{width / fontScale >= MIN_WIDTH_FOR_AVATAR && <ConversationAvatar conversation={conversation} size={40} />}
 				<View style={styles.titles}>
 					<Text role="heading" variant="bodyStrong" numberOfLines={1} style={styles.title}>
 						{getConversationTitle(conversation)}

@@ -9,8 +9,12 @@ import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
 import { useRecord } from "@/hooks/useStore";
 import { formatMemberCount, formatShortTimer, formatTimer } from "@/src/utils/conversation-text";
+import { formatUsername } from "@/src/utils/names";
 import { getPresenceText } from "@/src/utils/presence-text";
 import { TypingLabel } from "./typing-label";
+
+/** The header has a fixed width. The info screen shows the same facts at any size. */
+const MAX_FONT_SCALE = 1.2;
 
 export function ChatSubtitle({ conversation }: ConversationProps): ReactNode {
 	const { t } = useTranslation();
@@ -28,9 +32,10 @@ export function ChatSubtitle({ conversation }: ConversationProps): ReactNode {
 				variant="caption"
 				color={presence?.online ? "accent" : "textSecondary"}
 				numberOfLines={1}
+				maxFontSizeMultiplier={MAX_FONT_SCALE}
 				style={styles.status}
 			>
-				{peer ? (getPresenceText(presence) ?? `@${peer.username}`) : formatMemberCount(conversation)}
+				{peer ? (getPresenceText(presence) ?? formatUsername(peer)) : formatMemberCount(conversation)}
 			</Text>
 			{disappearSeconds !== null && (
 				<View
@@ -43,7 +48,7 @@ export function ChatSubtitle({ conversation }: ConversationProps): ReactNode {
 						·
 					</Text>
 					<Icon icon={Timer} color="textSecondary" size={13} />
-					<Text variant="caption" color="textSecondary">
+					<Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
 						{formatShortTimer(disappearSeconds)}
 					</Text>
 				</View>
