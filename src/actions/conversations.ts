@@ -5,6 +5,7 @@ import type {
 	UpdateMembershipInput,
 } from "@tern/protocol/conversations";
 import { ApiError } from "@tern/protocol/errors";
+import { idSchema } from "@tern/protocol/text";
 import type { AxiosRequestConfig } from "axios";
 import { getUserSearchQuery } from "@/src/api/user-queries";
 import type { AppClient } from "@/src/client";
@@ -23,6 +24,13 @@ function sendConversationRequest(client: AppClient, request: AxiosRequestConfig)
 /** Returns the new conversation's id. */
 export function createConversation(client: AppClient, input: CreateConversationInput): Promise<string> {
 	return sendConversationRequest(client, { method: "POST", url: "/conversations", data: input });
+}
+
+/** Stores the conversation, and returns whether the user is a member of it. */
+export async function loadConversation(client: AppClient, conversationId: string): Promise<boolean> {
+	if (!idSchema.safeParse(conversationId).success) return false;
+	await client.syncQueue.runTask(() => refreshConversation(client, conversationId));
+	return client.stores.conversations.get(conversationId) !== undefined;
 }
 
 export async function joinConversation(client: AppClient, inviteCode: string): Promise<void> {

@@ -33,6 +33,13 @@ describe("direct chat", () => {
 		await waitForCachedBodies(ben, conversationId, ["hello"]);
 	});
 
+	it("does not call a chat deleted when it could not be looked up", async () => {
+		const { ben, conversationId } = await createDirectChat(server);
+		ben.setOnline(false);
+		await renderApp(ben, `/chat/${conversationId}`);
+		expect(await screen.findByText(/Can't reach Tern/)).toBeOnTheScreen();
+	});
+
 	it("keeps an oversized message in the composer and names the limit", async () => {
 		await openChatAsAna();
 		await fillField("Message", "x".repeat(16_005));
