@@ -1,7 +1,8 @@
 import { type ReactNode, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type AccessibilityActionEvent, Pressable, StyleSheet, View } from "react-native";
+import { type AccessibilityProps, Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useMentionActions } from "@/hooks/useMentionActions";
 import { useOpenLink } from "@/hooks/useOpenLink";
 import { splitLinks } from "@/src/utils/links";
 import { SPACING } from "@/theme/metrics";
@@ -12,7 +13,7 @@ interface MessageMenuTriggerProps {
 	ref: Ref<View>;
 	/** Whether the bubble contains buttons, which a screen reader must reach one by one. */
 	hasControls: boolean;
-	/** Each link in it becomes an action, because a screen reader reads the bubble as one element. */
+	/** Each link and mention in it becomes an action, because a screen reader reads the bubble as one element. */
 	body: string;
 	onOpenMenu(): void;
 	onReply?(): void;
@@ -30,6 +31,7 @@ export function MessageMenuTrigger({
 }: MessageMenuTriggerProps): ReactNode {
 	const { t } = useTranslation();
 	const openLink = useOpenLink();
+	const mentionActions = useMentionActions(body);
 	const [longPressCount, setLongPressCount] = useState(0);
 
 	function handleLongPress(): void {
@@ -45,26 +47,23 @@ export function MessageMenuTrigger({
 		...splitLinks(body).flatMap(({ text, url }) =>
 			url ? [{ name: url, label: t("chat.openLink", { link: text }), run: () => openLink(url) }] : [],
 		),
+		...mentionActions,
 	];
-
-	function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-		actions.find(({ name }) => name === nativeEvent.actionName)?.run();
-	}
+	const actionProps: AccessibilityProps = {
+		accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
+		onAccessibilityAction: ({ nativeEvent }) => actions.find(({ name }) => name === nativeEvent.actionName)?.run(),
+	};
 
 	return (
 		<View ref={ref} collapsable={false} style={styles.bubble}>
 			<GestureDetector key={longPressCount} gesture={longPress} touchAction="pan-y">
-				<View
-					collapsable={false}
-					accessible={!hasControls}
-					accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
-					onAccessibilityAction={handleAccessibilityAction}
-				>
+				<View collapsable={false} accessible={!hasControls} {...actionProps}>
 					{children}
 					{hasControls && (
 						<Pressable
 							role="button"
 							aria-label={t("chat.messageOptions")}
+							{...actionProps}
 							onPress={onOpenMenu}
 							style={styles.screenReaderButton}
 						/>

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Linking } from "react-native";
 import { sendTextMessage } from "@/src/actions/messages";
 import { pressButton, renderApp } from "../support/render-app";
-import { createDirectChat } from "../support/test-client";
+import { createDirectChat, createSignedInDevice } from "../support/test-client";
 import { setUpServer } from "../support/test-server";
 
 const server = setUpServer();
@@ -17,6 +17,16 @@ describe("with a screen reader", () => {
 			nativeEvent: { actionName: "https://example.com/ferry" },
 		});
 		expect(openUrl).toHaveBeenCalledWith("https://example.com/ferry");
+	});
+
+	it("opens a mentioned user's chat through an action of the bubble", async () => {
+		const { ana, conversationId } = await createDirectChat(server);
+		const cleo = await createSignedInDevice(server, "Cleo");
+		const mention = `@${cleo.client.stores.currentUser.get().username}`;
+		await sendTextMessage(ana.client, conversationId, `Ask ${mention}`);
+		await renderApp(ana, `/chat/${conversationId}`);
+		fireEvent(await screen.findByText(mention), "accessibilityAction", { nativeEvent: { actionName: mention } });
+		expect(await screen.findByRole("heading", { name: "Cleo" })).toBeOnTheScreen();
 	});
 
 	it("announces a field's error", async () => {
