@@ -6,10 +6,13 @@ import Plus from "lucide-react-native/icons/plus";
 import Video from "lucide-react-native/icons/video";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useAttachmentPicker } from "@/components/media/attachment-picker";
 import { ActionSheet, type MenuAction } from "@/components/ui/action-sheet";
 import { IconButton } from "@/components/ui/icon-button";
 import { OverlayModal } from "@/components/ui/overlay";
+import { Spinner } from "@/components/ui/spinner";
+import { SIZE } from "@/theme/metrics";
 
 interface AttachMenuButtonProps {
 	conversation: Conversation;
@@ -50,7 +53,11 @@ export function AttachMenuButton({
 
 	return (
 		<>
-			<IconButton icon={Plus} label={t("chat.attach")} onPress={() => setOpenSheet("menu")} />
+			{attachmentPicker.isPicking ? (
+				<Spinner style={styles.spinner} />
+			) : (
+				<IconButton icon={Plus} label={t("chat.attach")} onPress={() => setOpenSheet("menu")} />
+			)}
 			{openSheet && (
 				<OverlayModal onClose={closeSheet}>
 					{openSheet === "menu" ? (
@@ -64,3 +71,7 @@ export function AttachMenuButton({
 		</>
 	);
 }
+
+const styles = StyleSheet.create({
+	spinner: { width: SIZE.touchTarget, height: SIZE.touchTarget },
+});

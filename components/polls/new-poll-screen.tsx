@@ -1,13 +1,12 @@
 import type { Conversation } from "@tern/protocol/conversations";
 import { MAX_POLL_QUESTION_LENGTH } from "@tern/protocol/polls";
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { navigateBack } from "@/components/ui/back-button";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { DiscardGuard } from "@/components/ui/discard-guard";
+import { ExitGuard } from "@/components/ui/exit-guard";
 import { FormError } from "@/components/ui/form-error";
 import { FormField } from "@/components/ui/form-field";
 import { Screen } from "@/components/ui/screen";
@@ -44,11 +43,6 @@ export function NewPollScreen({ conversation }: NewPollScreenProps): ReactNode {
 	});
 	const { question, options = [], multi = false, anonymous = false } = useWatch({ control: form.control });
 
-	// Leaves after the render that switches the discard guard off.
-	useEffect(() => {
-		if (isSent) navigateBack();
-	}, [isSent]);
-
 	return (
 		<Screen>
 			<ScreenHeader title={t("chat.poll.newTitle")} />
@@ -77,7 +71,7 @@ export function NewPollScreen({ conversation }: NewPollScreenProps): ReactNode {
 				<FormError text={form.errorText} />
 				<Button label={t("chat.poll.send")} isBusy={form.isSubmitting} disabled={isSent} onPress={form.submitForm} />
 			</ScrollContent>
-			<DiscardGuard hasChanges={!isSent && (Boolean(question) || options.some(({ text }) => text))} />
+			<ExitGuard hasChanges={Boolean(question) || options.some(({ text }) => text)} isSaved={isSent} />
 		</Screen>
 	);
 }
