@@ -40,7 +40,10 @@ export function createMessageWriter(databaseUrl: string, clock: Clock, logger: L
 				entries.map((entry) => entry.message),
 				clock.now(),
 			);
-			for (const [index, entry] of entries.entries()) entry.resolve(results[index]);
+			// Deferred, so that PostgreSQL writes the next batch while this process broadcasts this one.
+			setImmediate(() => {
+				for (const [index, entry] of entries.entries()) entry.resolve(results[index]);
+			});
 		} catch (error) {
 			if (!isUniqueViolation(error, "messages_sender_id_client_id_key")) {
 				for (const entry of entries) entry.reject(error);
