@@ -10,6 +10,7 @@ import { registerTombstoneJobs } from "./messages/tombstones";
 import { registerPlannerJobs } from "./planner/jobs";
 import { registerPushJobs } from "./push/send-pushes";
 import { registerScheduledMessageJobs } from "./scheduled-messages/delivery";
+import { registerSearchJobs } from "./search/jobs";
 import { registerTeamJobs } from "./teams/analytics";
 
 export async function registerJobs(context: ServerContext): Promise<void> {
@@ -19,6 +20,7 @@ export async function registerJobs(context: ServerContext): Promise<void> {
 	await registerExpiryJobs(context);
 	await registerScheduledMessageJobs(context);
 	await registerTombstoneJobs(context);
+	await registerSearchJobs(context);
 	await registerBillingJobs(context);
 	await registerTeamJobs(context);
 	await registerPlannerJobs(context);

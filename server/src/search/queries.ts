@@ -3,8 +3,17 @@ import type { Message, MessagePage } from "@tern/protocol/messages";
 import { getSearchTerms, type SearchMessagesInput } from "@tern/protocol/search";
 import { type Database, queryRows } from "../core/database";
 import { SELECT_VISIBLE_MESSAGES } from "../messages/queries";
+import { BLOCK_LENGTH } from "./block-queries";
 
 const RANGE_LENGTH = 100;
+
+// The blocks of `conversation` that `member` can see and that may hold a match, newest first.
+const CANDIDATE_BLOCKS = `
+	SELECT index * ${BLOCK_LENGTH} AS first_sequence
+	FROM generate_series(conversation.last_change_id / ${BLOCK_LENGTH}, member.joined_sequence / ${BLOCK_LENGTH}, -1) index
+	WHERE coalesce(
+		(SELECT words LIKE ALL ($4) FROM search_blocks WHERE conversation_id = conversation.id AND block_index = index), true
+	)`;
 
 // Reads each of the viewer's conversations backwards, one range of sequences at a time, and stops at a page of matches.
 // Given a whole conversation, the planner would filter all of it and then sort. A lateral join keeps the ranges' order.
@@ -12,14 +21,17 @@ const SEARCH_MESSAGES = `
 	WITH matches AS (
 		SELECT match.*
 		FROM memberships member
+		JOIN conversations conversation ON conversation.id = member.conversation_id
 		CROSS JOIN LATERAL (
 			SELECT message.*
-			FROM generate_series(
-				(SELECT last_change_id FROM conversations WHERE id = member.conversation_id), member.joined_sequence, -${RANGE_LENGTH}
+			FROM (${CANDIDATE_BLOCKS}) block
+			CROSS JOIN generate_series(
+				least(first_sequence + ${BLOCK_LENGTH - 1}, conversation.last_change_id), first_sequence, -${RANGE_LENGTH}
 			) range_end
 			CROSS JOIN LATERAL (
 				SELECT id, created_at, sequence FROM visible_messages($1, $2)
-				WHERE conversation_id = member.conversation_id AND sequence > range_end - ${RANGE_LENGTH} AND sequence <= range_end
+				WHERE conversation_id = member.conversation_id
+					AND sequence BETWEEN greatest(range_end - ${RANGE_LENGTH - 1}, first_sequence) AND range_end
 					AND (
 						fold_message_text(coalesce(body, poll->>'question')) LIKE ALL ($4)
 						OR (kind = 'file' AND (SELECT fold_message_text(file_name) FROM media WHERE media.id = media_id) LIKE ALL ($4))
