@@ -15,7 +15,7 @@ export async function getGalleryPage(
 	const rows = await queryRows<Message>(
 		database,
 		`${SELECT_VISIBLE_MESSAGES}
-		WHERE message.conversation_id = $3 AND message.media_id IS NOT NULL AND message.kind = ANY($4)
+		WHERE message.conversation_id = $3 AND message.kind = ANY($4) AND NOT message.deleted
 			AND ($5::integer IS NULL OR message.sequence < $5)
 		ORDER BY message.sequence DESC LIMIT $6`,
 		[viewerId, now, conversationId, GALLERY_KINDS[category], beforeSequence, MESSAGE_PAGE_SIZE + 1],
