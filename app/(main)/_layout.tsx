@@ -1,6 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { CallFrame } from "@/components/call/call-frame";
+import { MessageBanner } from "@/components/message-banner";
 import { NotificationRouter } from "@/components/notification-router";
 import { OnboardingGate } from "@/components/onboarding/onboarding-gate";
 import { PendingLinkRouter } from "@/components/pending-link";
@@ -19,6 +20,7 @@ export default function MainLayout(): ReactNode {
 				<CallFrame>
 					<LockableStack />
 				</CallFrame>
+				<MessageBanner />
 				<NotificationRouter />
 				<PendingLinkRouter />
 			</OnboardingGate>

@@ -11,7 +11,7 @@ const KIND_LABELS: Record<UnreadMessage["kind"], LocalizedText> = {
 	text: "",
 	voice: { en: "Voice message", es: "Mensaje de voz" },
 	image: { en: "Photo", es: "Foto" },
-	video: { en: "Video", es: "Vídeo" },
+	video: { en: "Video", es: "Video" },
 	file: { en: "File", es: "Archivo" },
 	poll: { en: "Poll", es: "Encuesta" },
 };
