@@ -1,9 +1,12 @@
+import { sortBy } from "es-toolkit/array/sortBy";
 import type { AppClient } from "@/src/client";
-import type { AudioPlayer } from "@/src/services/audio-player/types";
+import { getModuleLogger } from "@/src/logger/logger";
+import type { AudioPlayer, PlayerStatus } from "@/src/services/audio-player/types";
 import { getMediaFileQuery } from "@/src/sync/media-cache";
-import type { MediaSource } from "@/src/utils/media-sources";
+import { getMessageSource, hasMedia, type MediaSource } from "@/src/utils/media-sources";
 import type { Unsubscribe } from "@/src/utils/subscriptions";
 
+const logger = getModuleLogger("voice-playback");
 const PLAYBACK_RATES = [1, 1.5, 2];
 
 interface PlaybackSession {
@@ -16,13 +19,26 @@ interface PlaybackSession {
 /** A device plays one voice message at a time. */
 const sessions = new WeakMap<AppClient, PlaybackSession>();
 
+/** Releases the player. The position stays, so that the message can be resumed. */
 export function stopVoicePlayback(client: AppClient): void {
 	const session = sessions.get(client);
 	if (!session) return;
 	sessions.delete(client);
 	session.unsubscribe();
 	session.player?.release();
-	client.stores.media.voicePlayback.delete(session.path);
+	client.stores.media.voicePlayback.update(session.path, { isPlaying: false });
+}
+
+/** Continues with the next message of the conversation when that is a voice message too. */
+async function finishVoicePlayback(client: AppClient, { path, message }: MediaSource): Promise<void> {
+	stopVoicePlayback(client);
+	client.stores.media.voicePlayback.delete(path);
+	if (!message) return;
+	const shard = await client.stores.messageCache.openShard(message.conversationId);
+	const messages = sortBy(shard.messages.getAll(), ["sequence"]);
+	const nextMessage = messages.find((_, index) => messages[index - 1]?.id === message.id);
+	if (nextMessage?.kind === "voice" && hasMedia(nextMessage))
+		await startVoicePlayback(client, getMessageSource(nextMessage, "original"), 0);
 }
 
 async function startVoicePlayback(client: AppClient, source: MediaSource, positionMs: number): Promise<void> {
@@ -35,12 +51,15 @@ async function startVoicePlayback(client: AppClient, source: MediaSource, positi
 	sessions.set(client, session);
 	voicePlayback.set(path, { isPlaying: true, positionMs });
 
+	function handleStatus({ isFinished, ...playback }: PlayerStatus): void {
+		if (!isFinished) voicePlayback.update(path, playback);
+		else finishVoicePlayback(client, source).catch((error) => logger.info("next voice message failed", { error }));
+	}
+
 	try {
 		const uri = await client.queryClient.fetchQuery(getMediaFileQuery(client, source));
 		if (sessions.get(client) !== session) return;
-		const player = await client.services.audioPlayer.createPlayer(uri, ({ isFinished, ...playback }) =>
-			isFinished ? stopVoicePlayback(client) : voicePlayback.update(path, playback),
-		);
+		const player = await client.services.audioPlayer.createPlayer(uri, handleStatus);
 		if (sessions.get(client) !== session) return player.release();
 		session.player = player;
 		player.setRate(voicePlaybackRate.get());
@@ -56,13 +75,13 @@ async function startVoicePlayback(client: AppClient, source: MediaSource, positi
 /** Plays, pauses or resumes. */
 export async function toggleVoicePlayback(client: AppClient, source: MediaSource): Promise<void> {
 	const { voicePlayback } = client.stores.media;
-	const playback = voicePlayback.get(source.path);
-	if (!playback) return startVoicePlayback(client, source, 0);
-	const player = sessions.get(client)?.player;
-	if (!player) return stopVoicePlayback(client);
-	if (playback.isPlaying) player.pause();
-	else player.play();
-	voicePlayback.update(source.path, { isPlaying: !playback.isPlaying });
+	const { isPlaying = false, positionMs = 0 } = voicePlayback.get(source.path) ?? {};
+	const session = sessions.get(client);
+	if (session?.path !== source.path) return startVoicePlayback(client, source, positionMs);
+	if (!session.player) return stopVoicePlayback(client);
+	if (isPlaying) session.player.pause();
+	else session.player.play();
+	voicePlayback.update(source.path, { isPlaying: !isPlaying });
 }
 
 export async function seekVoicePlayback(client: AppClient, source: MediaSource, positionMs: number): Promise<void> {

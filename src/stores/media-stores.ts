@@ -41,7 +41,7 @@ export interface MediaStores {
 	/** The progress of running uploads and downloads, by path. */
 	transferredBytes: RecordTable<number>;
 	voiceRecording: RecordValue<VoiceRecording | null>;
-	/** By path. Holds at most one record, so that only one bubble follows the position. */
+	/** By path: the voice message that is playing, and those that were left unfinished. */
 	voicePlayback: RecordTable<VoicePlayback>;
 	voicePlaybackRate: RecordValue<number>;
 }

@@ -1,11 +1,17 @@
+import { createVoiceWav } from "@/dev/server/seed/voice-wav";
+import { sendAttachment } from "@/src/actions/attachments";
+import { toggleVoicePlayback } from "@/src/actions/voice-playback";
 import {
 	cancelVoiceRecording,
+	interruptVoice,
 	sendVoiceDraft,
 	startVoiceRecording,
 	stopVoiceRecording,
 } from "@/src/actions/voice-recording";
+import { getMessageSource } from "@/src/utils/media-sources";
 import { createWaveform } from "@/src/utils/waveform";
-import { createMediaChat, waitForMediaMessage } from "../support/test-media";
+import { listCachedMessages } from "../support/test-client";
+import { createMediaChat, createPickedDocument, waitForMediaMessage } from "../support/test-media";
 import { setUpServer } from "../support/test-server";
 import { waitUntil } from "../support/wait-until";
 
@@ -64,6 +70,38 @@ test("letting go before the microphone has started still releases it", async () 
 	void startVoiceRecording(ana.client, conversationId);
 	expect(await stopVoiceRecording(ana.client)).toBe(false);
 	expect(stop).toHaveBeenCalledTimes(1);
+});
+
+describe("playback", () => {
+	/** Ben is playing the first of two voice messages. */
+	async function createPlayingChat() {
+		const { ana, ben, conversationId } = await createMediaChat(server);
+		for (const durationMs of [2000, 1000]) {
+			const file = { ...createPickedDocument(ana, createVoiceWav(durationMs)), kind: "voice" };
+			await sendAttachment(ana.client, file, { conversationId });
+		}
+		await waitUntil(async () => expect(await listCachedMessages(ben, conversationId)).toHaveLength(2));
+		const sources = (await listCachedMessages(ben, conversationId)).map((message) =>
+			getMessageSource(message, "original"),
+		);
+		const createPlayer = jest.spyOn(ben.services.audioPlayer, "createPlayer");
+		await toggleVoicePlayback(ben.client, sources[0]);
+		return { client: ben.client, sources, reportStatus: createPlayer.mock.lastCall[1] };
+	}
+
+	test("resumes where it was interrupted", async () => {
+		const { client, sources, reportStatus } = await createPlayingChat();
+		reportStatus({ isPlaying: true, positionMs: 1200, isFinished: false });
+		interruptVoice(client);
+		await toggleVoicePlayback(client, sources[0]);
+		expect(client.stores.media.voicePlayback.get(sources[0].path)).toEqual({ isPlaying: true, positionMs: 1200 });
+	});
+
+	test("continues with the next voice message", async () => {
+		const { client, sources, reportStatus } = await createPlayingChat();
+		reportStatus({ isPlaying: false, positionMs: 2000, isFinished: true });
+		await waitUntil(() => expect(client.stores.media.voicePlayback.get(sources[1].path)?.isPlaying).toBe(true));
+	});
 });
 
 test("a waveform is scaled to its loudest bar", () => {

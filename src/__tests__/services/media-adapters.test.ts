@@ -3,15 +3,20 @@ import * as DocumentPicker from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+import * as KeepAwake from "expo-keep-awake";
 import * as Sharing from "expo-sharing";
 import { Platform } from "react-native";
+import { nativeAudioPlayerService } from "@/src/services/audio-player/native";
 import { nativeFileService } from "@/src/services/files/native";
 import { nativeMediaPickerService } from "@/src/services/media-picker/native";
 import { nativeVoiceRecorderService } from "@/src/services/voice-recorder/native";
 import { createId } from "@/src/utils/ids";
 
 // expo-file-system runs against the in-memory native module that it ships for tests.
-jest.mock("expo-keep-awake", () => ({ activateKeepAwakeAsync: jest.fn() }));
+jest.mock("expo-keep-awake", () => ({
+	activateKeepAwakeAsync: jest.fn(async () => {}),
+	deactivateKeepAwake: jest.fn(async () => {}),
+}));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -23,6 +28,7 @@ jest.mock("expo-audio", () => ({
 	RecordingPresets: jest.requireActual("expo-audio/build/RecordingConstants").RecordingPresets,
 	AudioModule: { AudioRecorder: jest.fn() },
 	setAudioModeAsync: jest.fn(),
+	createAudioPlayer: () => ({ addListener: () => ({ remove() {} }), play() {}, remove() {}, release() {} }),
 }));
 
 const REQUEST = { url: "http://127.0.0.1/media", headers: {} };
@@ -135,4 +141,12 @@ describe("recorder", () => {
 		await expect(nativeVoiceRecorderService.startRecorder()).rejects.toThrow("busy");
 		expect(recorder.release).toHaveBeenCalled();
 	});
+});
+
+test("the player keeps the screen awake until it is released", async () => {
+	const player = await nativeAudioPlayerService.createPlayer("file:///voice.m4a", jest.fn());
+	player.play();
+	expect(KeepAwake.activateKeepAwakeAsync).toHaveBeenLastCalledWith("audio-player");
+	player.release();
+	expect(KeepAwake.deactivateKeepAwake).toHaveBeenLastCalledWith("audio-player");
 });
