@@ -23,7 +23,7 @@ interface ZoomableViewProps {
 /** Pinch or double-tap to zoom, and drag to pan. */
 export function ZoomableView({ label, aspectRatio, onSwipe, children }: ZoomableViewProps): ReactNode {
 	const { t } = useTranslation();
-	const size = useSharedValue({ width: 0, height: 0 });
+	const size = useSharedValue({ width: 1, height: 1 });
 	const scale = useSharedValue(1);
 	const offsetX = useSharedValue(0);
 	const offsetY = useSharedValue(0);
@@ -31,11 +31,18 @@ export function ZoomableView({ label, aspectRatio, onSwipe, children }: Zoomable
 		transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }, { scale: scale.get() }],
 	}));
 
+	/** The scale at which the content fills the view. A long screenshot needs that much to be legible. */
+	function getCoverScale(): number {
+		"worklet";
+		const viewAspectRatio = size.get().width / size.get().height;
+		return Math.max(viewAspectRatio / aspectRatio, aspectRatio / viewAspectRatio);
+	}
+
 	/** Animates to the nearest transform at which the content leaves no gap that it could cover. */
 	function settleTransform(targetScale: number, x: number, y: number): void {
 		"worklet";
 		const { width, height } = size.get();
-		const nextScale = clamp(targetScale, 1, MAX_SCALE);
+		const nextScale = clamp(targetScale, 1, Math.max(MAX_SCALE, 2 * getCoverScale()));
 		const contentWidth = Math.min(width, height * aspectRatio) * nextScale;
 		const maxX = Math.max(0, contentWidth - width) / 2;
 		const maxY = Math.max(0, contentWidth / aspectRatio - height) / 2;
@@ -47,7 +54,8 @@ export function ZoomableView({ label, aspectRatio, onSwipe, children }: Zoomable
 	/** `x` and `y` are measured from the centre. */
 	function toggleZoom(x: number, y: number): void {
 		"worklet";
-		settleTransform(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE, x * (1 - DOUBLE_TAP_SCALE), y * (1 - DOUBLE_TAP_SCALE));
+		const targetScale = scale.get() > 1 ? 1 : Math.max(DOUBLE_TAP_SCALE, getCoverScale());
+		settleTransform(targetScale, x * (1 - targetScale), y * (1 - targetScale));
 	}
 
 	const pinch = Gesture.Pinch()

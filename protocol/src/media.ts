@@ -9,6 +9,8 @@ export const MAX_IMAGE_PIXELS = 100_000_000;
 export const WAVEFORM_LENGTH = 32;
 export const MAX_WAVEFORM_LEVEL = 100;
 const MAX_FILE_NAME_LENGTH = 255;
+const ELONGATED_ASPECT_RATIO = 2;
+const MAX_EDGE_FACTOR = 3;
 
 export type MediaKind = (typeof MEDIA_KINDS)[number];
 /** Only images and videos have a thumbnail. */
@@ -23,6 +25,7 @@ export interface MediaProperties {
 	/** As displayed, after rotation. */
 	width: number | null;
 	height: number | null;
+	/** An image has one only when it is animated. */
 	durationMs: number | null;
 	/** The loudness of a voice message over time, each value 0 to `MAX_WAVEFORM_LEVEL`. */
 	waveform: number[] | null;
@@ -75,4 +78,10 @@ export function createFileTooLargeError(plan: Plan): ApiError {
 export function checkFileSize(bytes: number, plan: Plan): void {
 	if (bytes === 0) throw createFieldError("file", "is empty", "file_empty");
 	if (bytes > PLAN_RULES[plan].maxFileBytes) throw createFileTooLargeError(plan);
+}
+
+/** Raises `maxEdge` for a panorama or a long screenshot, so that a resized copy stays legible at the same pixel count. */
+export function getLongEdgeLimit({ width, height }: { width: number; height: number }, maxEdge: number): number {
+	const elongation = Math.max(width / height, height / width) / ELONGATED_ASPECT_RATIO;
+	return Math.round(maxEdge * Math.min(Math.sqrt(Math.max(elongation, 1)), MAX_EDGE_FACTOR));
 }

@@ -9,5 +9,6 @@ const [image] = await decodeHeic.all({ buffer: await readFile(inputPath) });
 if (image.width * image.height > maxPixels) throw new Error(`image exceeds maxPixels=${maxPixels}`);
 const { width, height, data } = await image.decode();
 await sharp(data, { raw: { width, height, channels: 4 } })
+	.flatten({ background: "white" })
 	.jpeg({ quality: 98 })
 	.toFile(outputPath);

@@ -29,7 +29,7 @@ describe("photos", async () => {
 	const { body: media } = await uploadFile(server, ana, "image", rotatedPhoto, "photo.jpg");
 
 	test("a rotated photo is stored upright", async () => {
-		expect(media).toMatchObject({ mime: "image/jpeg", width: 1000, height: 2000 });
+		expect(media).toMatchObject({ mime: "image/jpeg", width: 1000, height: 2000, durationMs: null });
 		expect(await getStoredImage(`/media/${media.id}`)).toMatchObject({ width: 1000, height: 2000 });
 	});
 
@@ -61,6 +61,26 @@ describe("photos", async () => {
 		const { body } = await uploadFile(server, ana, "image", gif);
 		expect(body).toMatchObject({ width: 80, height: 40 });
 		expect((await getStoredImage(`/media/${body.id}`)).pages).toBe(2);
+	});
+
+	test("an animation reports its duration", async () => {
+		const frames = await Promise.all([createImage().png().toBuffer(), createImage().negate().png().toBuffer()]);
+		const gif = sharp(frames, { join: { animated: true } }).gif({ delay: [100, 400] });
+		expect((await uploadFile(server, ana, "image", await gif.toBuffer())).body.durationMs).toBe(500);
+	});
+
+	test("transparency becomes white in a JPEG", async () => {
+		const tiff = await createImage().ensureAlpha(0).tiff({ compression: "lzw" }).toBuffer();
+		const { body } = await uploadFile(server, ana, "image", tiff);
+		const pixels = await sharp(await downloadBytes(server, ana, `/media/${body.id}`))
+			.raw()
+			.toBuffer();
+		expect([...pixels.subarray(0, 3)]).toEqual([255, 255, 255]);
+	});
+
+	test("a long screenshot keeps a legible width", async () => {
+		const { body } = await uploadFile(server, ana, "image", await createImage(1080, 8640).jpeg().toBuffer());
+		expect(body).toMatchObject({ width: 1024, height: 8192 });
 	});
 
 	test("a photo over 100 megapixels is refused from its header", async () => {

@@ -1,3 +1,4 @@
+import { getLongEdgeLimit } from "@tern/protocol/media";
 import { delay } from "es-toolkit/promise/delay";
 import * as DocumentPicker from "expo-document-picker";
 import { File } from "expo-file-system";
@@ -37,7 +38,7 @@ function describeAsset(asset: ImagePicker.ImagePickerAsset): PickedFile {
 		mime: asset.mimeType ?? "application/octet-stream",
 		width: asset.width || null,
 		height: asset.height || null,
-		durationMs: asset.duration ?? null,
+		durationMs: asset.duration || null,
 		waveform: null,
 	};
 }
@@ -47,7 +48,7 @@ async function convertPhoto(photo: PickedFile): Promise<PickedFile> {
 	const context = ImageManipulator.manipulate(photo.uri);
 	// The picker's dimensions may ignore rotation, so the decoded image is measured.
 	const original = await context.renderAsync();
-	const scale = Math.min(1, MAX_PHOTO_EDGE / Math.max(original.width, original.height));
+	const scale = Math.min(1, getLongEdgeLimit(original, MAX_PHOTO_EDGE) / Math.max(original.width, original.height));
 	const resized = await context.resize({ width: Math.ceil(original.width * scale) }).renderAsync();
 	const { uri, width, height } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: 0.9 });
 	for (const sharedObject of [original, resized, context]) sharedObject.release();

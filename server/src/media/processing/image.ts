@@ -1,8 +1,9 @@
 import { join } from "node:path";
 import { ApiError } from "@tern/protocol/errors";
-import { MAX_IMAGE_PIXELS } from "@tern/protocol/media";
+import { getLongEdgeLimit, MAX_IMAGE_PIXELS } from "@tern/protocol/media";
+import { sum } from "es-toolkit";
 import { fileTypeFromFile } from "file-type";
-import sharp from "sharp";
+import sharp, { type ResizeOptions } from "sharp";
 import { convertHeic } from "./heic";
 import { createUnreadableMediaError, type ProcessedFile } from "./processed-file";
 
@@ -26,11 +27,16 @@ const OUTPUT_FORMATS: Record<string, OutputFormat> = {
 // Each file is read once, and the cache would keep deleted uploads open.
 sharp.cache(false);
 
+async function getResizeOptions(imagePath: string, maxEdge: number): Promise<ResizeOptions> {
+	const edge = getLongEdgeLimit(await sharp(imagePath).metadata(), maxEdge);
+	return { width: edge, height: edge, fit: "inside", withoutEnlargement: true };
+}
+
 /** Returns the path of a small still copy of an image. */
 export async function createThumbnail(imagePath: string, outputDirectory: string): Promise<string> {
 	const thumbnailPath = join(outputDirectory, "thumbnail.webp");
 	await sharp(imagePath)
-		.resize(MAX_THUMBNAIL_EDGE, MAX_THUMBNAIL_EDGE, { fit: "inside", withoutEnlargement: true })
+		.resize(await getResizeOptions(imagePath, MAX_THUMBNAIL_EDGE))
 		.webp({ quality: 80, effort: 2 })
 		.toFile(thumbnailPath);
 	return thumbnailPath;
@@ -48,9 +54,12 @@ async function encodeImage(inputPath: string, outputDirectory: string, format: O
 	const path = join(outputDirectory, "image");
 	const { width, height, pageHeight } = await sharp(inputPath, { animated: format === "webp", failOn: "error" })
 		.autoOrient()
-		.resize(MAX_IMAGE_EDGE, MAX_IMAGE_EDGE, { fit: "inside", withoutEnlargement: true })
+		.resize(await getResizeOptions(inputPath, MAX_IMAGE_EDGE))
+		// JPEG has no transparency, and would show it as black.
+		.flatten(format === "jpeg" && { background: "white" })
 		.toFormat(format, format === "png" ? {} : { quality: 86 })
 		.toFile(path);
+	const { pages = 1, delay = [] } = await sharp(path).metadata();
 	return {
 		path,
 		mime: `image/${format}`,
@@ -58,6 +67,7 @@ async function encodeImage(inputPath: string, outputDirectory: string, format: O
 		thumbnailPath: await createThumbnail(path, outputDirectory),
 		width,
 		height: pageHeight ?? height,
+		durationMs: pages > 1 ? sum(delay) : undefined,
 	};
 }
 
