@@ -1,9 +1,16 @@
 import { ApiError } from "@tern/protocol/errors";
+import type { Message } from "@tern/protocol/messages";
 import type { CreateReportInput, ReportTarget } from "@tern/protocol/reports";
+import { compact } from "es-toolkit";
 import type { ServerContext } from "../context";
 import { findVisibleMessage } from "../messages/queries";
 import { requireProfile } from "../users/queries";
 import { insertReport, type ReportEvidence } from "./queries";
+
+/** Everything that the sender wrote, one item a line. */
+function getReportedText({ body, poll, media }: Message): string {
+	return compact([poll?.question ?? body, ...(poll?.options ?? []), media?.fileName]).join("\n");
+}
 
 async function collectEvidence(
 	{ database, clock }: ServerContext,
@@ -19,7 +26,7 @@ async function collectEvidence(
 			const message = await findVisibleMessage(database, reporterId, clock.now(), target.messageId);
 			if (!message || message.deleted)
 				throw new ApiError("not_found", `messageId=${target.messageId} is not visible to the caller`);
-			return { reportedUserId: message.senderId, messageId: message.id, content: message.body };
+			return { reportedUserId: message.senderId, messageId: message.id, content: getReportedText(message) };
 		}
 		case "assistant_reply":
 			return { content: target.text };

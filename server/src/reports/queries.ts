@@ -4,7 +4,7 @@ import type { Database } from "../core/database";
 export interface ReportEvidence {
 	reportedUserId?: string;
 	messageId?: string;
-	content?: string | null;
+	content?: string;
 }
 
 export async function insertReport(

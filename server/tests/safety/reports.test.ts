@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { createDirectChat, sendText } from "../support/chats";
 import { setUpServer } from "../support/test-server";
@@ -23,6 +24,19 @@ describe("a report", () => {
 		const message = await sendText(ben, conversationId, "You won a prize");
 		await ana.api.post("/reports", { targetType: "message", messageId: message.id, reason: "spam" });
 		expect(await listReports(ana)).toMatchObject([{ reported_user_id: ben.id, content: "You won a prize" }]);
+	});
+
+	it("of a poll stores its question and options", async () => {
+		const { ana, ben, conversationId } = await createDirectChat(server);
+		const poll = { question: "Claim your prize?", options: ["Yes", "No"] };
+		const { data } = await ben.sendRequest("message:send", {
+			conversationId,
+			clientId: randomUUID(),
+			kind: "poll",
+			poll,
+		});
+		await ana.api.post("/reports", { targetType: "message", messageId: data.id, reason: "spam" });
+		expect(await listReports(ana)).toMatchObject([{ content: "Claim your prize?\nYes\nNo" }]);
 	});
 
 	it("of an assistant reply stores the text that the device sent", async () => {
