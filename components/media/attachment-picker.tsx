@@ -7,9 +7,8 @@ import { useTranslation } from "react-i18next";
 import type { MenuAction } from "@/components/ui/action-sheet";
 import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
-import { type AttachmentSelection, pickAttachments } from "@/src/actions/attachments";
 import { checkAudioAvailable } from "@/src/actions/audio-session";
-import type { PickerSource } from "@/src/services/media-picker/types";
+import type { PickedFile, PickerSource } from "@/src/services/media-picker/types";
 import { AttachmentSheet } from "./attachment-sheet";
 import { type PermissionName, usePermissionGate } from "./permission-gate";
 
@@ -28,12 +27,12 @@ export function useAttachmentPicker(
 	const { t } = useTranslation();
 	const client = useClient();
 	const { requestPermissions, permissionDialog } = usePermissionGate();
-	const [selection, setSelection] = useState<AttachmentSelection>();
+	const [selection, setSelection] = useState<{ files: PickedFile[]; isFromCamera: boolean }>();
 	const pick = useAction(async (source: PickerSource, ...permissions: PermissionName[]) => {
 		if (permissions.includes("microphone") && !checkAudioAvailable(client)) return;
 		if (!(await requestPermissions(...permissions))) return;
-		const result = await pickAttachments(client, source);
-		if (result.files.length + result.refusals.length > 0) setSelection(result);
+		const files = await client.services.mediaPicker.pickFiles(source);
+		if (files.length > 0) setSelection({ files, isFromCamera: permissions.includes("camera") });
 	});
 
 	return {
@@ -47,7 +46,8 @@ export function useAttachmentPicker(
 		overlay: selection ? (
 			<AttachmentSheet
 				conversationId={conversationId}
-				selection={selection}
+				initialFiles={selection.files}
+				isFromCamera={selection.isFromCamera}
 				consumeReplyToId={consumeReplyToId}
 				onClose={() => setSelection(undefined)}
 			/>

@@ -1,6 +1,7 @@
 import { hasErrorCode } from "@tern/protocol/errors";
 import { MAX_MESSAGE_LENGTH } from "@tern/protocol/limits";
 import { hasVisibleCharacter } from "@tern/protocol/text";
+import { without } from "es-toolkit/array/without";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { type ReactNode, useState } from "react";
@@ -15,16 +16,21 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Sheet } from "@/components/ui/sheet";
 import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
-import { type AttachmentSelection, discardAttachments, sendAttachment } from "@/src/actions/attachments";
+import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { discardAttachments, partitionAttachments, sendAttachment } from "@/src/actions/attachments";
 import type { PickedFile } from "@/src/services/media-picker/types";
 import { getErrorText } from "@/src/utils/error-text";
 import { playHaptic } from "@/src/utils/haptics";
+import { showToast } from "@/src/utils/toast";
 import { SPACING } from "@/theme/metrics";
 import { AttachmentPreviews } from "./attachment-previews";
+import { usePermissionGate } from "./permission-gate";
 
 interface AttachmentSheetProps {
 	conversationId: string;
-	selection: AttachmentSelection;
+	initialFiles: PickedFile[];
+	/** Whether the files exist nowhere else. */
+	isFromCamera: boolean;
 	consumeReplyToId(): string | undefined;
 	onClose(): void;
 }
@@ -32,51 +38,64 @@ interface AttachmentSheetProps {
 /** Reviews picked files before they are sent. Each becomes a message, and the first carries the caption. */
 export function AttachmentSheet({
 	conversationId,
-	selection,
+	initialFiles,
+	isFromCamera,
 	consumeReplyToId,
 	onClose,
 }: AttachmentSheetProps): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
-	const [files, setFiles] = useState(selection.files);
+	const { requestPermissions, permissionDialog } = usePermissionGate();
+	const [pickedFiles, setPickedFiles] = useState(initialFiles);
+	// An upgrade from this sheet makes a refused file sendable.
+	const { files, refusals } = partitionAttachments(pickedFiles, useCurrentUser().plan);
 	const [caption, setCaption] = useState("");
 	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+	const isTooLarge = refusals.some(({ error }) => hasErrorCode(error, "file_too_large"));
 	const excessLength = caption.trim().length - MAX_MESSAGE_LENGTH;
 	const errorTexts = [
-		...selection.refusals.map(({ fileName, error }) =>
-			t("media.attach.refused", { fileName, reason: getErrorText(error) }),
+		...refusals.map(({ file, error }) =>
+			t("media.attach.refused", { fileName: file.fileName, reason: getErrorText(error) }),
 		),
 		...(excessLength > 0 ? [t("chat.tooLong", { count: excessLength, maxLength: MAX_MESSAGE_LENGTH })] : []),
 	];
+
+	function discardSelection(): void {
+		discardAttachments(client, pickedFiles);
+		onClose();
+	}
 
 	const send = useAction(async () => {
 		playHaptic("light");
 		for (const [index, file] of files.entries()) {
 			// After a failure, the sheet holds only what is still unsent.
-			setFiles(files.slice(index));
+			setPickedFiles(without(pickedFiles, ...files.slice(0, index)));
 			await sendAttachment(client, file, {
 				conversationId,
 				...(index === 0 && { body: caption, replyToId: consumeReplyToId() }),
 			});
 			setCaption("");
 		}
+		discardAttachments(client, without(pickedFiles, ...files));
 		onClose();
 	});
 
-	function discardSelection(): void {
-		discardAttachments(client, files);
-		onClose();
-	}
+	const save = useAction(async () => {
+		if (!(await requestPermissions("photos"))) return;
+		for (const { uri } of pickedFiles) await client.services.photoLibrary.saveFile(uri);
+		discardSelection();
+		showToast(t("media.saved"));
+	});
 
 	function handleClose(): void {
-		if (send.isPending) return;
-		if (hasVisibleCharacter(caption)) setIsConfirmingDiscard(true);
+		if (send.isPending || save.isPending) return;
+		if (isFromCamera || hasVisibleCharacter(caption)) setIsConfirmingDiscard(true);
 		else discardSelection();
 	}
 
 	function handleRemove(file: PickedFile): void {
 		discardAttachments(client, [file]);
-		setFiles(files.filter((other) => other !== file));
+		setPickedFiles(without(pickedFiles, file));
 	}
 
 	return (
@@ -87,11 +106,14 @@ export function AttachmentSheet({
 						{errorTexts.join("\n")}
 					</Banner>
 				)}
-				{selection.refusals.some(({ error }) => hasErrorCode(error, "file_too_large")) && (
-					<UpgradeButton
-						limit="maxFileBytes"
+				{isTooLarge && <UpgradeButton limit="maxFileBytes" style={styles.inset} />}
+				{isTooLarge && isFromCamera && (
+					<Button
+						label={t("media.saveToPhotos")}
+						variant="secondary"
+						isBusy={save.isPending}
+						onPress={save.run}
 						style={styles.inset}
-						onPaywallClose={files.length === 0 ? onClose : undefined}
 					/>
 				)}
 				{files.length > 0 && (
@@ -110,18 +132,19 @@ export function AttachmentSheet({
 					/>
 				</View>
 			) : (
-				<Button label={t("media.close")} variant="secondary" onPress={onClose} style={styles.inset} />
+				<Button label={t("media.close")} variant="secondary" onPress={handleClose} style={styles.inset} />
 			)}
 			{isConfirmingDiscard && (
 				<ConfirmDialog
 					title={t("media.attach.discardTitle")}
-					message={t("media.attach.discardMessage")}
+					message={t(isFromCamera ? "media.attach.discardCaptureMessage" : "media.attach.discardMessage")}
 					confirmLabel={t("media.attach.discard")}
 					isDestructive
 					onConfirm={discardSelection}
 					onClose={() => setIsConfirmingDiscard(false)}
 				/>
 			)}
+			{permissionDialog}
 		</Sheet>
 	);
 }

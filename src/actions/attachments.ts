@@ -1,16 +1,17 @@
 import { isCancelledError } from "@tanstack/react-query";
 import { checkFileSize, type Media } from "@tern/protocol/media";
+import type { Plan } from "@tern/protocol/plans";
 import type { AppClient } from "@/src/client";
-import type { PickedFile, PickerSource } from "@/src/services/media-picker/types";
+import type { PickedFile } from "@/src/services/media-picker/types";
 import type { Services } from "@/src/services/types";
 import { getMediaFileQuery } from "@/src/sync/media-cache";
 import { createId } from "@/src/utils/ids";
 import { getMessageSource, getQueuedSource, type MediaMessage } from "@/src/utils/media-sources";
 import { queueMessage } from "./messages";
 
-export interface AttachmentSelection {
+interface AttachmentSelection {
 	files: PickedFile[];
-	refusals: { fileName: string; error: unknown }[];
+	refusals: { file: PickedFile; error: unknown }[];
 }
 
 export interface AttachmentOptions {
@@ -20,19 +21,15 @@ export interface AttachmentOptions {
 	replyToId?: string;
 }
 
-/** Opens a picker, and sets apart the files that are empty or over the plan's limit. */
-export async function pickAttachments(
-	{ services, stores }: AppClient,
-	source: PickerSource,
-): Promise<AttachmentSelection> {
+/** Sets apart the files that are empty or over the limit of `plan`. */
+export function partitionAttachments(pickedFiles: PickedFile[], plan: Plan): AttachmentSelection {
 	const selection: AttachmentSelection = { files: [], refusals: [] };
-	for (const file of await services.mediaPicker.pickFiles(source)) {
+	for (const file of pickedFiles) {
 		try {
-			checkFileSize(file.bytes, stores.currentUser.get().plan);
+			checkFileSize(file.bytes, plan);
 			selection.files.push(file);
 		} catch (error) {
-			selection.refusals.push({ fileName: file.fileName, error });
-			await services.files.deleteTemporaryFile(file.uri);
+			selection.refusals.push({ file, error });
 		}
 	}
 	return selection;
