@@ -3,6 +3,7 @@ import type { GalleryCategory } from "@tern/protocol/media";
 import { useClient } from "@/contexts/session-context";
 import { getGalleryQuery } from "@/src/api/media-queries";
 import { hasMedia, type MediaMessage } from "@/src/utils/media-sources";
+import { useChangedMessages } from "./useChangedMessages";
 
 interface Gallery {
 	/** Newest first. */
@@ -12,5 +13,6 @@ interface Gallery {
 
 export function useGallery(conversationId: string, category: GalleryCategory): Gallery {
 	const query = useInfiniteQuery(getGalleryQuery(useClient(), conversationId, category));
-	return { messages: query.data?.pages.flatMap((page) => page.messages.filter(hasMedia)) ?? [], query };
+	const messages = useChangedMessages(query.data?.pages.flatMap((page) => page.messages) ?? []);
+	return { messages: messages.filter(hasMedia), query };
 }

@@ -3,6 +3,7 @@ import { uniqBy } from "es-toolkit/array/uniqBy";
 import { useEffect } from "react";
 import type { MessageShard } from "@/src/stores/message-shard";
 import { hasMedia, type MediaMessage } from "@/src/utils/media-sources";
+import { useChangedMessages } from "./useChangedMessages";
 import { useGallery } from "./useGallery";
 import { useRecords } from "./useStore";
 
@@ -18,8 +19,9 @@ interface ViewerMessages {
 export function useViewerMessages(conversationId: string, shard: MessageShard, messageId: string): ViewerMessages {
 	const gallery = useGallery(conversationId, "visual");
 	const { hasNextPage, isFetching, isError, fetchNextPage } = gallery.query;
+	const cachedMessages = useChangedMessages(useRecords(shard.messages));
 	const messages = sortBy(
-		uniqBy([...useRecords(shard.messages), ...gallery.messages], ({ id }) => id),
+		uniqBy([...cachedMessages, ...gallery.messages], ({ id }) => id),
 		["sequence"],
 	)
 		.filter(hasMedia)

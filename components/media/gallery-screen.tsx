@@ -106,10 +106,11 @@ const useStyles = createStylesHook((colors) => ({
 	categories: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.lg },
 	tile: { aspectRatio: 1, margin: SPACING.xxs, borderRadius: RADIUS.sm },
 	card: {
-		gap: SPACING.md,
+		gap: SPACING.xs,
 		marginHorizontal: SPACING.xxs,
 		marginBottom: SPACING.md,
 		padding: SPACING.xl,
+		paddingTop: SPACING.lg,
 		borderRadius: RADIUS.xl,
 		backgroundColor: colors.surface,
 	},

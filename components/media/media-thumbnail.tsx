@@ -10,7 +10,7 @@ import { LocalImage } from "@/components/ui/local-image";
 import { Text } from "@/components/ui/text";
 import { useMediaFile } from "@/hooks/useMediaFile";
 import { getMessageSource, type MediaMessage } from "@/src/utils/media-sources";
-import { formatMediaDuration } from "@/src/utils/media-text";
+import { formatMediaDuration, formatSentAt } from "@/src/utils/media-text";
 import { isUnsentMessage } from "@/src/utils/messages";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
@@ -40,11 +40,12 @@ export function MediaThumbnail({ message, style }: MediaThumbnailProps): ReactNo
 		<Pressable
 			role="button"
 			aria-label={t(`media.kind.${media.kind}`)}
+			accessibilityHint={formatSentAt(message)}
 			disabled={isUnsentMessage(message)}
 			onPress={handlePress}
 			style={({ pressed }) => [styles.thumbnail, style, pressed && styles.pressed]}
 		>
-			{isError && <Icon icon={ImageOff} color="textSecondary" />}
+			{(isError || message.status === "failed") && <Icon icon={ImageOff} color="textSecondary" />}
 			{uri && isLocalVideo ? <VideoStill uri={uri} /> : <LocalImage uri={uri} style={StyleSheet.absoluteFill} />}
 			<VideoBadge media={media} />
 		</Pressable>
@@ -55,16 +56,17 @@ interface VideoBadgeProps {
 	media: MediaProperties;
 }
 
-/** The length of a video, in the corner of its picture. */
+/** The length of a video, or the mark of an animation, in the corner of its picture. */
 export function VideoBadge({ media }: VideoBadgeProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
-	if (media.kind !== "video") return null;
+	if (media.kind !== "video" && media.durationMs === null) return null;
+	const videoLabel = media.durationMs ? formatMediaDuration(media.durationMs) : t("media.kind.video");
 	return (
 		<View style={styles.badge}>
 			<Icon icon={Play} color="white" size={10} isFilled />
 			<Text variant="label" color="white">
-				{media.durationMs ? formatMediaDuration(media.durationMs) : t("media.kind.video")}
+				{media.kind === "video" ? videoLabel : t("media.animation")}
 			</Text>
 		</View>
 	);

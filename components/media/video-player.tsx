@@ -11,6 +11,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
 import { Spinner } from "@/components/ui/spinner";
 import { useClient } from "@/contexts/session-context";
+import { useIsScreenVisible } from "@/hooks/useIsScreenVisible";
 import { useStoreValue } from "@/hooks/useStore";
 import { getPlaybackUrlQuery } from "@/src/api/media-queries";
 
@@ -43,10 +44,15 @@ function StreamingVideo({ uri, onRetry }: StreamingVideoProps): ReactNode {
 	const { t } = useTranslation();
 	const player = useVideoPlayer(uri);
 	const { status } = useEvent(player, "statusChange", { status: player.status });
+	const isVisible = useIsScreenVisible();
 
 	useEffect(() => {
 		player.play();
 	}, [player]);
+
+	useEffect(() => {
+		if (!isVisible) player.pause();
+	}, [player, isVisible]);
 
 	if (status !== "error") return <VideoView player={player} nativeControls contentFit="contain" style={styles.fill} />;
 	return (

@@ -7,7 +7,7 @@ import ImageOff from "lucide-react-native/icons/image-off";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { ConversationProps } from "@/components/groups/conversation-props";
 import { navigateBack } from "@/components/ui/back-button";
@@ -27,6 +27,9 @@ import { PhotoView } from "./photo-view";
 import { VideoPlayer } from "./video-player";
 import { ViewerActions } from "./viewer-actions";
 import type { SwipeDirection } from "./zoomable-view";
+
+/** Half a line shows that the caption scrolls. */
+const MAX_CAPTION_HEIGHT = 110;
 
 /** A conversation's photos and videos at full size, starting at the route's `messageId`. */
 export function ViewerScreen({ conversation }: ConversationProps): ReactNode {
@@ -86,12 +89,9 @@ function Viewer({ conversationId, shard }: ViewerProps): ReactNode {
 					disabled={!previousId}
 					onPress={() => showMessage(previousId)}
 				/>
-				<UserText
-					text={convertToUnicodeText(message?.body ?? "")}
-					variant="bodySmall"
-					numberOfLines={4}
-					style={styles.caption}
-				/>
+				<ScrollView key={messageId} style={styles.caption}>
+					<UserText text={convertToUnicodeText(message?.body ?? "")} variant="bodySmall" style={styles.captionText} />
+				</ScrollView>
 				<IconButton
 					icon={ChevronRight}
 					label={t("media.viewer.next")}
@@ -103,4 +103,8 @@ function Viewer({ conversationId, shard }: ViewerProps): ReactNode {
 	);
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, caption: { flex: 1, textAlign: "center" } });
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	caption: { flex: 1, maxHeight: MAX_CAPTION_HEIGHT },
+	captionText: { textAlign: "center" },
+});

@@ -1,5 +1,7 @@
 import type { MediaProperties } from "@tern/protocol/media";
+import type { Message } from "@tern/protocol/messages";
 import { t } from "i18next";
+import { formatDay, formatTime } from "./dates";
 
 const SIZE_UNITS = ["bytes", "kilobytes", "megabytes", "gigabytes"] as const;
 
@@ -32,4 +34,9 @@ export function formatFileDetails({ bytes, fileName }: MediaProperties): string 
 /** "📷 Photo", with the caption in place of the kind when there is one. */
 export function getMediaPreview({ kind, fileName }: MediaProperties, caption: string | null): string {
 	return t(`media.preview.${kind}`, { text: caption ?? (kind === "file" ? fileName : t(`media.kind.${kind}`)) });
+}
+
+/** "Today at 9:31" */
+export function formatSentAt({ createdAt }: Message): string {
+	return t("media.sentAt", { day: formatDay(createdAt), time: formatTime(createdAt) });
 }
