@@ -8,14 +8,16 @@ import { createStylesHook } from "@/theme/theme-context";
 interface InfoShortcutProps {
 	icon: IconComponent;
 	label: string;
+	/** For a `label` that is shortened to fit. */
+	accessibilityLabel?: string;
 	onPress(): void;
 }
 
 /** One tile in the row under a conversation's name. */
-export function InfoShortcut({ icon, label, onPress }: InfoShortcutProps): ReactNode {
+export function InfoShortcut({ icon, label, accessibilityLabel = label, onPress }: InfoShortcutProps): ReactNode {
 	const styles = useStyles();
 	return (
-		<PressableScale aria-label={label} onPress={onPress} style={styles.tile}>
+		<PressableScale aria-label={accessibilityLabel} onPress={onPress} style={styles.tile}>
 			<Icon icon={icon} />
 			<FittedText variant="caption" weight="medium">
 				{label}

@@ -59,6 +59,12 @@ export function PeoplePicker({ header, getRowProps, onInvite }: PeoplePickerProp
 		...buildSection(t("contacts.sections.invite"), onInvite ? search.unregisteredContacts : []),
 	];
 
+	/** Includes the name from the address book when it differs, because the list is sorted and searched by it. */
+	function formatSubtitle({ id, displayName, username }: UserProfile): string {
+		const contactName = search.contactsQuery.data?.registeredContacts.find(({ user }) => user.id === id)?.contactName;
+		return contactName && contactName !== displayName ? `${contactName} · @${username}` : `@${username}`;
+	}
+
 	function renderRow(row: PickerRow): ReactElement {
 		switch (row.type) {
 			case "title":
@@ -72,7 +78,7 @@ export function PeoplePicker({ header, getRowProps, onInvite }: PeoplePickerProp
 					<ListRow
 						leading={<UserAvatar user={row} size={AVATAR_SIZE} />}
 						title={getDisplayName(row)}
-						subtitle={`@${row.username}`}
+						subtitle={formatSubtitle(row)}
 						{...getRowProps(row)}
 					/>
 				);

@@ -2,8 +2,8 @@ import { useQuery } from "@tanstack/react-query";
 import type { UserProfile } from "@tern/protocol/users";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { navigateBack } from "@/components/ui/back-button";
 import { Button } from "@/components/ui/button";
+import { ExitGuard } from "@/components/ui/exit-guard";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useClient } from "@/contexts/session-context";
@@ -19,10 +19,11 @@ export function AddMembersScreen({ conversation }: ConversationProps): ReactNode
 	const { t } = useTranslation();
 	const client = useClient();
 	const [selectedUsers, setSelectedUsers] = useState<UserProfile[]>([]);
+	const [isSaved, setIsSaved] = useState(false);
 	const { data: members } = useQuery(getMembersQuery(client, conversation.id));
 	const addition = useAction(async () => {
 		showRefusedUsersToast(await addMembers(client, conversation.id, selectedUsers));
-		navigateBack();
+		setIsSaved(true);
 	});
 
 	return (
@@ -40,6 +41,7 @@ export function AddMembersScreen({ conversation }: ConversationProps): ReactNode
 					onPress={addition.run}
 				/>
 			</MemberPicker>
+			<ExitGuard hasChanges={selectedUsers.length > 0} isSaved={isSaved} />
 		</Screen>
 	);
 }

@@ -1,12 +1,9 @@
 import { groupDetailsSchema } from "@tern/protocol/conversations";
 import type { ReactNode } from "react";
-import { useEffect } from "react";
-import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ConversationAvatar } from "@/components/conversation-avatar";
 import { AvatarPicker } from "@/components/media/avatar-picker";
-import { navigateBack } from "@/components/ui/back-button";
-import { DiscardGuard } from "@/components/ui/discard-guard";
+import { FormExitGuard } from "@/components/ui/exit-guard";
 import { FormScreen } from "@/components/ui/form-screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useClient } from "@/contexts/session-context";
@@ -27,11 +24,6 @@ export function EditGroupScreen({ conversation }: ConversationProps): ReactNode 
 		defaultValues: { title: getConversationTitle(conversation), description: conversation.description },
 		onSubmit: (details) => updateConversation(client, conversation.id, details),
 	});
-	const { isDirty, isSubmitSuccessful } = useFormState({ control: form.control });
-
-	useEffect(() => {
-		if (isSubmitSuccessful) navigateBack();
-	}, [isSubmitSuccessful]);
 
 	return (
 		<FormScreen
@@ -50,7 +42,7 @@ export function EditGroupScreen({ conversation }: ConversationProps): ReactNode 
 			submitLabel={t("common.save")}
 		>
 			<GroupDetailsFields type={type} control={form.control} />
-			<DiscardGuard hasChanges={isDirty && !isSubmitSuccessful} />
+			<FormExitGuard control={form.control} />
 		</FormScreen>
 	);
 }

@@ -76,7 +76,7 @@ export function MemberMenu({ conversation, member, onClose }: MemberMenuProps): 
 					<ListRow
 						icon={MessageCircle}
 						title={t("groups.members.message")}
-						value={`@${member.username}`}
+						subtitle={`@${member.username}`}
 						onPress={() => choice.run(openDirectChat)}
 					/>
 					{canManage && (

@@ -60,7 +60,7 @@ export function MentionSuggestions({
 						aria-label={t("groups.mention", { name: getDisplayName(member) })}
 						leading={<UserAvatar user={member} size={30} />}
 						title={getDisplayName(member)}
-						value={`@${member.username}`}
+						subtitle={`@${member.username}`}
 						onPress={() => handleSelect(member.username)}
 					/>
 				))}
@@ -76,6 +76,6 @@ const useStyles = createStylesHook((colors) => ({
 		backgroundColor: colors.surfaceElevated,
 		boxShadow: FLOATING_SHADOW,
 	},
-	// Half a row shows that the list scrolls.
-	list: { maxHeight: 3.5 * SIZE.control },
+	// Part of a row shows that the list scrolls.
+	list: { maxHeight: 3 * SIZE.control },
 }));

@@ -10,6 +10,7 @@ import type { PermissionStatus } from "@/src/services/permission";
 
 /** Matching has a daily budget, so the same numbers are not sent again within this time. */
 const MATCH_CACHE_MS = 6 * 60 * 60_000;
+const COMPARED_DIGIT_COUNT = 8;
 
 export interface ContactList {
 	permission: PermissionStatus;
@@ -26,6 +27,12 @@ function matchPhoneNumbers(client: AppClient, phoneNumbers: string[]): Promise<C
 		queryFn: async () =>
 			(await client.api.post<{ matches: ContactMatch[] }>("/contacts/match", { phoneNumbers })).data.matches,
 	});
+}
+
+/** The server never matches the caller. The last digits are the same in a national and an international spelling. */
+function isOwnNumber({ stores }: AppClient, phoneNumber: string): boolean {
+	const { phoneE164 } = stores.currentUser.get();
+	return phoneE164 !== null && phoneNumber.replace(/\D/g, "").endsWith(phoneE164.slice(-COMPARED_DIGIT_COUNT));
 }
 
 /** Sorts the address book into people on Tern and people to invite. Never prompts for permission. */
@@ -50,7 +57,8 @@ export async function loadContactList(client: AppClient): Promise<ContactList> {
 		permission,
 		registeredContacts: uniqBy(registeredContacts, ({ user }) => user.id),
 		unregisteredContacts: sortedContacts.filter(
-			({ phoneNumbers }) => !phoneNumbers.some((number) => usersByPhoneNumber.has(number)),
+			({ phoneNumbers }) =>
+				!phoneNumbers.some((number) => usersByPhoneNumber.has(number) || isOwnNumber(client, number)),
 		),
 	};
 }

@@ -1,4 +1,5 @@
 import { updateAccount } from "@/src/actions/account";
+import { loadContactList, requestContactsAccess } from "@/src/actions/contacts";
 import { leaveConversation, markConversationRead } from "@/src/actions/conversations";
 import { addMembers, createGroup, removeMember } from "@/src/actions/groups";
 import { sendTextMessage } from "@/src/actions/messages";
@@ -107,4 +108,16 @@ it("leaving a group erases the unsent question to Juno about it", async () => {
 	ben.client.stores.assistant.drafts.set(conversationId, "Is the gate code 4471?");
 	await leaveConversation(ben.client, conversationId);
 	await waitUntil(() => expect(ben.client.stores.assistant.drafts.getAll()).toEqual([]));
+});
+
+it("the user's own contact card is not offered an invitation", async () => {
+	const { client, services } = await createSignedInDevice(server);
+	const user = { ...client.stores.currentUser.get(), phoneE164: "+442079460958" };
+	jest.spyOn(client.stores.currentUser, "get").mockReturnValue(user);
+	services.contacts.listContacts = async () => [
+		{ id: "1", name: "Me", phoneNumbers: ["020 7946 0958"] },
+		{ id: "2", name: "Sam", phoneNumbers: ["020 7946 0188"] },
+	];
+	await requestContactsAccess(client);
+	expect((await loadContactList(client)).unregisteredContacts).toMatchObject([{ name: "Sam" }]);
 });
