@@ -47,6 +47,11 @@ const configSchema = z.object({
 
 	APP_STORE_URL: httpUrlSchema.default("https://api.storekit.apple.com"),
 	APP_STORE_SANDBOX_URL: httpUrlSchema.default("https://api.storekit-sandbox.apple.com"),
+	APP_STORE_SANDBOX_USER_IDS: z
+		.string()
+		.transform((list) => list.split(",").map((id) => id.trim()))
+		.pipe(z.array(z.union([z.literal("*"), z.uuid().toLowerCase()])))
+		.default([]),
 	APP_STORE_ONLINE_CHECKS: z.stringbool().default(true),
 	APP_STORE_BUNDLE_ID: z.string().optional(),
 	APP_STORE_APP_ID: z.coerce.number().int().positive().optional(),

@@ -15,7 +15,7 @@ export async function redeemReceipt(
 	await context.rateLimiter.consumePoints("storeReceiptsPerUser", userId);
 	const externalId = await callStore(context, store, (verifier) => verifier.parseReceipt(receipt));
 	const isKnown = await syncSubscription(context, { store, externalId }, userId);
-	if (!isKnown) throw new ApiError("invalid_receipt", `store "${store}" has no subscription for the receipt`);
+	if (!isKnown) throw new ApiError("invalid_receipt", `store "${store}" has no valid subscription for the receipt`);
 
 	const subscription = await findEntitledSubscription(context.database, { store, externalId });
 	if (!subscription) throw new ApiError("subscription_inactive", "the receipt's subscription is not active");

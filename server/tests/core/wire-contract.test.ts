@@ -14,7 +14,7 @@ const server = await setUpServer();
 const api = createHttpClient(server);
 
 const FIELDS = {
-	User: "id displayName username phoneE164 email avatarUrl plan teamId readReceipts createdAt",
+	User: "id displayName username phoneE164 email avatarUrl plan teamId readReceipts createdAt deletedAt",
 	Conversation: "id type title ownerId disappearSeconds createdAt unreadCount lastMessage lastChangeId",
 	Message: `id clientId conversationId senderId kind body mediaId replyToId forwardedFromId pinned status expiresAt
 		editedAt deleted createdAt sequence changeId media poll reactions`,

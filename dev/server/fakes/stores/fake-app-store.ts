@@ -76,6 +76,7 @@ export async function startFakeAppStore(table: SubscriptionTable): Promise<FakeS
 		environment: {
 			APP_STORE_URL: `${server.url}/Production`,
 			APP_STORE_SANDBOX_URL: `${server.url}/Sandbox`,
+			APP_STORE_SANDBOX_USER_IDS: "*",
 			APP_STORE_ONLINE_CHECKS: "false",
 			APP_STORE_BUNDLE_ID: BUNDLE_ID,
 			APP_STORE_APP_ID: String(APP_ID),

@@ -89,7 +89,11 @@ async function decodeExternalId(verifier: SignedDataVerifier, signedTransaction:
 	return `${environment}:${originalTransactionId}`;
 }
 
-/** Accepts the sandbox as well as production, because App Review buys in the sandbox against the production server. */
+/** App Review and every TestFlight tester buy in the sandbox, free of charge, against the production server. */
+function isSandboxUser({ APP_STORE_SANDBOX_USER_IDS: userIds }: ServerConfig, purchaserId = ""): boolean {
+	return userIds.includes("*") || userIds.includes(purchaserId.toLowerCase());
+}
+
 export function createAppStoreVerifier(config: ServerConfig): ReceiptVerifier | undefined {
 	const { APP_STORE_BUNDLE_ID: bundleId, APP_STORE_APP_ID: appId, APP_STORE_ONLINE_CHECKS: hasOnlineChecks } = config;
 	if (!bundleId || !config.APP_STORE_ROOT_CERTIFICATE) return undefined;
@@ -129,9 +133,11 @@ export function createAppStoreVerifier(config: ServerConfig): ReceiptVerifier | 
 		},
 		async fetchSubscription(externalId) {
 			const [environment, transactionId = ""] = externalId.split(":");
-			const { url, verifier } = environment === Environment.SANDBOX ? sandbox : production;
+			const isSandbox = environment === Environment.SANDBOX;
+			const { url, verifier } = isSandbox ? sandbox : production;
 			const lastTransaction = await fetchLastTransaction(config, url, transactionId);
-			return lastTransaction && decodeSubscription(verifier, lastTransaction);
+			const subscription = lastTransaction && (await decodeSubscription(verifier, lastTransaction));
+			return !isSandbox || isSandboxUser(config, subscription?.purchaserId) ? subscription : undefined;
 		},
 	};
 }

@@ -27,6 +27,6 @@ export interface ReceiptVerifier {
 	parseReceipt(receipt: string): Promise<string>;
 	/** Returns the external id of the subscription that changed, if the notification concerns one. */
 	parseNotification(notification: StoreNotification): Promise<string | undefined>;
-	/** Returns undefined when the store has no such subscription to one of this app's products. */
+	/** Returns undefined for an unknown subscription or product, and for a test purchase that is not allowed. */
 	fetchSubscription(externalId: string, now: Date): Promise<StoreSubscription | undefined>;
 }
