@@ -12,8 +12,10 @@ export function SignOutRow(): ReactNode {
 	const client = useClient();
 	const unsentCount = useRecords(client.stores.outbox).length;
 	const hasUnsentTasks = useStoreValue(client.stores.planner.pendingMutations).length > 0;
+	const hasUnsentChanges = useRecords(client.stores.pendingChanges).length > 0;
 	const warnings = [
 		unsentCount > 0 && t("settings.signOut.unsentMessage", { count: unsentCount }),
+		hasUnsentChanges && t("settings.signOut.unsentChanges"),
 		hasUnsentTasks && t("planner.signOutWarning"),
 	].filter(Boolean);
 	const [isConfirming, setIsConfirming] = useState(false);

@@ -1,6 +1,6 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { ColorToken } from "@/theme/colors";
 import { SIZE, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
@@ -9,11 +9,14 @@ import { PressableRow } from "./pressable-row";
 import type { PressableScaleProps } from "./pressable-scale";
 import { Text } from "./text";
 
+/** From this text size on, a value beside the title would break its words. */
+const STACKED_FONT_SCALE = 1.3;
+
 export interface ListRowProps
 	extends Pick<PressableScaleProps, "onPress" | "onLongPress" | "role" | "aria-checked" | "aria-label"> {
 	title: string;
 	subtitle?: string;
-	/** The current value, at the trailing edge. */
+	/** The current value, at the trailing edge, or under the title when text is large. */
 	value?: string;
 	icon?: IconComponent;
 	/** An avatar in place of the icon. It makes the title bold, and cuts the title and subtitle to one line. */
@@ -38,6 +41,12 @@ export function ListRow({
 	const styles = useStyles();
 	const Container = props.onPress ? PressableRow : View;
 	const lineCount = leading ? 1 : undefined;
+	const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+	const valueText = value !== undefined && (
+		<Text variant="bodySmall" color="textSecondary" numberOfLines={3} style={isStacked ? styles.label : styles.value}>
+			{value}
+		</Text>
+	);
 	return (
 		<Container {...props} style={styles.row}>
 			{leading ?? (icon && <Icon icon={icon} color={color} />)}
@@ -51,12 +60,9 @@ export function ListRow({
 							{subtitle}
 						</Text>
 					)}
+					{isStacked && valueText}
 				</View>
-				{value !== undefined && (
-					<Text variant="bodySmall" color="textSecondary" numberOfLines={3} style={styles.value}>
-						{value}
-					</Text>
-				)}
+				{!isStacked && valueText}
 				{trailing}
 				{hasChevron && <Icon icon={ChevronRight} color="borderStrong" size={18} />}
 			</View>

@@ -1,7 +1,7 @@
 import { Image, type ImageProps } from "expo-image";
 import type { ReactNode } from "react";
 
-interface LocalImageProps extends Pick<ImageProps, "style" | "contentFit" | "recyclingKey"> {
+interface LocalImageProps extends Pick<ImageProps, "style" | "contentFit" | "recyclingKey" | "allowDownscaling"> {
 	uri: string | undefined;
 }
 
