@@ -1,6 +1,7 @@
 import type { ErrorCode } from "@tern/protocol/errors";
 import { ACCOUNT_LOCK_SECONDS } from "@tern/protocol/limits";
 import escapeHtml from "escape-html";
+import { renderTextPage } from "../pages/text-page";
 
 const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
 	invalid_input: "Enter your email, or your phone number with its country code, and your password. Then tick the box.",
@@ -8,31 +9,9 @@ const ERROR_TEXTS: Partial<Record<ErrorCode, string>> = {
 	account_locked: `Too many wrong passwords. Try again in ${ACCOUNT_LOCK_SECONDS / 60} minutes.`,
 };
 
-const STYLE = `
-	:root { color-scheme: light dark }
-	body { max-width: 26rem; margin: 0 auto; padding: 3rem 1rem; font: 17px/1.4 system-ui, sans-serif }
-	h1 { font-size: 2rem; line-height: 1.2; letter-spacing: -.03em }
-	label { display: block; margin: 1rem 0 }
-	input:not([type=checkbox]), button { box-sizing: border-box; width: 100%; min-height: 3rem; margin-top: .4rem;
-		padding: 0 1rem; border: 0; border-radius: 2rem; background: #8882; font: inherit }
-	input[type=checkbox] { width: 1.25rem; height: 1.25rem; margin: 0 .5rem 0 0; vertical-align: text-bottom }
-	button { background: #d92d35; color: #fff; font-weight: 600 }
-	[role=alert] { padding: .75rem 1rem; border-radius: 1rem; background: #fdecec; color: #c2252c }`;
-
-function renderPage(heading: string, contentHtml: string): string {
-	return `<!doctype html>
-<html lang="en">
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${heading}</title>
-<style>${STYLE}</style>
-<main><h1>${heading}</h1>${contentHtml}</main>
-</html>`;
-}
-
 export function renderDeletionForm(identifier = "", errorCode?: ErrorCode): string {
 	const errorText = errorCode && (ERROR_TEXTS[errorCode] ?? "That didn't work. Try again in a moment.");
-	return renderPage(
+	return renderTextPage(
 		"Delete your Tern account",
 		`<p>This erases your profile, messages, photos and files, Juno topics, meetings and tasks straight away.
 		In other people's chats you appear as “Deleted account”.</p>
@@ -50,7 +29,7 @@ export function renderDeletionForm(identifier = "", errorCode?: ErrorCode): stri
 }
 
 export function renderDeletedPage(): string {
-	return renderPage(
+	return renderTextPage(
 		"Your account is deleted",
 		"<p>Tern erases its data from each of your phones when it next connects.</p>",
 	);

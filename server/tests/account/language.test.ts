@@ -31,3 +31,12 @@ describe("the account's language", () => {
 		expect((await user.api.patch("/users/me", { languagePreference: "xx" })).status).toBe(400);
 	});
 });
+
+it.each([
+	["/privacy", "es-AR,es;q=0.9", "Tern · Política de privacidad"],
+	["/privacy", "fr", "Tern · Privacy Policy"],
+	["/terms", "en-GB", "Tern · Terms of Service"],
+])("GET %s with Accept-Language %s has the heading %s", async (path, acceptLanguage, heading) => {
+	const response = await fetch(server.url + path, { headers: { "Accept-Language": acceptLanguage } });
+	expect(await response.text()).toContain(`<h1>${heading}</h1>`);
+});

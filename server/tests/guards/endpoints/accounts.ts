@@ -28,6 +28,8 @@ function getOtherUser({ nonMember }) {
 export const ACCOUNT_ENDPOINTS = {
 	"GET /health": { access: PUBLIC },
 	"GET /ready": { access: PUBLIC },
+	"GET /privacy": { access: PUBLIC },
+	"GET /terms": { access: PUBLIC },
 	"GET /invite/:username": { access: PUBLIC, fixture: getOtherUser },
 
 	"POST /auth/signup": {
