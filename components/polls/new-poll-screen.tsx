@@ -42,6 +42,7 @@ export function NewPollScreen({ conversation }: NewPollScreenProps): ReactNode {
 		},
 	});
 	const { question, options = [], multi = false, anonymous = false } = useWatch({ control: form.control });
+	const focusOption = (index: number): void => form.setFocus(`options.${index}.text`);
 
 	return (
 		<Screen>
@@ -57,9 +58,9 @@ export function NewPollScreen({ conversation }: NewPollScreenProps): ReactNode {
 					autoFocus
 					enterKeyHint="next"
 					submitBehavior="submit"
-					onSubmitEditing={() => form.setFocus("options.0.text")}
+					onSubmitEditing={() => focusOption(0)}
 				/>
-				<PollOptionFields control={form.control} />
+				<PollOptionFields control={form.control} focusOption={focusOption} />
 				<Card footer={t("chat.poll.anonymousHint")}>
 					<SwitchRow title={t("chat.poll.multi")} isOn={multi} onChange={(isOn) => form.setValue("multi", isOn)} />
 					<SwitchRow
