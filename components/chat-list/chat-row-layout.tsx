@@ -28,7 +28,7 @@ export function ChatRowLayout({ avatar, title, titleMark, time, preview, badge }
 						{title}
 					</Text>
 					<View style={styles.titleMark}>{titleMark}</View>
-					{time}
+					<View style={styles.line}>{time}</View>
 				</View>
 				<View style={styles.line}>
 					<View style={styles.preview}>{preview}</View>

@@ -15,6 +15,7 @@ import { useClient } from "@/contexts/session-context";
 import { useChangedMessages } from "@/hooks/useChangedMessages";
 import { useLastMessagePreview } from "@/hooks/useLastMessagePreview";
 import { useRecord } from "@/hooks/useStore";
+import { useToday } from "@/hooks/useToday";
 import { type ChatListEntry, formatUnreadCount } from "@/src/utils/chat-list";
 import { formatListTime } from "@/src/utils/dates";
 import { getMessageStatus, getUnsentMessage } from "@/src/utils/messages";
@@ -44,6 +45,8 @@ export const ConversationRow = memo(function ConversationRow({
 	const preview = useLastMessagePreview(conversation, message);
 	const isOwn = message?.senderId === client.userId && message.kind !== "system";
 	const status = isOwn && getMessageStatus(message, conversation.receipts);
+	const todayMs = useToday();
+	const time = message && formatListTime(message.createdAt, todayMs);
 	const labelParts = [
 		title,
 		unreadCount > 0 && formatUnreadCount(unreadCount),
@@ -52,7 +55,7 @@ export const ConversationRow = memo(function ConversationRow({
 		muted && t("chatList.muted"),
 		message && [preview.senderPrefix, preview.text].filter(Boolean).join(" "),
 		status && t(`chat.status.${status}`),
-		message && formatListTime(message.createdAt),
+		time,
 	];
 
 	return (
@@ -75,7 +78,7 @@ export const ConversationRow = memo(function ConversationRow({
 							<>
 								{status && <StatusIcon status={status} />}
 								<Text variant="caption" color="textSecondary">
-									{formatListTime(message.createdAt)}
+									{time}
 								</Text>
 							</>
 						)

@@ -2,8 +2,13 @@ import dayjs from "dayjs";
 import * as Localization from "expo-localization";
 import { t } from "i18next";
 
-function countDaysAgo(time: string): number {
-	return dayjs().startOf("day").diff(dayjs(time).startOf("day"), "day");
+/** The start of the local day. */
+export function getTodayMs(): number {
+	return new Date(Date.now()).setHours(0, 0, 0, 0);
+}
+
+function countDaysAgo(time: string, todayMs: number): number {
+	return dayjs(todayMs).diff(dayjs(time).startOf("day"), "day");
 }
 
 /** "9:41" or "9:41 AM", as the phone's clock is set. */
@@ -12,17 +17,17 @@ export function formatTime(time: string): string {
 }
 
 /** "Today", "Yesterday", a weekday within a week, otherwise the date. */
-export function formatDay(time: string): string {
-	const daysAgo = countDaysAgo(time);
+export function formatDay(time: string, todayMs = getTodayMs()): string {
+	const daysAgo = countDaysAgo(time, todayMs);
 	if (daysAgo === 0) return t("common.today");
 	if (daysAgo === 1) return t("common.yesterday");
 	return dayjs(time).format(daysAgo > 0 && daysAgo < 7 ? "dddd" : "LL");
 }
 
 /** The shortest form that identifies the time in a list row. */
-export function formatListTime(time: string): string {
-	const daysAgo = countDaysAgo(time);
+export function formatListTime(time: string, todayMs = getTodayMs()): string {
+	const daysAgo = countDaysAgo(time, todayMs);
 	if (daysAgo <= 0) return formatTime(time);
 	if (daysAgo < 7) return dayjs(time).format("ddd");
-	return dayjs(time).format(dayjs().isSame(time, "year") ? t("common.shortDateFormat") : "l");
+	return dayjs(time).format(dayjs(todayMs).isSame(time, "year") ? t("common.shortDateFormat") : "l");
 }
