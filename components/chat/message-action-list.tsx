@@ -1,5 +1,5 @@
 import { partition } from "es-toolkit/array/partition";
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { PressableRow } from "@/components/ui/pressable-row";
@@ -16,6 +16,7 @@ interface MessageActionListProps {
 /** The card under a lifted bubble. */
 export function MessageActionList({ actions, onSelect }: MessageActionListProps): ReactNode {
 	const styles = useStyles();
+	const scrollRef = useRef<ScrollView>(null);
 	const [dangerActions, otherActions] = partition(actions, ({ color }) => color === "danger");
 
 	function renderAction(action: MessageAction): ReactNode {
@@ -31,7 +32,13 @@ export function MessageActionList({ actions, onSelect }: MessageActionListProps)
 
 	return (
 		<View style={styles.card}>
-			<ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+			<ScrollView
+				ref={scrollRef}
+				alwaysBounceVertical={false}
+				persistentScrollbar
+				onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
+				contentContainerStyle={styles.content}
+			>
 				{otherActions.map(renderAction)}
 				{otherActions.length > 0 && dangerActions.length > 0 && <View style={styles.separator} />}
 				{dangerActions.map(renderAction)}

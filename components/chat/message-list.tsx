@@ -90,7 +90,7 @@ export function MessageList({ conversation, shard, rows, history, jump, onJumpTo
 	}
 
 	return (
-		<View role="list" style={styles.container} onLayout={scroll.handleLayout}>
+		<View role="list" style={[styles.container, menuRow && styles.fadedContainer]} onLayout={scroll.handleLayout}>
 			<FlashList
 				ref={listRef}
 				data={rows}
@@ -137,6 +137,8 @@ export function MessageList({ conversation, shard, rows, history, jump, onJumpTo
 
 const styles = StyleSheet.create({
 	container: { flex: 1 },
+	// The menu's copy of a bubble would otherwise blend into the bubbles behind it.
+	fadedContainer: { opacity: 0.25 },
 	content: { paddingBottom: SPACING.xs },
 	spinner: { position: "absolute", top: SPACING.md, alignSelf: "center" },
 });
