@@ -1,9 +1,11 @@
+import type { Conversation } from "@tern/protocol/conversations";
 import { router, useIsFocused, useLocalSearchParams } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useClient } from "@/contexts/session-context";
 import { loadHistoryWindow } from "@/src/actions/messages";
 import type { MessageShard } from "@/src/stores/message-shard";
 import { showErrorToast } from "@/src/utils/toast";
+import { useUnreadAnchor } from "./useUnreadAnchor";
 
 /** Each jump is a new object, so that jumping to the same message twice scrolls twice. */
 export interface ChatJump {
@@ -16,6 +18,10 @@ export interface ChatJump {
 interface ChatJumpState {
 	/** Undefined until the first jump. */
 	jump?: ChatJump;
+	/** Set while the list shows history that is older than the shard. */
+	anchorSequence?: number;
+	/** True while the first unread messages are being fetched. */
+	isOpening: boolean;
 	/** Changes when the list must be rebuilt at the jump's target, instead of scrolling there. */
 	listKey: string;
 	jumpToLatest(): void;
@@ -27,10 +33,13 @@ export function jumpToMessage(messageId: string): void {
 }
 
 /** Turns the route's `messageId` into a jump, after loading the history around that message if necessary. */
-export function useChatJump(conversationId: string, shard: MessageShard): ChatJumpState {
+export function useChatJump(conversation: Conversation, shard: MessageShard): ChatJumpState {
+	const conversationId = conversation.id;
 	const client = useClient();
 	const { messageId: requestedId } = useLocalSearchParams<{ messageId?: string }>();
 	const [jump, setJump] = useState<ChatJump>();
+	const unreadAnchor = useUnreadAnchor(conversation, !requestedId);
+	const { anchorSequence } = jump ?? unreadAnchor;
 
 	const [rebuildCount, setRebuildCount] = useState(0);
 	const isFocused = useIsFocused();
@@ -40,8 +49,8 @@ export function useChatJump(conversationId: string, shard: MessageShard): ChatJu
 		const isFromOtherScreen = !wasFocusedRef.current;
 		router.setParams({ messageId: undefined });
 		const isCached = shard.messages.get(messageId) !== undefined;
-		const anchorSequence = isCached ? undefined : await loadHistoryWindow(client, conversationId, messageId);
-		setJump({ messageId, anchorSequence });
+		const sequence = isCached ? undefined : await loadHistoryWindow(client, conversationId, messageId);
+		setJump({ messageId, anchorSequence: sequence });
 		// A list that comes back into view returns to its end, which would undo a scroll.
 		if (isFromOtherScreen) setRebuildCount((count) => count + 1);
 	});
@@ -55,7 +64,7 @@ export function useChatJump(conversationId: string, shard: MessageShard): ChatJu
 	}, [isFocused]);
 
 	// Sending from old history returns to the newest messages, where the sent one appears.
-	const isInHistoryWindow = jump?.anchorSequence !== undefined;
+	const isInHistoryWindow = anchorSequence !== undefined;
 	useEffect(() => {
 		if (!isInHistoryWindow) return;
 		const { outbox } = client.stores;
@@ -66,5 +75,11 @@ export function useChatJump(conversationId: string, shard: MessageShard): ChatJu
 		});
 	}, [client, conversationId, isInHistoryWindow]);
 
-	return { jump, listKey: `${jump?.anchorSequence}:${rebuildCount}`, jumpToLatest: () => setJump({}) };
+	return {
+		jump,
+		anchorSequence,
+		isOpening: unreadAnchor.isLoading,
+		listKey: `${anchorSequence}:${rebuildCount}`,
+		jumpToLatest: () => setJump({}),
+	};
 }

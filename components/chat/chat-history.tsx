@@ -25,8 +25,8 @@ interface ChatHistoryProps {
 export function ChatHistory({ conversation, shard }: ChatHistoryProps): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
-	const { jump, listKey, jumpToLatest } = useChatJump(conversation.id, shard);
-	const history = useChatMessages(conversation.id, shard, jump?.anchorSequence);
+	const { jump, anchorSequence, isOpening, listKey, jumpToLatest } = useChatJump(conversation, shard);
+	const history = useChatMessages(conversation.id, shard, anchorSequence);
 	const rows = useChatRows(conversation, useChangedMessages(history.messages));
 	const catchUpError = useStoreValue(client.stores.catchUpError);
 	const isOffline = useStoreValue(client.stores.connectionStatus) === "offline";
@@ -41,7 +41,7 @@ export function ChatHistory({ conversation, shard }: ChatHistoryProps): ReactNod
 		return <FirstSyncPlaceholder error={catchUpError} />;
 	}
 
-	if (rows.length === 0)
+	if (rows.length === 0 || isOpening)
 		return <ScrollView contentContainerStyle={styles.placeholder}>{renderPlaceholder()}</ScrollView>;
 	return (
 		<MessageList

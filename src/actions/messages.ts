@@ -75,17 +75,20 @@ export function loadOlderMessages(client: AppClient, conversationId: string): Pr
 	return client.syncQueue.runTask(() => fetchOlderMessages(client, conversationId));
 }
 
+export async function loadPagesAround(client: AppClient, conversationId: string, sequence: number): Promise<void> {
+	const windowQuery = getHistoryWindowQuery(client, conversationId, sequence);
+	// Pages left from an earlier jump may end before messages that have arrived since.
+	client.queryClient.removeQueries({ queryKey: windowQuery.queryKey, type: "inactive" });
+	await client.queryClient.fetchInfiniteQuery({ ...windowQuery, pages: 2 });
+}
+
 /** Loads the two pages around a message that is not in the shard, and returns the message's sequence. */
 export async function loadHistoryWindow(client: AppClient, conversationId: string, messageId: string): Promise<number> {
-	const { queryClient } = client;
 	const {
 		messages: [message],
-	} = await queryClient.fetchQuery(getMessageQuery(client, conversationId, messageId));
+	} = await client.queryClient.fetchQuery(getMessageQuery(client, conversationId, messageId));
 	if (!message) throw new ApiError("message_gone", `messageId=${messageId} is not visible`);
-	const windowQuery = getHistoryWindowQuery(client, conversationId, message.sequence);
-	// Pages left from an earlier jump may end before messages that have arrived since.
-	queryClient.removeQueries({ queryKey: windowQuery.queryKey, type: "inactive" });
-	await queryClient.fetchInfiniteQuery({ ...windowQuery, pages: 2 });
+	await loadPagesAround(client, conversationId, message.sequence);
 	return message.sequence;
 }
 

@@ -1,10 +1,14 @@
 import { screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
+import { deleteAccount } from "@/src/actions/account-security";
 import { markConversationRead } from "@/src/actions/conversations";
+import { sendTextMessage } from "@/src/actions/messages";
 import { fillField, pressButton, renderApp } from "../support/render-app";
-import { createDirectChat, waitForCachedBodies } from "../support/test-client";
+import { createDirectChat, createSecondDevice, PASSWORD, sendTexts, waitForCachedBodies } from "../support/test-client";
 import { setUpServer } from "../support/test-server";
 
 const server = setUpServer();
+const RIGHT_TO_LEFT = { writingDirection: "rtl" };
 
 async function openChatAsAna() {
 	const chat = await createDirectChat(server);
@@ -33,6 +37,37 @@ describe("direct chat", () => {
 		await waitForCachedBodies(ben, conversationId, ["hello"]);
 	});
 
+	it("opens at the first unread message when more are unread than the device caches", async () => {
+		const { ana, ben, conversationId } = await createDirectChat(server);
+		await sendTexts(ana, conversationId, ["Gate code", ...Array(299).fill("Filler")]);
+		await renderApp(await createSecondDevice(server, ben));
+		await pressButton(/^Ana, 300 unread messages/);
+		await screen.findByText("300 unread messages");
+		expect(screen.getByText("Gate code")).toBeOnTheScreen();
+	});
+
+	it("relabels the day when the app returns on the next one", async () => {
+		const { ana, ben, conversationId } = await openChatAsAna();
+		await sendTexts(ben, conversationId, ["Lunch?"]);
+		await screen.findByText("Today");
+		const nowSpy = jest.spyOn(Date, "now").mockReturnValue(new Date().setHours(36));
+		ana.setForeground(true);
+		expect(await screen.findByText("Yesterday").finally(() => nowSpy.mockRestore())).toBeOnTheScreen();
+	});
+
+	it("lays out Arabic right to left in the preview, bubble, quote and composer", async () => {
+		const { ana, ben, conversationId } = await createDirectChat(server);
+		const [message] = await sendTexts(ben, conversationId, ["مرحبا Ana!"]);
+		await renderApp(ana);
+		expect(await screen.findByText("مرحبا Ana!")).toHaveStyle(RIGHT_TO_LEFT);
+		await pressButton(/^Ben/);
+		await fillField("Message", "أهلا");
+		await sendTextMessage(ben.client, conversationId, "See you at 5!", message.id);
+		await screen.findByText("See you at 5!");
+		const elements = [...screen.getAllByText("مرحبا Ana!"), screen.getByLabelText("Message")];
+		expect(elements.map(({ props }) => StyleSheet.flatten(props.style))).toMatchObject(Array(3).fill(RIGHT_TO_LEFT));
+	});
+
 	it("does not call a chat deleted when it could not be looked up", async () => {
 		const { ben, conversationId } = await createDirectChat(server);
 		ben.setOnline(false);
@@ -45,5 +80,28 @@ describe("direct chat", () => {
 		await fillField("Message", "x".repeat(16_005));
 		expect(screen.getByText("A message can have 16,000 characters. Remove 5 to send it.")).toBeOnTheScreen();
 		expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+	});
+});
+
+describe("a chat whose unread message is from a deleted account", () => {
+	async function renderChatList() {
+		const { ana, ben, conversationId } = await createDirectChat(server);
+		await sendTexts(ana, conversationId, ["Lunch?"]);
+		await waitForCachedBodies(ben, conversationId, ["Lunch?"]);
+		await deleteAccount(ana.client, PASSWORD);
+		await renderApp(ben);
+		await screen.findByText("Deleted account");
+	}
+
+	it("adds nothing to the tab badge", async () => {
+		await renderChatList();
+		expect(await screen.findByRole("tab", { name: "Chats" })).toHaveAccessibleName("Chats");
+	});
+
+	it("opens without a composer", async () => {
+		await renderChatList();
+		await pressButton(/^Deleted account/);
+		await screen.findByText("This account was deleted, so you can't reply.");
+		expect(screen.queryByLabelText("Message")).toBeNull();
 	});
 });
