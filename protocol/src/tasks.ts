@@ -31,6 +31,8 @@ export interface Task {
 	status: "open" | "done";
 	/** What the task was made from. */
 	source: TaskSource | null;
+	/** The task's event in the linked Google calendar, else in Outlook. A device's stored copy may lack the field. */
+	externalEventId?: string | null;
 	completedAt: string | null;
 	createdAt: string;
 	/** The time of the latest edit of each field. */
@@ -118,6 +120,7 @@ export function buildTask(userId: string, creation: TaskCreation): Task {
 		progress: 0,
 		status: "open",
 		source: creation.source ?? null,
+		externalEventId: null,
 		completedAt: null,
 		createdAt: editedAt,
 		editTimes: { title: editedAt, notes: editedAt, deadline: editedAt, progress: editedAt },

@@ -5,7 +5,7 @@ import { type Database, queryOptionalRow, queryRow, queryRows } from "../core/da
 const CHANGE_PAGE_SIZE = 200;
 
 const TASK_COLUMNS = `id, user_id AS "userId", title, notes, deadline, progress, status, source,
-	completed_at AS "completedAt", created_at AS "createdAt", edit_times AS "editTimes"`;
+	external_event_id AS "externalEventId", completed_at AS "completedAt", created_at AS "createdAt", edit_times AS "editTimes"`;
 
 /** Returns the next change id. The row lock serializes the user's task writes until `transaction` ends. */
 export async function incrementTaskCounter(transaction: Database, userId: string): Promise<number> {

@@ -1,4 +1,6 @@
 import { describe, expect, test } from "vitest";
+import { saveLinkTokens } from "../../src/planner/calendars/link-queries";
+import { encryptTokens } from "../../src/planner/calendars/link-tokens";
 import { connectSocket } from "../support/socket-client";
 import {
 	createSyncedTask,
@@ -67,6 +69,14 @@ test.each([
 	server.clock.advanceSeconds(3);
 	await runSync();
 	expect(await listTasks(user)).toMatchObject([{ deadline: MOVED_DEADLINE }]);
+});
+
+test("tokens that no longer decrypt expire the link", async () => {
+	const { user, link, runSync } = await createSyncedTask(server, "google");
+	const otherContext = { config: { SERVER_SECRET: "x".repeat(32) } };
+	await saveLinkTokens(server.context.database, link.id, await encryptTokens(otherContext, {}));
+	await runSync();
+	expect(await listLinks(user)).toMatchObject([{ state: "expired" }]);
 });
 
 test("no sync starts before Retry-After has passed", async () => {

@@ -33,6 +33,21 @@ describe.each(["google", "outlook"])("%s", (provider) => {
 		expect(account.listEvents()).toMatchObject([{ title: "Tax return", start: DEADLINE }]);
 	});
 
+	test("the change feed reports the event's id as externalEventId", async () => {
+		const { user, account, runSync } = await createLinkedUser(server, provider);
+		await user.api.post("/tasks", { title: "Tax return", deadline: DEADLINE });
+		const { nextChangeId } = (await user.api.get("/tasks/changes?lastSeenId=0")).body;
+		await runSync();
+		const { tasks } = (await user.api.get(`/tasks/changes?lastSeenId=${nextChangeId}`)).body;
+		expect(tasks).toMatchObject([{ externalEventId: account.listEvents()[0].id }]);
+	});
+
+	test("disconnecting clears externalEventId", async () => {
+		const { user, link } = await createSyncedTask(server, provider);
+		await user.api.delete(`/calendar-links/${link.id}`);
+		expect(await listTasks(user)).toMatchObject([{ externalEventId: null }]);
+	});
+
 	test("editing the task edits the event", async () => {
 		const { user, account, runSync, taskPath } = await createSyncedTask(server, provider);
 		await user.api.patch(taskPath, { title: "File taxes", deadline: MOVED_DEADLINE });

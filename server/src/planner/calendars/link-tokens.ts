@@ -2,7 +2,7 @@ import type { HostedProvider } from "@tern/protocol/calendars";
 import { EncryptJWT, jwtDecrypt } from "jose";
 import { requireAdapter, type ServerContext } from "../../context";
 import { deriveKey } from "../../core/keys";
-import { type CalendarProvider, hasFailureCode, type OAuthTokens } from "../providers/types";
+import { type CalendarProvider, hasFailureCode, type OAuthTokens, ProviderError } from "../providers/types";
 import { type StoredLink, saveLinkTokens } from "./link-queries";
 
 /** One link's provider during one sync. */
@@ -25,8 +25,11 @@ export function encryptTokens(context: ServerContext, tokens: OAuthTokens): Prom
 	return new EncryptJWT({ ...tokens }).setProtectedHeader({ alg: "dir", enc: "A256GCM" }).encrypt(getTokenKey(context));
 }
 
+/** Tokens under another `SERVER_SECRET` fail as a dead grant does, so that the user is asked to reconnect. */
 export async function decryptTokens(context: ServerContext, encryptedTokens: string): Promise<OAuthTokens> {
-	const { payload } = await jwtDecrypt<OAuthTokens>(encryptedTokens, getTokenKey(context));
+	const { payload } = await jwtDecrypt<OAuthTokens>(encryptedTokens, getTokenKey(context)).catch(() => {
+		throw new ProviderError("invalid_grant", "encryptedTokens do not decrypt with the current SERVER_SECRET");
+	});
 	return payload;
 }
 

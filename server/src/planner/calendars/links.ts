@@ -4,6 +4,7 @@ import type { ServerContext } from "../../context";
 import { runTransaction } from "../../core/database";
 import { getUserRoom } from "../../core/rooms";
 import { ProviderError } from "../providers/types";
+import { updateExternalEventIds } from "./external-event-ids";
 import { deleteLink, upsertLink } from "./link-queries";
 import { decryptTokens, encryptTokens, requireProvider } from "./link-tokens";
 import { enqueueLinkSync } from "./sync-queue";
@@ -39,6 +40,7 @@ export async function connectCalendar(
 export async function disconnectCalendar(context: ServerContext, userId: string, linkId: string): Promise<void> {
 	const link = await deleteLink(context.database, userId, linkId);
 	if (!link) throw new ApiError("not_found", `no calendar link with id=${linkId}`);
+	await updateExternalEventIds(context, userId);
 	broadcastCalendarUpdate(context, userId, true);
 	try {
 		const { refreshToken } = await decryptTokens(context, link.encryptedTokens);

@@ -1,6 +1,6 @@
 import type { CalendarLink } from "@tern/protocol/calendars";
 import type { SyncedFields } from "@tern/protocol/task-events";
-import { type Database, queryRows } from "../../core/database";
+import { type Database, queryIds, queryRows } from "../../core/database";
 import type { ProviderEvent } from "../providers/types";
 
 export interface UnsyncedTask {
@@ -60,4 +60,20 @@ export async function deleteMappingsWithoutEvent(database: Database, linkId: str
 		WHERE link_id = $1 AND NOT EXISTS (SELECT FROM calendar_events WHERE link_id = $1 AND id = mapping.event_id)`,
 		[linkId],
 	);
+}
+
+/** The event id that a row of `tasks` reports. "google" sorts before "outlook". */
+const EXTERNAL_EVENT_ID = `(
+	SELECT event_id FROM task_events JOIN calendar_links link ON link.id = link_id
+	WHERE task_id = tasks.id ORDER BY link.provider LIMIT 1
+)`;
+
+export function listTasksWithOutdatedEventId(database: Database, userId: string): Promise<string[]> {
+	const sql = `SELECT id FROM tasks WHERE user_id = $1 AND external_event_id IS DISTINCT FROM ${EXTERNAL_EVENT_ID}`;
+	return queryIds(database, sql, [userId]);
+}
+
+export async function copyExternalEventId(database: Database, taskId: string, changeId: number): Promise<void> {
+	const sql = `UPDATE tasks SET external_event_id = ${EXTERNAL_EVENT_ID}, change_id = $2 WHERE id = $1`;
+	await database.query(sql, [taskId, changeId]);
 }

@@ -1,6 +1,7 @@
 import type { ServerContext } from "../../context";
 import { addSeconds } from "../../core/clock";
 import { hasFailureCode, ProviderError } from "../providers/types";
+import { updateExternalEventIds } from "./external-event-ids";
 import {
 	expireLink,
 	isLinkActive,
@@ -44,6 +45,7 @@ export async function syncCalendarLink(context: ServerContext, linkId: string): 
 		const session = await openLinkSession(context, link);
 		hasEventChanges = await pullEvents(context, session);
 		if (await syncTasks(context, session)) hasEventChanges = true;
+		await updateExternalEventIds(context, link.userId);
 		await recordSyncSuccess(database, linkId, clock.now());
 	} catch (error) {
 		if (hasFailureCode(error, "invalid_grant")) await expireLink(database, linkId);
