@@ -6,6 +6,7 @@ import { createFakePermission, type FakeDevice } from "./fake-device";
 
 /** Holds a JSON array of events. Editing it stands in for the phone's calendar app. */
 const STORAGE_KEY = "device-calendar";
+const CALENDAR_ID_KEY = "device-calendar-id";
 
 function createSpan(deadline: string): TimeSpan {
 	return { startAt: deadline, endAt: getTaskEventEnd(deadline), isAllDay: false };
@@ -33,7 +34,15 @@ export function createFakeDeviceCalendarService(device: FakeDevice): DeviceCalen
 
 	return {
 		...createFakePermission(device, "your calendar"),
-		openTaskCalendar: async () => "tern",
+		async openTaskCalendar() {
+			const calendarId = (await device.storage.getItem(CALENDAR_ID_KEY)) ?? createId();
+			await device.storage.setItem(CALENDAR_ID_KEY, calendarId);
+			return calendarId;
+		},
+		async deleteCalendar(calendarId) {
+			for (const event of await readEvents()) if (event.calendarId === calendarId) await replaceEvent(event.id, []);
+			await device.storage.multiRemove([CALENDAR_ID_KEY]);
+		},
 		listAccountNames: async () => [],
 		listEvents: async (range) => (await readEvents()).filter((event) => overlapsRange(event, range)),
 		findEvent,

@@ -3,6 +3,7 @@ import { Mutex } from "async-mutex";
 import dayjs from "dayjs";
 import { union } from "es-toolkit/array/union";
 import { debounce } from "es-toolkit/function/debounce";
+import { once } from "es-toolkit/function/once";
 import type { AppClient } from "@/src/client";
 import { getModuleLogger } from "@/src/logger/logger";
 import type { DeviceEvent } from "@/src/services/device-calendar/types";
@@ -32,7 +33,7 @@ async function syncTask(client: AppClient, calendarId: string, taskId: string, e
 	deviceMappings.set(taskId, { taskId, calendarId, eventId: result.event.id, syncedFields: result.syncedFields });
 }
 
-/** Events that an earlier sign-in, or another phone that shares the calendar, wrote for tasks. */
+/** By task id, with null for an event that is not a task's. Another phone or an earlier sign-in may have written them. */
 async function mapExistingEvents(
 	{ services }: AppClient,
 	calendarId: string,
@@ -54,12 +55,12 @@ async function syncTaskCalendar(client: AppClient): Promise<void> {
 
 	const mappedTaskIds = deviceMappings.getAll().map(({ taskId }) => taskId);
 	const dueTaskIds = listTasks(client).flatMap(({ id, deadline }) => (deadline ? id : []));
-	const taskIds = union(mappedTaskIds, dueTaskIds);
-	const hasUnmappedTasks = taskIds.length > mappedTaskIds.length;
-	const existingEvents = hasUnmappedTasks ? await mapExistingEvents(client, calendarId) : undefined;
-	for (const taskId of taskIds) {
+	const getExistingEvents = once(() => mapExistingEvents(client, calendarId));
+	for (const taskId of union(mappedTaskIds, dueTaskIds)) {
 		const mapping = deviceMappings.get(taskId);
-		const event = mapping ? await deviceCalendar.findEvent(mapping.eventId) : existingEvents?.get(taskId);
+		const mappedEvent = mapping && (await deviceCalendar.findEvent(mapping.eventId));
+		// An event's id changes when another phone creates it again, or when iOS downloads it again.
+		const event = mappedEvent ?? (await getExistingEvents()).get(taskId);
 		await syncTask(client, calendarId, taskId, event);
 	}
 }
@@ -72,11 +73,17 @@ async function mirrorsHostedCalendar({ services, stores }: AppClient): Promise<b
 		.some(({ accountLabel }) => accountNames.includes(accountLabel.toLowerCase()));
 }
 
-async function deleteTaskEvents({ services, stores }: AppClient): Promise<void> {
-	for (const { taskId, eventId } of stores.planner.deviceMappings.getAll()) {
-		if (await services.deviceCalendar.findEvent(eventId)) await services.deviceCalendar.deleteEvent(eventId);
-		stores.planner.deviceMappings.delete(taskId);
-	}
+/**
+ * Deletes the whole calendar, because a phone that shares it would read each deleted event as a removed deadline.
+ * One that also holds the user's own events stays as it is.
+ */
+async function deleteTaskCalendar(client: AppClient): Promise<void> {
+	const { deviceMappings } = client.stores.planner;
+	const [mapping] = deviceMappings.getAll();
+	if (!mapping) return;
+	const events = await mapExistingEvents(client, mapping.calendarId);
+	if (events.size > 0 && !events.has(null)) await client.services.deviceCalendar.deleteCalendar(mapping.calendarId);
+	for (const { taskId } of deviceMappings.getAll()) deviceMappings.delete(taskId);
 }
 
 /** Runs one two-way sync with the phone's calendar, if it is connected. Never prompts for permission. */
@@ -87,7 +94,7 @@ export function syncDeviceCalendar(client: AppClient): Promise<void> {
 		if (!link) return;
 		const permission = await client.services.deviceCalendar.getPermission();
 		if (permission !== "granted") return deviceLink.set({ ...link, state: "expired" });
-		if (await mirrorsHostedCalendar(client)) await deleteTaskEvents(client);
+		if (await mirrorsHostedCalendar(client)) await deleteTaskCalendar(client);
 		else await syncTaskCalendar(client);
 		deviceLink.set({ state: "active", lastSyncAt: new Date().toISOString() });
 	});

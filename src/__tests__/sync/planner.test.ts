@@ -138,10 +138,17 @@ describe("the device calendar", () => {
 
 	test("deleting the whole calendar creates the events again", async () => {
 		const { client, calendar, event, listEvents } = await createLinkedDevice();
-		calendar.openTaskCalendar = async () => "new-calendar";
+		await calendar.deleteCalendar(event.calendarId);
+		await syncDeviceCalendar(client);
+		expect(await listEvents()).toMatchObject([{ startAt: DEADLINE }]);
+	});
+
+	test("an event that comes back under a new id keeps the deadline", async () => {
+		const { client, calendar, event } = await createLinkedDevice();
+		await calendar.createEvent(event.calendarId, { title: event.title, deadline: DEADLINE }, event.notes);
 		await calendar.deleteEvent(event.id);
 		await syncDeviceCalendar(client);
-		expect(await listEvents()).toMatchObject([{ calendarId: "new-calendar", startAt: DEADLINE }]);
+		expect(listTasks(client)).toMatchObject([{ deadline: DEADLINE }]);
 	});
 
 	test("rounds two to five write nothing", async () => {
@@ -165,6 +172,28 @@ describe("the device calendar", () => {
 		await connectGoogle(device);
 		await waitUntil(async () => expect(await listEvents()).toEqual([]));
 		expect(listTasks(client)).toMatchObject([{ deadline: DEADLINE }]);
+	});
+
+	test("a phone that starts to mirror Google clears no deadline on a tablet that shares its calendar", async () => {
+		const { device, client, calendar } = await createLinkedDevice();
+		const tablet = await createSecondDevice(server, device);
+		await waitForServerTasks(tablet, [{ deadline: DEADLINE }]);
+		Object.assign(tablet.services.deviceCalendar, calendar);
+		await connectDeviceCalendar(tablet.client);
+		calendar.listAccountNames = async () => ["alex@gmail.test"];
+		await connectGoogle(device);
+		await syncDeviceCalendar(client);
+		await syncDeviceCalendar(tablet.client);
+		expect(listTasks(tablet.client)).toMatchObject([{ deadline: DEADLINE }]);
+	});
+
+	test("a Tern calendar that holds the user's own event is not deleted", async () => {
+		const { device, client, calendar, event, listEvents } = await createLinkedDevice();
+		await calendar.createEvent(event.calendarId, { title: "Bird count", deadline: DEADLINE }, "");
+		calendar.listAccountNames = async () => ["alex@gmail.test"];
+		await connectGoogle(device);
+		await syncDeviceCalendar(client);
+		expect(await listEvents()).toContainEqual(expect.objectContaining({ title: "Bird count" }));
 	});
 
 	test("a withdrawn permission expires the link", async () => {

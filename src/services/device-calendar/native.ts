@@ -79,6 +79,8 @@ export const nativeDeviceCalendarService: DeviceCalendarService = {
 		});
 	},
 
+	deleteCalendar: (calendarId) => Calendar.deleteCalendarAsync(calendarId),
+
 	async listAccountNames() {
 		const calendars = (await listCalendars()).filter(({ isVisible = true, isSynced = true }) => isVisible && isSynced);
 		// iOS has no account address, but Google names an account's primary calendar after it.

@@ -13,6 +13,7 @@ export interface DeviceEvent extends TaskEvent {
 export interface DeviceCalendarService extends Permission {
 	/** Returns the id of the calendar named "Tern", which it creates when there is none. */
 	openTaskCalendar(): Promise<string>;
+	deleteCalendar(calendarId: string): Promise<void>;
 	/** The names, usually email addresses, of the accounts whose calendars the phone shows. */
 	listAccountNames(): Promise<string[]>;
 	/** From every calendar, with recurring events expanded. */
