@@ -42,7 +42,7 @@ export function AgendaRow({ entry }: AgendaRowProps): ReactNode {
 					<UserText text={title} weight="medium" numberOfLines={2} />
 					<View style={styles.caption}>
 						<Icon icon={icon} color="textSecondary" size={14} />
-						<Text variant="caption" color="textSecondary">
+						<Text variant="caption" color="textSecondary" style={styles.captionText}>
 							{caption}
 						</Text>
 					</View>
@@ -68,6 +68,7 @@ const useStyles = createStylesHook((colors) => ({
 	bar: { width: 3, alignSelf: "stretch", borderRadius: RADIUS.full },
 	labels: { flex: 1, paddingStart: SPACING.xxs },
 	caption: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+	captionText: { flexShrink: 1 },
 	trailing: { paddingEnd: SPACING.xl },
 	separator: {
 		position: "absolute",

@@ -1,16 +1,17 @@
 import { MAX_TASK_NOTES_LENGTH, MAX_TASK_TITLE_LENGTH, type Task, taskFieldsSchema } from "@tern/protocol/tasks";
+import Check from "lucide-react-native/icons/check";
 import Trash from "lucide-react-native/icons/trash";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { Controller, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { navigateBack } from "@/components/ui/back-button";
-import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
-import { DiscardGuard } from "@/components/ui/discard-guard";
+import { ExitGuard } from "@/components/ui/exit-guard";
 import { FormError } from "@/components/ui/form-error";
 import { FormField } from "@/components/ui/form-field";
 import { IconButton } from "@/components/ui/icon-button";
+import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
@@ -64,19 +65,19 @@ export function TaskEditor({ task, date, draft }: TaskEditorProps): ReactNode {
 	});
 	const { isDirty } = useFormState({ control });
 
-	// Leaves after the render that switches the discard guard off.
-	useEffect(() => {
-		if (isFinished) navigateBack();
-	}, [isFinished]);
-
 	return (
 		<Screen>
 			<ScreenHeader title={t(task ? "planner.editor.editTitle" : "planner.newTask")}>
-				{task && (
-					<IconButton icon={Trash} label={t("planner.editor.delete")} onPress={() => setIsConfirmingDeletion(true)} />
-				)}
+				<IconButton
+					icon={Check}
+					label={t("common.save")}
+					variant="primary"
+					disabled={form.isSubmitting || isFinished}
+					onPress={form.submitForm}
+				/>
 			</ScreenHeader>
 			<ScrollContent>
+				<FormError text={form.errorText} />
 				<View style={styles.fields}>
 					<FormField
 						control={control}
@@ -107,11 +108,19 @@ export function TaskEditor({ task, date, draft }: TaskEditorProps): ReactNode {
 						name="completion"
 						render={({ field }) => <ProgressField value={field.value} onChange={field.onChange} />}
 					/>
+					{task && (
+						<Card>
+							<ListRow
+								icon={Trash}
+								color="danger"
+								title={t("planner.editor.delete")}
+								onPress={() => setIsConfirmingDeletion(true)}
+							/>
+						</Card>
+					)}
 				</View>
-				<FormError text={form.errorText} />
-				<Button label={t("common.save")} isBusy={form.isSubmitting} disabled={isFinished} onPress={form.submitForm} />
 			</ScrollContent>
-			<DiscardGuard hasChanges={isDirty && !isFinished} />
+			<ExitGuard hasChanges={isDirty} isSaved={isFinished} />
 			{task && isConfirmingDeletion && (
 				<ConfirmDialog
 					title={t("planner.editor.deleteTitle")}
@@ -127,6 +136,6 @@ export function TaskEditor({ task, date, draft }: TaskEditorProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	fields: { flexGrow: 1, gap: SPACING.xl },
+	fields: { gap: SPACING.xl },
 	notes: { minHeight: 104, maxHeight: 240, textAlignVertical: "top" },
 });

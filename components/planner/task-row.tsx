@@ -2,6 +2,8 @@ import { isTaskOverdue, type Task } from "@tern/protocol/tasks";
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import Video from "lucide-react-native/icons/video";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -16,6 +18,7 @@ import { createStylesHook } from "@/theme/theme-context";
 import { ProgressRing } from "./progress-ring";
 
 const CHECKBOX_COLUMN_WIDTH = 52;
+const SOURCE_ICONS = { message: MessageCircle, meeting: Video };
 
 interface TaskRowProps {
 	task: Task;
@@ -28,7 +31,7 @@ interface TaskRowProps {
 export function TaskRow({ task, now, isFirst, isLast, onToggle }: TaskRowProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
-	const { id, title, deadline, completedAt, progress } = task;
+	const { id, title, deadline, completedAt, progress, source } = task;
 	const isDone = task.status === "done";
 	const isOverdue = isTaskOverdue(task, now);
 	const deadlineText = deadline ? formatDayAndTime(deadline, now) : t("planner.anyTime");
@@ -47,9 +50,10 @@ export function TaskRow({ task, now, isFirst, isLast, onToggle }: TaskRowProps):
 						/>
 						<View style={styles.subtitle}>
 							{isOverdue && <Icon icon={CircleAlert} color="danger" size={14} />}
-							<Text variant="caption" color={isOverdue ? "danger" : "textSecondary"}>
+							<Text variant="caption" color={isOverdue ? "danger" : "textSecondary"} style={styles.time}>
 								{completedAt ? t("planner.doneAt", { time: formatDayAndTime(completedAt, now) }) : deadlineText}
 							</Text>
+							{source && <Icon icon={SOURCE_ICONS[source.type]} color="textSecondary" size={14} />}
 						</View>
 					</View>
 					{progress > 0 && (
@@ -93,6 +97,7 @@ const useStyles = createStylesHook((colors) => ({
 	separator: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
 	labels: { flex: 1 },
 	subtitle: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+	time: { flexShrink: 1 },
 	doneTitle: { textDecorationLine: "line-through" },
 	checkboxTarget: {
 		position: "absolute",

@@ -2,6 +2,7 @@ import { HOSTED_PROVIDERS } from "@tern/protocol/calendars";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { ConnectionBanner } from "@/components/connection-banner";
 import { CalendarLinkCard } from "@/components/planner/calendar-link-card";
 import { AccountSwitchRow } from "@/components/settings/account-switch-row";
@@ -16,6 +17,7 @@ import { useAction } from "@/hooks/useAction";
 import { useCalendarLinks } from "@/hooks/useCalendarLinks";
 import { syncAllCalendars } from "@/src/actions/calendar-links";
 import { showToast } from "@/src/utils/toast";
+import { SPACING } from "@/theme/metrics";
 
 export default function CalendarsRoute(): ReactNode {
 	const { t } = useTranslation();
@@ -44,7 +46,7 @@ export default function CalendarsRoute(): ReactNode {
 					<CalendarLinkCard key={provider} provider={provider} />
 				))}
 				<CalendarLinkCard provider="device" />
-				<Text variant="caption" color="textSecondary" isCentered>
+				<Text variant="caption" color="textSecondary" style={styles.explanation}>
 					{t("planner.links.explanation")}
 				</Text>
 				<Card footer={t("planning.availability.hint")}>
@@ -54,3 +56,7 @@ export default function CalendarsRoute(): ReactNode {
 		</Screen>
 	);
 }
+
+const styles = StyleSheet.create({
+	explanation: { paddingHorizontal: SPACING.xl },
+});
