@@ -24,6 +24,8 @@ export function createFakeSpeechRecognitionService(device: FakeDevice): SpeechRe
 /** Uses the host's voice. A host without one, such as a headless browser, is silent for the duration of the speech. */
 export const fakeSpeechSynthesisService: SpeechSynthesisService = {
 	...nativeSpeechSynthesisService,
-	speakText: (text) =>
-		nativeSpeechSynthesisService.speakText(text).catch(() => delay(text.split(" ").length * WORD_DURATION_MS)),
+	speakText: (text, language) =>
+		nativeSpeechSynthesisService
+			.speakText(text, language)
+			.catch(() => delay(text.split(" ").length * WORD_DURATION_MS)),
 };

@@ -13,7 +13,9 @@ jest.mock("expo-speech-recognition", () => {
 			start: jest.fn(),
 			abort: jest.fn(),
 			supportsOnDeviceRecognition: () => true,
-			getSupportedLocales: async () => ({ locales: ["en-US", "pt-PT"], installedLocales: ["en-US"] }),
+			getSupportedLocales: async () => ({
+				installedLocales: ["en-AU", "en-US", "es-CL", "es-ES", "ja-JP", "zh-CN", "zh-TW"],
+			}),
 			addListener(name, listener) {
 				emitter.on(name, listener);
 				return { remove: () => emitter.off(name, listener) };
@@ -29,11 +31,11 @@ function emitEvents(events) {
 }
 
 /** Resolves to the transcripts of one recognition in which the native module emits `events`. */
-async function recognizeEvents(events) {
+async function recognizeEvents(events, languageTag = "en-US") {
 	const transcripts = [];
 	Recognizer.start.mockImplementationOnce(() => emitEvents(events));
 	await recognition.recognizeSpeech(
-		"en-US",
+		languageTag,
 		(transcript) => transcripts.push(transcript),
 		new AbortController().signal,
 	);
@@ -54,8 +56,23 @@ describe("speech recognition", () => {
 		expect(Recognizer.start.mock.calls[0][0].requiresOnDeviceRecognition).toBe(true);
 	});
 
-	it("needs a downloaded language only on Android", async () => {
-		expect(await recognition.canRecognizeOnDevice("pt-PT")).toBe(Platform.OS === "ios");
+	it("is online for a language that is not installed", async () => {
+		expect(await recognition.canRecognizeOnDevice("pt-PT")).toBe(false);
+	});
+
+	it("promises on-device recognition of another language than the phone's only on Android", async () => {
+		expect(await recognition.canRecognizeOnDevice("ja-JP")).toBe(Platform.OS === "android");
+	});
+
+	it.each([
+		["en-AU", "en-AU"],
+		["en-DE", "en-US"],
+		["es", "es-ES"],
+		["ja-GB", "ja-JP"],
+		["zh-Hant-TW", "zh-TW"],
+	])("listens to %s as %s", async (languageTag, expectedLocale) => {
+		await recognizeEvents([], languageTag);
+		expect(Recognizer.start.mock.calls[0][0].lang).toBe(expectedLocale);
 	});
 
 	it("treats silence as an empty result", async () => {

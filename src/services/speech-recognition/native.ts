@@ -3,17 +3,33 @@ import {
 	ExpoSpeechRecognitionModule as Recognizer,
 } from "expo-speech-recognition";
 import { Platform } from "react-native";
+import { getDeviceLanguageTag } from "@/src/utils/device-locale";
 import type { SpeechRecognitionService } from "./types";
 
 /** Endings that the library reports as errors although nothing failed. */
 const IGNORED_ERROR_CODES: ExpoSpeechRecognitionErrorCode[] = ["aborted", "no-speech", "speech-timeout"];
 
+/** iOS refuses any tag that it does not list, such as "en-DE" on an English phone in Germany. */
+function findNearestLocale(languageTag: string, locales: string[]): string | undefined {
+	const [language = "", ...subtags] = languageTag.split("-");
+	const regions = [subtags.at(-1), language.toUpperCase(), "US"];
+	const candidates = [languageTag, ...regions.map((region) => `${language}-${region}`)];
+	return candidates.find((tag) => locales.includes(tag)) ?? locales.find((tag) => tag.startsWith(`${language}-`));
+}
+
+async function chooseRecognizer(languageTag: string): Promise<{ lang: string; isOnDevice: boolean }> {
+	// The lookup rejects on some Android recognition services.
+	const supported = await Recognizer.getSupportedLocales({}).catch(() => undefined);
+	// Android lists only downloaded languages as installed. iOS lists every supported one.
+	const installedLocale = findNearestLocale(languageTag, supported?.installedLocales ?? []);
+	if (!installedLocale) return { lang: languageTag, isOnDevice: false };
+	return { lang: installedLocale, isOnDevice: Recognizer.supportsOnDeviceRecognition() };
+}
+
 async function canRecognizeOnDevice(languageTag: string): Promise<boolean> {
-	if (!Recognizer.supportsOnDeviceRecognition()) return false;
-	if (Platform.OS === "ios") return true;
-	// Android also needs the language's model to be downloaded. The lookup rejects on some recognition services.
-	const locales = await Recognizer.getSupportedLocales({}).catch(() => undefined);
-	return locales?.installedLocales.includes(languageTag) ?? false;
+	const { lang, isOnDevice } = await chooseRecognizer(languageTag);
+	// iOS answers only for the phone's own locale, and goes online without notice for one that it lacks.
+	return isOnDevice && (Platform.OS !== "ios" || lang === getDeviceLanguageTag());
 }
 
 export const nativeSpeechRecognitionService: SpeechRecognitionService = {
@@ -22,7 +38,7 @@ export const nativeSpeechRecognitionService: SpeechRecognitionService = {
 	canRecognizeOnDevice,
 
 	async recognizeSpeech(languageTag, onTranscript, signal) {
-		const requiresOnDeviceRecognition = await canRecognizeOnDevice(languageTag);
+		const { lang, isOnDevice } = await chooseRecognizer(languageTag);
 		if (signal.aborted) return;
 		const subscriptions: { remove(): void }[] = [];
 		const abortRecognition = (): void => Recognizer.abort();
@@ -39,10 +55,10 @@ export const nativeSpeechRecognitionService: SpeechRecognitionService = {
 					Recognizer.addListener("end", resolve),
 				);
 				Recognizer.start({
-					lang: languageTag,
+					lang,
 					interimResults: true,
 					addsPunctuation: true,
-					requiresOnDeviceRecognition,
+					requiresOnDeviceRecognition: isOnDevice,
 					// The library's default mode, "measurement", stays set and makes later playback quiet.
 					iosCategory: {
 						category: "playAndRecord",
