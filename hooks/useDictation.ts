@@ -1,9 +1,8 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { useClient } from "@/contexts/session-context";
-import { stopReadingAloud } from "@/src/actions/assistant-speech";
+import { getDictationLanguageTag, stopReadingAloud } from "@/src/actions/assistant-speech";
 import { checkAudioAvailable } from "@/src/actions/audio-session";
-import { getDeviceLanguageTag } from "@/src/utils/device-locale";
 import { playHaptic } from "@/src/utils/haptics";
 
 interface Dictation {
@@ -35,7 +34,7 @@ export function useDictation(onTranscript: (transcript: string) => void): Dictat
 			latestTranscript = transcript;
 			if (!signal.aborted) onTranscript(transcript);
 		}
-		await speechRecognition.recognizeSpeech(getDeviceLanguageTag(), handleTranscript, signal);
+		await speechRecognition.recognizeSpeech(getDictationLanguageTag(client), handleTranscript, signal);
 		setStatus("idle");
 		return signal.aborted ? "" : latestTranscript;
 	}

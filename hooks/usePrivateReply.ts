@@ -1,9 +1,11 @@
 import type { ReplyRequest } from "@tern/protocol/assistant";
 import type { Proposal } from "@tern/protocol/proposals";
 import { useEffect, useState } from "react";
+import { AccessibilityInfo } from "react-native";
 import { useClient } from "@/contexts/session-context";
 import { requestReply } from "@/src/actions/assistant-requests";
 import { getErrorText } from "@/src/utils/error-text";
+import { convertMarkdownToText } from "@/src/utils/markdown-text";
 import { type AssistantGate, useAssistantGate } from "./useAssistantGate";
 
 export type PrivateReplyState =
@@ -17,6 +19,8 @@ interface Attempt {
 export interface PrivateReply {
 	state: PrivateReplyState;
 	proposals: Proposal[];
+	/** How many of the request's oldest shared messages the model did not read. */
+	omittedMessageCount: number;
 	/** The latest request that was sent. */
 	request?: ReplyRequest;
 	/** Render `<AssistantGateSheet gate={gate} />`. */
@@ -33,6 +37,7 @@ export function usePrivateReply(): PrivateReply {
 	const [attempt, setAttempt] = useState<Attempt>();
 	const [state, setState] = useState<PrivateReplyState>({ status: "idle" });
 	const [proposals, setProposals] = useState<Proposal[]>([]);
+	const [omittedMessageCount, setOmittedMessageCount] = useState(0);
 
 	useEffect(() => {
 		if (!attempt) return;
@@ -45,7 +50,10 @@ export function usePrivateReply(): PrivateReply {
 			attempt.request,
 			attempt.controller.signal,
 			(text) => updateState({ status: "streaming", text }),
-			(newProposals) => isCurrent && setProposals(newProposals),
+			{
+				onProposals: (newProposals) => isCurrent && setProposals(newProposals),
+				onTruncation: (count) => isCurrent && setOmittedMessageCount(count),
+			},
 		).then(
 			(text) => updateState(text ? { status: "done", text } : { status: "idle" }),
 			(error) => updateState({ status: "failed", errorText: getErrorText(error) }),
@@ -56,10 +64,15 @@ export function usePrivateReply(): PrivateReply {
 		};
 	}, [client, attempt]);
 
+	useEffect(() => {
+		if (state.status === "done") AccessibilityInfo.announceForAccessibility(convertMarkdownToText(state.text));
+	}, [state]);
+
 	async function sendRequest(request: ReplyRequest): Promise<boolean> {
 		if (!(await gate.requestAccess())) return false;
 		setState({ status: "streaming", text: "" });
 		setProposals([]);
+		setOmittedMessageCount(0);
 		setAttempt({ request, controller: new AbortController() });
 		return true;
 	}
@@ -67,6 +80,7 @@ export function usePrivateReply(): PrivateReply {
 	return {
 		state,
 		proposals,
+		omittedMessageCount,
 		request: attempt?.request,
 		gate,
 		sendRequest,

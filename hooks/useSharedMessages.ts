@@ -3,35 +3,38 @@ import { useTranslation } from "react-i18next";
 import { useClient } from "@/contexts/session-context";
 import type { MessageShard } from "@/src/stores/message-shard";
 import { getDisplayName } from "@/src/utils/names";
-import { getSharedText, selectSharedMessages } from "@/src/utils/shared-messages";
+import { getSharedText, selectSharedMessages, selectUnreadMessages } from "@/src/utils/shared-messages";
 import { useCurrentUser } from "./useCurrentUser";
-import { useRecords } from "./useStore";
+import { useRecords, useStoreValue } from "./useStore";
 
 export interface SharingScope {
 	/** Shares only this message, in place of the recent ones. */
 	messageId?: string;
-	/** Shares only the recent messages from this sequence on. */
+	/** Shares the messages from this sequence on, in place of the recent ones. */
 	firstUnreadSequence?: number;
 }
 
 interface SharedMessages {
 	sharedMessages: SharedMessage[];
 	hasDisappearingMessage: boolean;
+	/** Whether there are, or may be, unread messages before `sharedMessages`. */
+	omitsUnreadMessages: boolean;
 }
 
 /** The chat's messages as the model will read them. An erased message drops out at once. */
 export function useSharedMessages(
 	shard: MessageShard,
-	{ messageId, firstUnreadSequence = 0 }: SharingScope,
+	{ messageId, firstUnreadSequence }: SharingScope,
 ): SharedMessages {
 	const { t } = useTranslation();
 	const user = useCurrentUser();
 	const profiles = useRecords(useClient().stores.profiles).filter((profile) => profile !== "deleted");
-	const messages = selectSharedMessages(
-		useRecords(shard.messages).filter(({ id, sequence }) =>
-			messageId ? id === messageId : sequence >= firstUnreadSequence,
-		),
-	);
+	const loadedMessages = useRecords(shard.messages).filter(({ id }) => !messageId || id === messageId);
+	const hasWholeHistory = useStoreValue(shard.cursor)?.oldestCachedSequence === 0;
+	const { messages, isPartial } =
+		firstUnreadSequence === undefined
+			? { messages: selectSharedMessages(loadedMessages), isPartial: false }
+			: selectUnreadMessages(loadedMessages, firstUnreadSequence, hasWholeHistory);
 
 	const sharedMessages = messages.map((message) => {
 		const sender = [user, ...profiles].find(({ id }) => id === message.senderId);
@@ -41,5 +44,9 @@ export function useSharedMessages(
 			text: getSharedText(message),
 		};
 	});
-	return { sharedMessages, hasDisappearingMessage: messages.some(({ expiresAt }) => expiresAt) };
+	return {
+		sharedMessages,
+		omitsUnreadMessages: isPartial,
+		hasDisappearingMessage: messages.some(({ expiresAt }) => expiresAt),
+	};
 }

@@ -2,10 +2,12 @@ import { MAX_CONTEXT_TURNS, type Turn } from "@tern/protocol/assistant";
 import type { Conversation } from "@tern/protocol/conversations";
 import Copy from "lucide-react-native/icons/copy";
 import CornerDownLeft from "lucide-react-native/icons/corner-down-left";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useEffect, useEffectEvent } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { Banner } from "@/components/ui/banner";
 import { AssistantGradient } from "@/components/ui/brand-gradient";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -19,8 +21,10 @@ import { useAssistantDraft } from "@/hooks/useAssistantDraft";
 import { useMessageShard } from "@/hooks/useMessageShard";
 import { usePrivateReply } from "@/hooks/usePrivateReply";
 import { type SharingScope, useSharedMessages } from "@/hooks/useSharedMessages";
+import { useStoreValue } from "@/hooks/useStore";
 import { insertReplyInChat } from "@/src/actions/assistant-requests";
 import type { MessageShard } from "@/src/stores/message-shard";
+import { isCursorCurrent } from "@/src/sync/messages";
 import { copyText } from "@/src/utils/clipboard";
 import { convertMarkdownToText } from "@/src/utils/markdown-text";
 import { canPostMessages } from "@/src/utils/messages";
@@ -55,8 +59,12 @@ function AskJunoContent({
 	const { t } = useTranslation();
 	const client = useClient();
 	const draft = useAssistantDraft(conversation.id);
-	const { sharedMessages, hasDisappearingMessage } = useSharedMessages(shard, { messageId, firstUnreadSequence });
-	const { state, proposals, request, gate, sendRequest, stopReply } = usePrivateReply();
+	const { sharedMessages, hasDisappearingMessage, omitsUnreadMessages } = useSharedMessages(shard, {
+		messageId,
+		firstUnreadSequence,
+	});
+	const isShardCurrent = isCursorCurrent(useStoreValue(shard.cursor), conversation);
+	const { state, proposals, omittedMessageCount, request, gate, sendRequest, stopReply } = usePrivateReply();
 	const turns = request?.turns ?? [];
 	const question = turns.at(-1)?.content ?? "";
 	const isCatchUp = firstUnreadSequence !== undefined;
@@ -68,15 +76,22 @@ function AskJunoContent({
 		}),
 	);
 	const scope = messageId ? "message" : "chat";
+	const hasReply = "text" in state && state.text !== "";
+	const readMessageCount = (request?.sharedMessages?.length ?? 0) - omittedMessageCount;
 
 	function sendTurns(newTurns: Turn[]): Promise<boolean> {
 		return sendRequest({ turns: newTurns.slice(-MAX_CONTEXT_TURNS), sharedMessages, allowProposals });
 	}
 
 	const startCatchUp = useEffectEvent(() => sendTurns([{ role: "user", content: t("planning.catchUp.prompt") }]));
+	// A summary of a chat that is still syncing would miss its newest messages.
+	const canStartCatchUp = isCatchUp && isShardCurrent && sharedMessages.length > 0;
+	const hasStartedRef = useRef(false);
 	useEffect(() => {
-		if (isCatchUp) void startCatchUp();
-	}, [isCatchUp]);
+		if (!canStartCatchUp || hasStartedRef.current) return;
+		hasStartedRef.current = true;
+		void startCatchUp();
+	}, [canStartCatchUp]);
 
 	/** A typed question follows up on the reply that is showing. */
 	function sendQuestion(content: string): Promise<boolean> {
@@ -114,6 +129,11 @@ function AskJunoContent({
 						{presets.every(({ prompt }) => prompt !== question) && (
 							<UserText text={question} variant="bodySmall" color="textSecondary" selectable />
 						)}
+						{hasReply && (omitsUnreadMessages || omittedMessageCount > 0) && (
+							<Banner variant="warning" icon={TriangleAlert} style={styles.partialBanner}>
+								{t("assistant.ask.partial", { count: readMessageCount })}
+							</Banner>
+						)}
 						{state.status === "failed" ? (
 							<ReplyFailure text={state.errorText} onRetry={() => sendTurns(turns)} />
 						) : (
@@ -143,7 +163,7 @@ function AskJunoContent({
 				{state.status === "done" && (
 					<ChatProposals proposals={proposals} conversationId={conversation.id} onNavigate={onClose} />
 				)}
-				<SharedMessagesNotice messages={sharedMessages} scope={scope} />
+				<SharedMessagesNotice messages={sharedMessages.slice(omittedMessageCount)} scope={scope} />
 			</ScrollView>
 			<AssistantComposer
 				{...draft}
@@ -189,5 +209,6 @@ const styles = StyleSheet.create({
 	content: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.md },
 	reply: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg },
 	actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md, paddingVertical: SPACING.sm },
+	partialBanner: { marginVertical: SPACING.xs },
 	emptyText: { padding: SPACING.xxxl },
 });

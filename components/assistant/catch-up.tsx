@@ -47,5 +47,5 @@ export function CatchUpSheet(props: CatchUpSheetProps): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-	button: { flexShrink: 1, backgroundColor: colors.accentSubtle },
+	button: { maxWidth: "60%", backgroundColor: colors.accentSubtle },
 }));

@@ -5,7 +5,7 @@ import Mic from "lucide-react-native/icons/mic";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { AssistantGradient } from "@/components/ui/brand-gradient";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -14,7 +14,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
 import { updateAccount } from "@/src/actions/account";
-import { getDeviceLanguageTag } from "@/src/utils/device-locale";
+import { getDictationLanguageTag } from "@/src/actions/assistant-speech";
 import { SPACING } from "@/theme/metrics";
 
 interface ConsentSheetProps {
@@ -24,9 +24,10 @@ interface ConsentSheetProps {
 export function ConsentSheet({ onClose }: ConsentSheetProps): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
+	const languageTag = getDictationLanguageTag(client);
 	const { data: isSpeechOnDevice } = useQuery({
-		queryKey: ["speech-recognition", "on-device"],
-		queryFn: () => client.services.speechRecognition.canRecognizeOnDevice(getDeviceLanguageTag()),
+		queryKey: ["speech-recognition", "on-device", languageTag],
+		queryFn: () => client.services.speechRecognition.canRecognizeOnDevice(languageTag),
 	});
 	const acceptance = useAction(async () => {
 		await updateAccount(client, { assistantConsent: true });
@@ -59,19 +60,16 @@ export function ConsentSheet({ onClose }: ConsentSheetProps): ReactNode {
 						subtitle={isSpeechOnDevice === undefined ? undefined : speechText}
 					/>
 				</Card>
-				<Button
-					label={t("assistant.consent.accept")}
-					isBusy={acceptance.isPending}
-					onPress={acceptance.run}
-					style={styles.acceptButton}
-				/>
-				<Button label={t("common.notNow")} variant="plain" onPress={onClose} />
 			</ScrollView>
+			<View style={styles.buttons}>
+				<Button label={t("assistant.consent.accept")} isBusy={acceptance.isPending} onPress={acceptance.run} />
+				<Button label={t("common.notNow")} variant="plain" onPress={onClose} />
+			</View>
 		</Sheet>
 	);
 }
 
 const styles = StyleSheet.create({
 	content: { paddingHorizontal: SPACING.xl },
-	acceptButton: { marginTop: SPACING.xl },
+	buttons: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg },
 });

@@ -1,11 +1,11 @@
-import type { UseQueryResult } from "@tanstack/react-query";
 import { hasErrorCode } from "@tern/protocol/errors";
 import type { ReactNode } from "react";
 import { QueryPlaceholder } from "@/components/ui/query-placeholder";
+import type { SyncedData } from "@/hooks/useAssistantHistory";
 import { LockedState } from "./locked-state";
 
 interface DecryptedContentProps<Data> {
-	query: UseQueryResult<Data>;
+	query: SyncedData<Data>;
 	children(data: Data): ReactNode;
 }
 

@@ -19,7 +19,6 @@ import { playHaptic } from "@/src/utils/haptics";
 import { formatMeetingDate, formatMeetingTimes } from "@/src/utils/meetings";
 import type { ProposalDecision, ProposalDecisions } from "@/src/utils/proposals";
 import { formatDateTime } from "@/src/utils/time-presets";
-import { showErrorToast } from "@/src/utils/toast";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 
@@ -113,7 +112,7 @@ export function ThreadProposals({ threadId, message }: ThreadProposalsProps): Re
 			key={proposal.id}
 			proposal={proposal}
 			decision={message.decisions?.[proposal.id]}
-			onDecide={(decision) => saveProposalDecision(client, threadId, proposal.id, decision).catch(showErrorToast)}
+			onDecide={(decision) => saveProposalDecision(client, threadId, proposal.id, decision)}
 		/>
 	));
 }

@@ -23,7 +23,7 @@ export function RecoveryCode(): ReactNode {
 		<DecryptedContent query={keyQuery}>
 			{({ encodedKey }) => (
 				<View style={styles.content}>
-					<Text selectable variant="heading" isCentered style={styles.code}>
+					<Text selectable variant="heading" isCentered numberOfLines={4} adjustsFontSizeToFit style={styles.code}>
 						{formatRecoveryCode(encodedKey).replace(CODE_LINE, "$1\n")}
 					</Text>
 					<Button

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { ReportSheet } from "@/components/reports/report-sheet";
 import { useClient } from "@/contexts/session-context";
 import type { AssistantGate } from "@/hooks/useAssistantGate";
+import { useThreadMessages } from "@/hooks/useAssistantHistory";
 import { useRecord } from "@/hooks/useStore";
 import { generateReply } from "@/src/actions/assistant-replies";
 import type { PendingReply } from "@/src/stores/assistant-stores";
@@ -12,6 +13,8 @@ import type { AssistantMessage } from "@/src/utils/assistant-cipher";
 import { getErrorCodeText } from "@/src/utils/error-text";
 import { createId } from "@/src/utils/ids";
 import { SPACING } from "@/theme/metrics";
+import { DecryptedContent } from "./decrypted-content";
+import { EncryptionNotice } from "./encryption-notice";
 import { ReplyFailure } from "./reply-failure";
 import { ThreadMessage } from "./thread-message";
 
@@ -25,11 +28,14 @@ function mergePendingReply(
 
 interface ThreadMessagesProps {
 	threadId: string;
-	savedMessages: AssistantMessage[];
 	gate: AssistantGate;
 }
 
-export function ThreadMessages({ threadId, savedMessages, gate }: ThreadMessagesProps): ReactNode {
+interface ThreadMessageListProps extends ThreadMessagesProps {
+	savedMessages: AssistantMessage[];
+}
+
+function ThreadMessageList({ threadId, savedMessages, gate }: ThreadMessageListProps): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
 	const listRef = useRef<FlashListRef<AssistantMessage>>(null);
@@ -72,6 +78,7 @@ export function ThreadMessages({ threadId, savedMessages, gate }: ThreadMessages
 						onRegenerate={item === lastMessage ? () => retryReply({ messageId: item.id, text: "" }) : undefined}
 					/>
 				)}
+				ListHeaderComponent={EncryptionNotice}
 				ListFooterComponent={
 					hasFailed ? (
 						<ReplyFailure
@@ -93,6 +100,14 @@ export function ThreadMessages({ threadId, savedMessages, gate }: ThreadMessages
 	);
 }
 
+export function ThreadMessages(props: ThreadMessagesProps): ReactNode {
+	return (
+		<DecryptedContent query={useThreadMessages(props.threadId)}>
+			{(messages) => <ThreadMessageList {...props} savedMessages={messages} />}
+		</DecryptedContent>
+	);
+}
+
 const styles = StyleSheet.create({
-	content: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.lg },
+	content: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 });

@@ -43,12 +43,12 @@ export function ThreadRow({ thread }: ThreadRowProps): ReactNode {
 				<ChatRowLayout
 					avatar={
 						<View style={styles.iconCircle}>
-							<Icon icon={MessageCircle} />
+							<Icon icon={MessageCircle} color="accent" />
 						</View>
 					}
 					title={thread.topic}
 					time={
-						<Text variant="caption" color="textSecondary">
+						<Text variant="caption" color="textSecondary" style={styles.time}>
 							{formatListTime(thread.updatedAt)}
 						</Text>
 					}
@@ -63,5 +63,6 @@ export function ThreadRow({ thread }: ThreadRowProps): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-	iconCircle: { padding: SPACING.md, borderRadius: RADIUS.full, backgroundColor: colors.surfaceElevated },
+	iconCircle: { padding: SPACING.md, borderRadius: RADIUS.full, backgroundColor: colors.accentSubtle },
+	time: { flexShrink: 0 },
 }));

@@ -1,27 +1,25 @@
-import { useQuery } from "@tanstack/react-query";
-import Lock from "lucide-react-native/icons/lock";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ConnectionBanner } from "@/components/connection-banner";
 import { AssistantGradient } from "@/components/ui/brand-gradient";
-import { Icon } from "@/components/ui/icon";
 import { KeyboardInsetView } from "@/components/ui/keyboard-inset-view";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
 import { useAssistantDraft } from "@/hooks/useAssistantDraft";
 import { useAssistantGate } from "@/hooks/useAssistantGate";
+import { useThreads } from "@/hooks/useAssistantHistory";
 import { useIsScreenVisible } from "@/hooks/useIsScreenVisible";
 import { useRecord } from "@/hooks/useStore";
 import { askQuestion, stopReply } from "@/src/actions/assistant-replies";
 import { focusThread } from "@/src/actions/assistant-speech";
-import { getThreadMessagesQuery, getThreadsQuery } from "@/src/api/assistant-queries";
 import { NEW_THREAD_DRAFT_KEY } from "@/src/stores/assistant-stores";
 import { SPACING } from "@/theme/metrics";
 import { AssistantComposer } from "./assistant-composer";
 import { AssistantGateSheet } from "./assistant-gate-sheet";
 import { DecryptedContent } from "./decrypted-content";
+import { EncryptionNotice } from "./encryption-notice";
 import { JunoAvatar } from "./juno-avatar";
 import { ThreadHeader } from "./thread-header";
 import { ThreadMessages } from "./thread-messages";
@@ -40,7 +38,6 @@ function ThreadBody({ threadId, isNew }: ThreadBodyProps): ReactNode {
 	const client = useClient();
 	const gate = useAssistantGate();
 	const draft = useAssistantDraft(isNew ? NEW_THREAD_DRAFT_KEY : threadId);
-	const messagesQuery = useQuery({ ...getThreadMessagesQuery(client, threadId), enabled: !isNew });
 	const pendingReply = useRecord(client.stores.assistant.pendingReplies, threadId);
 
 	async function sendQuestion(question: string): Promise<boolean> {
@@ -51,23 +48,16 @@ function ThreadBody({ threadId, isNew }: ThreadBodyProps): ReactNode {
 
 	return (
 		<KeyboardInsetView>
-			<View style={styles.encryptionNotice}>
-				<Icon icon={Lock} color="textSecondary" size={13} />
-				<Text variant="caption" color="textSecondary">
-					{t("assistant.thread.encrypted")}
-				</Text>
-			</View>
 			{isNew ? (
 				<View style={styles.introduction}>
 					<JunoAvatar size={64} />
 					<Text color="textSecondary" isCentered>
 						{t("assistant.thread.emptyMessage")}
 					</Text>
+					<EncryptionNotice />
 				</View>
 			) : (
-				<DecryptedContent query={messagesQuery}>
-					{(messages) => <ThreadMessages threadId={threadId} savedMessages={messages} gate={gate} />}
-				</DecryptedContent>
+				<ThreadMessages threadId={threadId} gate={gate} />
 			)}
 			<AssistantComposer
 				{...draft}
@@ -83,7 +73,7 @@ function ThreadBody({ threadId, isNew }: ThreadBodyProps): ReactNode {
 export function ThreadScreen({ threadId }: ThreadScreenProps): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
-	const threadsQuery = useQuery(getThreadsQuery(client));
+	const threadsQuery = useThreads("recent");
 	const thread = threadsQuery.data?.find(({ id }) => id === threadId);
 	const isVisible = useIsScreenVisible();
 	useEffect(() => {
@@ -102,12 +92,5 @@ export function ThreadScreen({ threadId }: ThreadScreenProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	encryptionNotice: {
-		flexDirection: "row",
-		alignItems: "center",
-		justifyContent: "center",
-		gap: SPACING.sm,
-		padding: SPACING.sm,
-	},
 	introduction: { flex: 1, alignItems: "center", justifyContent: "center", gap: SPACING.xl, padding: SPACING.xxxl },
 });

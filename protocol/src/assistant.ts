@@ -6,7 +6,7 @@ import { hasVisibleCharacter, idSchema } from "./text";
 import { instantSchema } from "./time";
 
 export const MAX_CONTEXT_TURNS = 20;
-const MAX_SHARED_MESSAGES = 50;
+export const MAX_SHARED_MESSAGES = 200;
 export const MAX_AGENDA_ITEMS = 200;
 export const MAX_QUESTION_LENGTH = MAX_MESSAGE_LENGTH;
 export const MAX_TOPIC_LENGTH = 200;
@@ -77,6 +77,8 @@ export const createThreadSchema = z.object({
 	firstMessage: saveAssistantMessageSchema,
 });
 
+export const listThreadsSchema = z.object({ limit: z.coerce.number().pipe(z.int32().positive()).optional() });
+
 export const updateThreadSchema = z
 	.object({ encryptedTopic: ciphertextSchema, encryptedContext: ciphertextSchema })
 	.partial();
@@ -110,4 +112,8 @@ export type ReplyContentEvent = { type: "text"; text: string } | { type: "propos
 
 /** One `data:` frame of `POST /assistant/reply`. The last one is `done` or `error`. */
 export type ReplyEvent =
-	ReplyContentEvent | { type: "done"; usage: AssistantUsage } | { type: "error"; error: ErrorBody };
+	/** Precedes the content when the oldest of `sharedMessages` did not fit the model's context. */
+	| { type: "truncation"; omittedMessageCount: number }
+	| ReplyContentEvent
+	| { type: "done"; usage: AssistantUsage }
+	| { type: "error"; error: ErrorBody };

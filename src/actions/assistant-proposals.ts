@@ -1,11 +1,13 @@
 import type { Proposal } from "@tern/protocol/proposals";
-import { getThreadMessagesQuery } from "@/src/api/assistant-queries";
 import type { AppClient } from "@/src/client";
+import { getModuleLogger } from "@/src/logger/logger";
+import { storeThreadMessage, uploadThreadMessage } from "@/src/sync/assistant-history";
 import type { AssistantMessage } from "@/src/utils/assistant-cipher";
 import type { ProposalDecision } from "@/src/utils/proposals";
-import { uploadThreadMessage } from "./assistant-threads";
 import { createMeeting } from "./meetings";
 import { createTask } from "./tasks";
+
+const logger = getModuleLogger("assistant");
 
 /** Returns the id of the new task or meeting. The meeting has no invitees. */
 export async function acceptProposal(client: AppClient, proposal: Proposal): Promise<string> {
@@ -14,22 +16,24 @@ export async function acceptProposal(client: AppClient, proposal: Proposal): Pro
 	return (await createMeeting(client, { title, startAt: proposal.startAt, durationMin: proposal.durationMin })).id;
 }
 
-/** Stores `decision` in the encrypted reply that holds the proposal. */
+/** Stores `decision` in the reply that holds the proposal. After a failed upload, the thread's next sync repeats it. */
 export async function saveProposalDecision(
 	client: AppClient,
 	threadId: string,
 	proposalId: string,
 	decision: ProposalDecision,
 ): Promise<void> {
-	const hasProposal = ({ proposals = [] }: AssistantMessage): boolean => proposals.some(({ id }) => id === proposalId);
-	// The cache changes first, so that a second decision made during the save includes this one.
-	const messages = client.queryClient.setQueryData<AssistantMessage[]>(
-		getThreadMessagesQuery(client, threadId).queryKey,
-		(cachedMessages) =>
-			cachedMessages?.map((message) =>
-				hasProposal(message) ? { ...message, decisions: { ...message.decisions, [proposalId]: decision } } : message,
-			),
-	);
-	const reply = messages?.find(hasProposal);
-	if (reply) await uploadThreadMessage(client, threadId, reply);
+	const { messages, lock } = client.stores.assistant.history;
+	const findReply = (): AssistantMessage | undefined =>
+		messages.get(threadId)?.find(({ proposals }) => proposals?.some(({ id }) => id === proposalId));
+	const reply = findReply();
+	if (!reply) return;
+	storeThreadMessage(client, threadId, { ...reply, decisions: { ...reply.decisions, [proposalId]: decision } });
+	await lock
+		.runExclusive(async () => {
+			// The reply may have been answered again while the lock was held.
+			const currentReply = findReply();
+			if (currentReply) await uploadThreadMessage(client, threadId, currentReply);
+		})
+		.catch((error) => logger.info("decision upload postponed", { threadId, error }));
 }

@@ -1,14 +1,15 @@
 import { ApiError } from "@tern/protocol/errors";
-import { getThreadMessagesQuery, getThreadsQuery } from "@/src/api/assistant-queries";
 import type { AppClient } from "@/src/client";
 import { getModuleLogger } from "@/src/logger/logger";
+import { sortThreads } from "@/src/stores/assistant-history";
 import type { PendingReply } from "@/src/stores/assistant-stores";
+import { loadThreadMessages, syncThreads } from "@/src/sync/assistant-history";
 import type { AssistantMessage } from "@/src/utils/assistant-cipher";
 import { buildTopicSummary, selectContextTurns } from "@/src/utils/assistant-context";
 import { createId } from "@/src/utils/ids";
 import { fetchSharedAgenda, isAgendaRequested } from "./assistant-agenda";
 import { requestReply } from "./assistant-requests";
-import { readNewReplyAloud, stopReadingAloud } from "./assistant-speech";
+import { announceNewReply, stopReadingAloud } from "./assistant-speech";
 import { createThread, saveThreadMessage, updateThreadSummary } from "./assistant-threads";
 
 const logger = getModuleLogger("assistant");
@@ -19,23 +20,18 @@ async function requestThreadReply(
 	messageId: string,
 	signal: AbortSignal,
 ): Promise<string> {
-	const threads = await client.queryClient.ensureQueryData(getThreadsQuery(client));
-	const messages = await client.queryClient.fetchQuery(getThreadMessagesQuery(client, threadId));
+	const { history, pendingReplies } = client.stores.assistant;
+	const messages = await loadThreadMessages(client, threadId);
 	const turns = selectContextTurns(messages.filter(({ id }) => id !== messageId));
 	const request = {
 		turns,
 		agenda: isAgendaRequested(turns) ? await fetchSharedAgenda(client) : undefined,
 		allowProposals: true,
-		topicSummary: buildTopicSummary(threads, threadId),
+		topicSummary: buildTopicSummary(sortThreads(history.threads.getAll()), threadId),
 	};
-	const { pendingReplies } = client.stores.assistant;
-	return requestReply(
-		client,
-		request,
-		signal,
-		(text) => pendingReplies.update(threadId, { text }),
-		(proposals) => pendingReplies.update(threadId, { proposals }),
-	);
+	return requestReply(client, request, signal, (text) => pendingReplies.update(threadId, { text }), {
+		onProposals: (proposals) => pendingReplies.update(threadId, { proposals }),
+	});
 }
 
 /**
@@ -65,7 +61,7 @@ export async function generateReply(
 				proposals: pendingReplies.get(threadId)?.proposals,
 			};
 			await saveThreadMessage(client, threadId, reply);
-			if (!controller.signal.aborted) readNewReplyAloud(client, threadId, reply);
+			if (!controller.signal.aborted) announceNewReply(client, threadId, reply);
 			updateThreadSummary(client, threadId).catch((error) => logger.info("summary postponed", { threadId, error }));
 		}
 		pendingReplies.delete(threadId);
@@ -82,7 +78,8 @@ export async function generateReply(
 /** Resolves once the question is saved. An unknown `threadId` starts a thread. The reply continues on any screen. */
 export async function askQuestion(client: AppClient, threadId: string, text: string): Promise<void> {
 	const question: AssistantMessage = { id: createId(), role: "user", content: text.trim() };
-	const unsavedReply = client.stores.assistant.pendingReplies.get(threadId);
+	const { history, pendingReplies } = client.stores.assistant;
+	const unsavedReply = pendingReplies.get(threadId);
 	if (unsavedReply?.text) {
 		await saveThreadMessage(client, threadId, {
 			id: unsavedReply.messageId,
@@ -91,8 +88,8 @@ export async function askQuestion(client: AppClient, threadId: string, text: str
 			proposals: unsavedReply.proposals,
 		});
 	}
-	const threads = await client.queryClient.ensureQueryData(getThreadsQuery(client));
-	if (threads.some(({ id }) => id === threadId)) await saveThreadMessage(client, threadId, question);
+	if (!history.hasLoaded.get()) await syncThreads(client, "recent");
+	if (history.threads.get(threadId)) await saveThreadMessage(client, threadId, question);
 	else await createThread(client, threadId, question);
 	void generateReply(client, threadId, { messageId: createId(), text: "" });
 }

@@ -14,13 +14,18 @@ export async function isQuotaExhausted(client: AppClient): Promise<boolean> {
 	return usage !== undefined && usage.usedCount >= usage.dailyLimit && Date.parse(usage.resetAt) > Date.now();
 }
 
+interface ReplyListeners {
+	onProposals?(proposals: Proposal[]): void;
+	onTruncation?(omittedMessageCount: number): void;
+}
+
 /** Stores nothing. Each callback receives everything so far. An abort resolves with the text, which may be empty. */
 export async function requestReply(
 	client: AppClient,
 	request: ReplyRequest,
 	signal: AbortSignal,
 	onText: (text: string) => void,
-	onProposals?: (proposals: Proposal[]) => void,
+	{ onProposals, onTruncation }: ReplyListeners = {},
 ): Promise<string> {
 	const { queryKey } = getUsageQuery(client);
 	let text = "";
@@ -28,6 +33,7 @@ export async function requestReply(
 	try {
 		await streamReplyEvents(client, { languageTag: getDeviceLanguageTag(), ...request }, signal, (event) => {
 			if (event.type === "done") client.queryClient.setQueryData(queryKey, event.usage);
+			if (event.type === "truncation") onTruncation?.(event.omittedMessageCount);
 			if (event.type === "proposal") {
 				proposals = [...proposals, event.proposal];
 				onProposals?.(proposals);

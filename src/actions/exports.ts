@@ -1,5 +1,5 @@
 import { t } from "i18next";
-import { getThreadMessagesQuery, getThreadsQuery } from "@/src/api/assistant-queries";
+import { fetchThreadMessages, fetchThreads } from "@/src/api/assistant-queries";
 import { runTransfer } from "@/src/api/transfers";
 import type { AppClient } from "@/src/client";
 import { listRecentLogLines } from "@/src/logger/logger";
@@ -21,15 +21,14 @@ export async function shareAccountExport(client: AppClient): Promise<void> {
 
 /** The server holds only ciphertext, so the device builds this file. */
 export async function shareAssistantExport(client: AppClient): Promise<void> {
-	const { queryClient, services } = client;
 	const blocks = [`# ${t("settings.export.assistant")}`];
-	for (const thread of await queryClient.fetchQuery(getThreadsQuery(client))) {
+	for (const thread of await fetchThreads(client)) {
 		blocks.push(`## ${thread.topic}`);
-		for (const { role, content } of await queryClient.fetchQuery(getThreadMessagesQuery(client, thread.id))) {
+		for (const { role, content } of await fetchThreadMessages(client, thread.id)) {
 			blocks.push(`**${t(role === "user" ? "people.you" : "assistant.name")}**`, content);
 		}
 	}
-	await services.files.shareTextFile(blocks.join("\n\n"), "tern-juno.md");
+	await client.services.files.shareTextFile(blocks.join("\n\n"), "tern-juno.md");
 }
 
 export function shareDiagnostics({ services, stores }: AppClient): Promise<void> {

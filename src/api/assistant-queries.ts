@@ -10,7 +10,7 @@ import {
 	decryptThread,
 } from "@/src/utils/assistant-cipher";
 
-/** The prefix of every key below. */
+/** The prefix of every query key of Juno. */
 export const ASSISTANT_QUERY_KEY = ["assistant"];
 const MIN_USAGE_REFETCH_INTERVAL_MS = 10_000;
 
@@ -38,31 +38,17 @@ export function fetchAssistantKey(client: AppClient): Promise<AssistantKey> {
 	return client.queryClient.fetchQuery(getAssistantKeyQuery(client));
 }
 
-/** Newest first. Events and reconnection invalidate it. */
-export function getThreadsQuery(client: AppClient): UseQueryOptions<AssistantThread[]> {
-	return {
-		queryKey: [...ASSISTANT_QUERY_KEY, "threads"],
-		staleTime: Number.POSITIVE_INFINITY,
-		async queryFn() {
-			const { encryptionKey } = await fetchAssistantKey(client);
-			const response = await client.api.get<{ threads: EncryptedThread[] }>("/assistant/threads");
-			return Promise.all(response.data.threads.map((thread) => decryptThread(encryptionKey, thread)));
-		},
-	};
+/** The `limit` newest threads, or all of them. */
+export async function fetchThreads(client: AppClient, limit?: number): Promise<AssistantThread[]> {
+	const { encryptionKey } = await fetchAssistantKey(client);
+	const response = await client.api.get<{ threads: EncryptedThread[] }>("/assistant/threads", { params: { limit } });
+	return Promise.all(response.data.threads.map((thread) => decryptThread(encryptionKey, thread)));
 }
 
-export function getThreadMessagesQuery(client: AppClient, threadId: string): UseQueryOptions<AssistantMessage[]> {
-	return {
-		queryKey: [...ASSISTANT_QUERY_KEY, "turns", threadId],
-		staleTime: Number.POSITIVE_INFINITY,
-		async queryFn() {
-			const { encryptionKey } = await fetchAssistantKey(client);
-			const response = await client.api.get<{ messages: EncryptedMessage[] }>(
-				`/assistant/threads/${threadId}/messages`,
-			);
-			return Promise.all(response.data.messages.map((message) => decryptMessage(encryptionKey, threadId, message)));
-		},
-	};
+export async function fetchThreadMessages(client: AppClient, threadId: string): Promise<AssistantMessage[]> {
+	const { encryptionKey } = await fetchAssistantKey(client);
+	const response = await client.api.get<{ messages: EncryptedMessage[] }>(`/assistant/threads/${threadId}/messages`);
+	return Promise.all(response.data.messages.map((message) => decryptMessage(encryptionKey, threadId, message)));
 }
 
 export function getUsageQuery(client: AppClient): UseQueryOptions<AssistantUsage> {

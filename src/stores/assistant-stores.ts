@@ -1,6 +1,8 @@
 import type { ErrorCode } from "@tern/protocol/errors";
 import type { Proposal } from "@tern/protocol/proposals";
 import type { Store } from "tinybase/store";
+import { type AssistantHistory, openAssistantHistory } from "./assistant-history";
+import type { Persister } from "./persister";
 import { createRecordTable, createRecordValue, type RecordTable, type RecordValue } from "./records";
 
 /** The draft key of a question that will start a thread. */
@@ -16,6 +18,7 @@ export interface PendingReply {
 }
 
 export interface AssistantStores {
+	history: AssistantHistory;
 	isSpeakerOn: RecordValue<boolean>;
 	/** Unsent questions by thread or conversation id. */
 	drafts: RecordTable<string>;
@@ -30,10 +33,15 @@ export interface AssistantStores {
 	composerInsertions: RecordTable<string>;
 }
 
-export function createAssistantStores(persistedStore: Store, memoryStore: Store): AssistantStores {
+export async function openAssistantStores(
+	persister: Persister,
+	accountStore: Store,
+	memoryStore: Store,
+): Promise<AssistantStores> {
 	return {
-		isSpeakerOn: createRecordValue(persistedStore, "isAssistantSpeakerOn", false),
-		drafts: createRecordTable(persistedStore, "assistantDrafts"),
+		history: await openAssistantHistory(persister),
+		isSpeakerOn: createRecordValue(accountStore, "isAssistantSpeakerOn", false),
+		drafts: createRecordTable(accountStore, "assistantDrafts"),
 
 		pendingReplies: createRecordTable(memoryStore, "pendingReplies"),
 		replyControllers: new Map(),

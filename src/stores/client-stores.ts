@@ -4,7 +4,7 @@ import type { Presence, User, UserProfile } from "@tern/protocol/users";
 import { createStore } from "tinybase/store";
 import type { SkinTone } from "@/src/utils/skin-tones";
 import { type AppLockStores, createAppLockStores } from "./app-lock-stores";
-import { type AssistantStores, createAssistantStores } from "./assistant-stores";
+import { type AssistantStores, openAssistantStores } from "./assistant-stores";
 import { type CallStores, createCallStores } from "./call-stores";
 import { createMediaRoomStores, type MediaRoomStores } from "./media-room-stores";
 import { type MediaStores, openMediaStores } from "./media-stores";
@@ -92,7 +92,7 @@ export async function openClientStores(persister: Persister, signedInUser?: User
 		clockOffsetMs: createRecordValue(account.store, "clockOffsetMs", 0),
 		appearance: createRecordValue<Appearance>(account.store, "appearance", "system"),
 		appLock: createAppLockStores(account.store),
-		assistant: createAssistantStores(account.store, memoryStore),
+		assistant: await openAssistantStores(persister, account.store, memoryStore),
 		recentEmojiCodes: createRecordValue<string[]>(account.store, "recentEmojiCodes", []),
 		skinTone: createRecordValue<SkinTone>(account.store, "skinTone", "default"),
 		isContactsPromptPending: createRecordValue(account.store, "isContactsPromptPending", false),

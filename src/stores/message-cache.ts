@@ -1,6 +1,5 @@
 import { Mutex } from "async-mutex";
 import { sortBy } from "es-toolkit/array/sortBy";
-import { getModuleLogger } from "@/src/logger/logger";
 import { getEarliestExpiryMs } from "@/src/utils/expiry";
 import type { Unsubscribe } from "@/src/utils/subscriptions";
 import {
@@ -10,10 +9,9 @@ import {
 	selectTrimmedContent,
 	trimShard,
 } from "./message-shard";
-import type { PersistedStore, Persister } from "./persister";
+import type { Persister } from "./persister";
 import type { RecordTable } from "./records";
 
-const logger = getModuleLogger("message-cache");
 const SHARD_PREFIX = "messages/";
 const MAX_SHARD_COUNT = 100;
 
@@ -40,19 +38,6 @@ function summarizeShard({ messages, cursor }: MessageShard): Pick<ShardIndexEntr
 	return { cursor: cursor.get(), nextExpiryMs: Number.isFinite(expiryMs) ? expiryMs : undefined };
 }
 
-async function openShardStore(persister: Persister, conversationId: string): Promise<PersistedStore> {
-	const name = SHARD_PREFIX + conversationId;
-	const options = { selectContent: selectTrimmedContent };
-	try {
-		return await persister.openStore(name, options);
-	} catch (error) {
-		// A shard holds only copies of server rows, so downloading it again loses nothing.
-		logger.error("rebuilding unreadable shard", { conversationId, error });
-		await persister.deleteStore(name);
-		return persister.openStore(name, options);
-	}
-}
-
 export async function openMessageCache(
 	persister: Persister,
 	index: RecordTable<ShardIndexEntry>,
@@ -76,7 +61,10 @@ export async function openMessageCache(
 
 	async function loadShard(conversationId: string): Promise<MessageShard> {
 		if (!index.get(conversationId)) await evictShards();
-		const shard = createMessageShard((await openShardStore(persister, conversationId)).store);
+		const { store } = await persister.openCacheStore(SHARD_PREFIX + conversationId, {
+			selectContent: selectTrimmedContent,
+		});
+		const shard = createMessageShard(store);
 		const updateIndex = (): void => index.update(conversationId, summarizeShard(shard));
 		shard.cursor.subscribe(updateIndex);
 		shard.messages.subscribe(updateIndex);

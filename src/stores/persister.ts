@@ -25,6 +25,8 @@ export interface PersistedStore {
 export interface Persister {
 	/** Rejects, and leaves the stored bytes alone, when they cannot be read. */
 	openStore(name: string, options?: StoreOptions): Promise<PersistedStore>;
+	/** For a store that holds only copies of server data. An unreadable one is logged and starts empty. */
+	openCacheStore(name: string, options?: StoreOptions): Promise<PersistedStore>;
 	deleteStore(name: string): Promise<void>;
 	listStoreNames(): Promise<string[]>;
 	saveAllStores(): Promise<void>;
@@ -92,19 +94,33 @@ function startAutosave(storage: EncryptedStorage, name: string, store: Store, op
 export function createPersister(storage: EncryptedStorage): Persister {
 	const openStores = new Map<string, PersistedStore>();
 	let isClosed = false;
+
+	async function openStore(name: string, options: StoreOptions = {}): Promise<PersistedStore> {
+		const store = await loadStore(storage, name, options);
+		if (isClosed) throw new Error(`Cannot open store "${name}": the persister is closed`);
+		const persistedStore = startAutosave(storage, name, store, options);
+		openStores.set(name, persistedStore);
+		return persistedStore;
+	}
+
+	async function deleteStore(name: string): Promise<void> {
+		await openStores.get(name)?.close();
+		openStores.delete(name);
+		if (!isClosed) await storage.deleteText(name);
+	}
+
 	return {
-		async openStore(name, options = {}) {
-			const store = await loadStore(storage, name, options);
-			if (isClosed) throw new Error(`Cannot open store "${name}": the persister is closed`);
-			const persistedStore = startAutosave(storage, name, store, options);
-			openStores.set(name, persistedStore);
-			return persistedStore;
+		openStore,
+		async openCacheStore(name, options) {
+			try {
+				return await openStore(name, options);
+			} catch (error) {
+				logger.error("rebuilding unreadable store", { name, error });
+				await deleteStore(name);
+				return openStore(name, options);
+			}
 		},
-		async deleteStore(name) {
-			await openStores.get(name)?.close();
-			openStores.delete(name);
-			if (!isClosed) await storage.deleteText(name);
-		},
+		deleteStore,
 		listStoreNames: storage.listNames,
 		async saveAllStores() {
 			await Promise.all([...openStores.values()].map((store) => store.save()));

@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import SquarePen from "lucide-react-native/icons/square-pen";
 import type { ReactNode } from "react";
@@ -13,13 +12,12 @@ import { AssistantGradient } from "@/components/ui/brand-gradient";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { HeaderRow } from "@/components/ui/screen-header";
-import { useClient } from "@/contexts/session-context";
-import { getThreadsQuery } from "@/src/api/assistant-queries";
+import { useThreads } from "@/hooks/useAssistantHistory";
 import { createId } from "@/src/utils/ids";
 
 export default function JunoRoute(): ReactNode {
 	const { t } = useTranslation();
-	const threadsQuery = useQuery(getThreadsQuery(useClient()));
+	const threadsQuery = useThreads("recent");
 	return (
 		<Screen>
 			<AssistantGradient height={420} />

@@ -1,24 +1,24 @@
 import { FlashList } from "@shopify/flash-list";
-import { useQuery } from "@tanstack/react-query";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DecryptedContent } from "@/components/assistant/decrypted-content";
 import { ThreadRow } from "@/components/assistant/thread-row";
+import { ConnectionBanner } from "@/components/connection-banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { useClient } from "@/contexts/session-context";
-import { getThreadsQuery } from "@/src/api/assistant-queries";
+import { useThreads } from "@/hooks/useAssistantHistory";
 
 export default function JunoTopicsRoute(): ReactNode {
 	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();
-	const threadsQuery = useQuery(getThreadsQuery(useClient()));
+	const threadsQuery = useThreads("all");
 	return (
 		<Screen>
 			<ScreenHeader title={t("assistant.topics.title")} />
+			<ConnectionBanner message={t("assistant.offline")} />
 			<DecryptedContent query={threadsQuery}>
 				{(threads) => (
 					<FlashList

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { navigateBack } from "@/components/ui/back-button";
+import { FormExitGuard } from "@/components/ui/exit-guard";
 import { FormField } from "@/components/ui/form-field";
 import { FormScreen } from "@/components/ui/form-screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
@@ -18,7 +18,7 @@ export default function JunoUnlockRoute(): ReactNode {
 	const form = useValidatedForm({
 		schema: unlockSchema,
 		defaultValues: { recoveryCode: "" },
-		onSubmit: ({ recoveryCode: encodedKey }) => restoreAssistantKey(client, encodedKey).then(navigateBack),
+		onSubmit: ({ recoveryCode: encodedKey }) => restoreAssistantKey(client, encodedKey),
 	});
 	return (
 		<FormScreen
@@ -39,6 +39,7 @@ export default function JunoUnlockRoute(): ReactNode {
 				autoComplete="off"
 				autoCorrect={false}
 			/>
+			<FormExitGuard control={form.control} />
 		</FormScreen>
 	);
 }

@@ -31,13 +31,14 @@ export async function streamReply(
 	const model = requireAdapter(context, "languageModel");
 	const user = await requireConsent(context, userId);
 	await context.rateLimiter.consumePoints("assistantRepliesPerUser", userId);
-	const prompt = buildReplyPrompt(request, user, clock.now(), model.contextTokens);
+	const { omittedMessageCount, ...prompt } = buildReplyPrompt(request, user, clock.now(), model.contextTokens);
 	const reservation = await reserveReply(context, user);
 
 	let hasContent = false;
 	let failure: ApiError | undefined;
 	try {
 		for await (const event of model.streamReply(prompt, signal)) {
+			if (!hasContent && omittedMessageCount > 0) sendEvent({ type: "truncation", omittedMessageCount });
 			sendEvent(event);
 			hasContent = true;
 		}

@@ -27,7 +27,8 @@ export async function requireOwnThread(database: Database, userId: string, threa
 	if (!row) throw new ApiError("not_found", `no thread with id=${threadId}`);
 }
 
-export function listThreads(database: Database, userId: string): Promise<EncryptedThread[]> {
+/** The `limit` newest threads, or all of them. */
+export function listThreads(database: Database, userId: string, limit?: number): Promise<EncryptedThread[]> {
 	return queryRows(
 		database,
 		`SELECT
@@ -40,8 +41,8 @@ export function listThreads(database: Database, userId: string): Promise<Encrypt
 			SELECT id, role, ciphertext FROM assistant_messages WHERE thread_id = threads.id ORDER BY sequence DESC LIMIT 1
 		) last_message
 		WHERE user_id = $1
-		ORDER BY updated_at DESC`,
-		[userId],
+		ORDER BY updated_at DESC LIMIT $2`,
+		[userId, limit],
 	);
 }
 

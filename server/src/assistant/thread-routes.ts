@@ -1,6 +1,7 @@
 import {
 	assistantKeySchema,
 	createThreadSchema,
+	listThreadsSchema,
 	saveAssistantMessageSchema,
 	updateThreadSchema,
 } from "@tern/protocol/assistant";
@@ -47,7 +48,8 @@ export function createThreadRoutes(context: ServerContext): Router {
 	});
 
 	router.get("/assistant/threads", async (request, response) => {
-		response.json({ threads: await listThreads(database, request.userId) });
+		const { limit } = listThreadsSchema.parse(request.query);
+		response.json({ threads: await listThreads(database, request.userId, limit) });
 	});
 
 	router.post("/assistant/threads", async (request, response) => {

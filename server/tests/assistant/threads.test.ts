@@ -20,6 +20,13 @@ async function createUserWithThread() {
 }
 
 describe("threads", () => {
+	it("lists only the newest up to limit", async () => {
+		const { user } = await createUserWithThread();
+		const newerInput = createThreadInput();
+		await user.api.post("/assistant/threads", newerInput);
+		expect((await user.api.get("/assistant/threads?limit=1")).body.threads).toMatchObject([{ id: newerInput.id }]);
+	});
+
 	it("replaces a message that is saved again", async () => {
 		const { user, input, path } = await createUserWithThread();
 		await user.api.post(`${path}/messages`, { ...input.firstMessage, ciphertext: "CCCC" });

@@ -1,29 +1,43 @@
 import { dumpDatabase } from "@/server/tests/support/database-dump";
+import { updateAccount } from "@/src/actions/account";
+import { saveProposalDecision } from "@/src/actions/assistant-proposals";
 import { resetAssistantKey, restoreAssistantKey } from "@/src/actions/assistant-recovery";
 import { askQuestion, generateReply, stopReply } from "@/src/actions/assistant-replies";
 import { requestReply } from "@/src/actions/assistant-requests";
-import { deleteThread } from "@/src/actions/assistant-threads";
+import { readAloud } from "@/src/actions/assistant-speech";
+import { createThread, deleteThread, saveThreadMessage } from "@/src/actions/assistant-threads";
 import { signIn } from "@/src/actions/auth";
 import { signOut } from "@/src/actions/session";
-import { fetchAssistantKey, getThreadMessagesQuery, getThreadsQuery } from "@/src/api/assistant-queries";
+import { fetchAssistantKey, fetchThreadMessages, fetchThreads } from "@/src/api/assistant-queries";
+import { loadThreadMessages, syncThreads } from "@/src/sync/assistant-history";
 import { generateEncodedKey } from "@/src/utils/cipher";
 import { createId } from "@/src/utils/ids";
 import { formatRecoveryCode, recoveryCodeSchema } from "@/src/utils/recovery-code";
 import { createConsentingDevice, enqueueModelResponse, findPrompt } from "../support/assistant";
 import { registerCleanup } from "../support/cleanup";
-import { attachClient, createSecondDevice, PASSWORD } from "../support/test-client";
+import { attachClient, createSecondDevice, PASSWORD, relaunchApp } from "../support/test-client";
 import { setUpServer } from "../support/test-server";
 import { waitUntil } from "../support/wait-until";
 
 const server = setUpServer();
 
 function listThreads({ client }) {
-	return client.queryClient.fetchQuery(getThreadsQuery(client));
+	return fetchThreads(client);
 }
 
-/** Reads from the server, past the cache. */
+/** Reads from the server, past the device's copy. */
 async function listSavedTexts({ client }, threadId) {
-	return (await getThreadMessagesQuery(client, threadId).queryFn()).map(({ content }) => content);
+	return (await fetchThreadMessages(client, threadId)).map(({ content }) => content);
+}
+
+function getHistory({ client }) {
+	return client.stores.assistant.history;
+}
+
+function listStoredTexts(device, threadId) {
+	return getHistory(device)
+		.messages.get(threadId)
+		?.map(({ content }) => content);
 }
 
 /** Resolves to the new thread's id, once the reply and the summary are saved. */
@@ -107,6 +121,81 @@ describe("a second phone", () => {
 	});
 });
 
+describe("the device's copy", () => {
+	/** Resolves to the thread's id. The model is not asked. */
+	async function saveQuestion({ client }, content) {
+		const threadId = createId();
+		await createThread(client, threadId, { id: createId(), role: "user", content });
+		return threadId;
+	}
+
+	async function relaunchOffline(device) {
+		await device.client.stores.persister.saveAllStores();
+		device.setOnline(false);
+		await relaunchApp(device);
+	}
+
+	async function createUnlockedDevice(firstDevice) {
+		const device = await createSecondDevice(server, firstDevice);
+		await restoreAssistantKey(device.client, (await fetchAssistantKey(firstDevice.client)).encodedKey);
+		await syncThreads(device.client, "recent");
+		return device;
+	}
+
+	it("keeps the 20 newest topics across a launch", async () => {
+		const device = await createConsentingDevice(server);
+		const threadIds = [];
+		for (let count = 0; count < 21; count += 1) threadIds.push(await saveQuestion(device, "Hello"));
+		await relaunchOffline(device);
+		expect(threadIds.filter((id) => !getHistory(device).threads.get(id))).toEqual([threadIds[0]]);
+	});
+
+	it("keeps only the end of a long topic across a launch", async () => {
+		const device = await createConsentingDevice(server);
+		const threadId = await saveQuestion(device, "1".repeat(15_000));
+		for (const digit of "23")
+			await saveThreadMessage(device.client, threadId, { id: createId(), role: "user", content: digit.repeat(15_000) });
+		await relaunchOffline(device);
+		expect(listStoredTexts(device, threadId).map((text) => text[0])).toEqual(["2", "3"]);
+	});
+
+	it("gains a topic from another phone without opening it", async () => {
+		const phone = await createConsentingDevice(server);
+		const tablet = await createUnlockedDevice(phone);
+		const threadId = await completeExchange(phone, "I keep bees");
+		await waitUntil(() => expect(listStoredTexts(tablet, threadId)).toEqual(["I keep bees", "Noted"]));
+	});
+
+	it("loses a topic that another phone deleted while it was offline", async () => {
+		const phone = await createConsentingDevice(server);
+		const tablet = await createUnlockedDevice(phone);
+		const threadId = await saveQuestion(tablet, "I keep bees");
+		await relaunchOffline(tablet);
+		await deleteThread(phone.client, threadId);
+		tablet.setOnline(true);
+		await waitUntil(() => expect(listStoredTexts(tablet, threadId)).toBeUndefined());
+	});
+
+	it("is erased when another phone starts over", async () => {
+		const phone = await createConsentingDevice(server);
+		const threadId = await completeExchange(phone, "I keep bees");
+		await resetAssistantKey((await createSecondDevice(server, phone)).client);
+		await waitUntil(() => expect(listStoredTexts(phone, threadId)).toBeUndefined());
+	});
+
+	it("uploads a decision that was made offline", async () => {
+		const device = await createConsentingDevice(server);
+		const threadId = await saveQuestion(device, "We're out of milk");
+		const proposals = [{ id: "milk", kind: "task", title: "Buy milk", deadline: null }];
+		await saveThreadMessage(device.client, threadId, { id: createId(), role: "assistant", content: "Here", proposals });
+		device.setOnline(false);
+		await saveProposalDecision(device.client, threadId, "milk", { type: "dismissed" });
+		device.setOnline(true);
+		await loadThreadMessages(device.client, threadId);
+		expect((await fetchThreadMessages(device.client, threadId))[1].decisions).toEqual({ milk: { type: "dismissed" } });
+	});
+});
+
 describe("memory", () => {
 	it("carries another topic's summary", async () => {
 		const device = await createConsentingDevice(server);
@@ -120,6 +209,17 @@ describe("memory", () => {
 		await deleteThread(device.client, await completeExchange(device, "I keep bees"));
 		await completeExchange(device, "Name a hobby");
 		expect(await findPrompt(server, "Name a hobby")).not.toContain("I keep bees");
+	});
+});
+
+describe("speech", () => {
+	it("is in the language chosen in Settings", async () => {
+		const { client, services } = await createConsentingDevice(server);
+		const speakText = jest.spyOn(services.speechSynthesis, "speakText").mockResolvedValue();
+		registerCleanup(() => updateAccount(client, { languagePreference: "system" }));
+		await updateAccount(client, { languagePreference: "es" });
+		await readAloud(client, { id: createId(), role: "assistant", content: "Hola" });
+		expect(speakText).toHaveBeenCalledWith("Hola", "es");
 	});
 });
 

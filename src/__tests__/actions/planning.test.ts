@@ -4,7 +4,7 @@ import { addActionItems, createMessageReminder } from "@/src/actions/linked-task
 import { createMeeting } from "@/src/actions/meetings";
 import { scheduleMessage } from "@/src/actions/scheduled-messages";
 import { createTask, listTasks } from "@/src/actions/tasks";
-import { getThreadMessagesQuery } from "@/src/api/assistant-queries";
+import { fetchThreadMessages } from "@/src/api/assistant-queries";
 import { getScheduledMessagesQuery } from "@/src/api/planning-queries";
 import { createId } from "@/src/utils/ids";
 import { convertToLocalDateTime } from "@/src/utils/local-date-time";
@@ -18,7 +18,7 @@ const server = setUpServer();
 /** Resolves to the reply as the server stores it. */
 async function askInNewThread({ client }, question) {
 	const threadId = createId();
-	const listMessages = () => getThreadMessagesQuery(client, threadId).queryFn();
+	const listMessages = () => fetchThreadMessages(client, threadId);
 	await askQuestion(client, threadId, question);
 	await waitUntil(async () => expect(await listMessages()).toHaveLength(2));
 	return (await listMessages())[1];

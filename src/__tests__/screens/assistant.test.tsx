@@ -1,10 +1,18 @@
 import { screen } from "@testing-library/react-native";
 import { updateAccount } from "@/src/actions/account";
+import { askQuestion } from "@/src/actions/assistant-replies";
 import { createId } from "@/src/utils/ids";
 import { createConsentingDevice, enqueueModelResponse, findPrompt } from "../support/assistant";
 import { fillField, pressButton, renderApp } from "../support/render-app";
-import { createDirectChat, createSignedInDevice, sendTexts, waitForCachedBodies } from "../support/test-client";
+import {
+	createDirectChat,
+	createSignedInDevice,
+	relaunchApp,
+	sendTexts,
+	waitForCachedBodies,
+} from "../support/test-client";
 import { setUpServer } from "../support/test-server";
+import { waitUntil } from "../support/wait-until";
 
 const server = setUpServer({ MODEL_STALL_TIMEOUT_MS: "3000" });
 
@@ -30,6 +38,19 @@ describe("a Juno topic", () => {
 		await pressButton("Not now");
 		expect(await screen.findByDisplayValue("Hello")).toBeOnTheScreen();
 		expect((await device.client.api.get("/assistant/threads")).data).toEqual({ threads: [] });
+	});
+
+	it("can be read after an offline launch", async () => {
+		const device = await createConsentingDevice(server);
+		const threadId = createId();
+		await enqueueModelResponse(server, { text: "Bring a coat" });
+		await askQuestion(device.client, threadId, "Is it going to rain?");
+		await waitUntil(() => expect(device.client.stores.assistant.history.messages.get(threadId)).toHaveLength(2));
+		await device.client.stores.persister.saveAllStores();
+		device.setOnline(false);
+		await relaunchApp(device);
+		await renderApp(device, `/juno/${threadId}`);
+		expect(await screen.findByText("Bring a coat")).toBeOnTheScreen();
 	});
 
 	it("offers Open Settings when the microphone is denied", async () => {

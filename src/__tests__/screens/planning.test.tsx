@@ -47,6 +47,18 @@ describe("a disappearing message", () => {
 	});
 });
 
+describe("Catch me up", () => {
+	it("says when the model read only some of the unread messages", async () => {
+		const { ana, ben, conversationId } = await createDirectChat(server);
+		await updateAccount(ana.client, { assistantConsent: true });
+		await sendTexts(ben, conversationId, Array(3).fill("語".repeat(2_000)));
+		await waitUntil(() => expect(ana.client.stores.conversations.get(conversationId).unreadCount).toBe(3));
+		await renderApp(ana, `/chat/${conversationId}`);
+		await pressButton("Catch me up");
+		expect(await screen.findByText(/^Juno read only the last 2 messages/)).toBeOnTheScreen();
+	});
+});
+
 describe("a translation", () => {
 	it("goes when its message is deleted", async () => {
 		const { ben, message } = await renderChat();

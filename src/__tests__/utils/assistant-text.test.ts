@@ -1,7 +1,7 @@
 import { deriveTopic } from "@/src/utils/assistant-context";
 import { convertMarkdownToText } from "@/src/utils/markdown-text";
 import { recoveryCodeSchema } from "@/src/utils/recovery-code";
-import { selectSharedMessages } from "@/src/utils/shared-messages";
+import { selectSharedMessages, selectUnreadMessages } from "@/src/utils/shared-messages";
 
 function createMessages(bodies) {
 	return bodies.map((body, index) => ({ sequence: index + 1, kind: "text", body, deleted: body === null }));
@@ -38,6 +38,18 @@ describe("deriveTopic", () => {
 		expect(deriveTopic("Plan Saturday at the lighthouse.\nFerries leave at 8:15.")).toBe(
 			"Plan Saturday at the lighthouse.…",
 		);
+	});
+});
+
+describe("selectUnreadMessages", () => {
+	it.each([
+		["200 unread messages after a read one", 201, 2, false, false],
+		["201 unread messages", 202, 2, true, true],
+		["a whole chat of unread messages", 50, 1, true, false],
+		["unread messages that continue before the loaded ones", 50, 1, false, true],
+	])("reports whether it omits any of %s", (_name, loadedCount, firstUnreadSequence, hasWholeHistory, expected) => {
+		const messages = createMessages(Array(loadedCount).fill("Hi"));
+		expect(selectUnreadMessages(messages, firstUnreadSequence, hasWholeHistory).isPartial).toBe(expected);
 	});
 });
 
