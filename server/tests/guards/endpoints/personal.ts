@@ -45,7 +45,7 @@ export const PERSONAL_ENDPOINTS = {
 	"GET /assistant/usage": { access: SIGNED_IN },
 	"POST /assistant/key": { access: SIGNED_IN, input: { fingerprint: KEY_FINGERPRINT } },
 	"PUT /assistant/key": { access: SIGNED_IN, input: { fingerprint: KEY_FINGERPRINT } },
-	"GET /assistant/threads": { access: LISTED_FOR_OWNER, fixture: createThread },
+	"GET /assistant/threads": { access: LISTED_FOR_OWNER, fixture: createThread, input: { limit: 20 } },
 	// A client chooses the id of a thread or task, so creating one must not take over another user's.
 	"POST /assistant/threads": {
 		access: PRIVATE,
