@@ -33,32 +33,34 @@ const PROCESSORS: Record<MediaKind, (inputPath: string, outputDirectory: string)
 	file: processDocument,
 };
 
-/**
- * Validates, converts and stores the local file at `filePath`, which it leaves in place.
- * The media is deleted after `UNUSED_UPLOAD_SECONDS` unless a row references it by then.
- */
-export function storeMediaFile(context: ServerContext, filePath: string, newMedia: NewMedia): Promise<Media> {
-	const { database, clock, adapters } = context;
-	const { id = randomUUID(), ownerId, kind, fileName, waveform } = newMedia;
+/** Stores `file` as it is. The media is deleted after `UNUSED_UPLOAD_SECONDS` unless a row references it by then. */
+export async function storeProcessedFile(
+	{ database, clock, adapters }: ServerContext,
+	file: ProcessedFile,
+	{ id = randomUUID(), ownerId, kind, fileName, waveform }: NewMedia,
+): Promise<Media> {
+	const media: Media = {
+		id,
+		ownerId,
+		kind,
+		mime: file.mime,
+		bytes: (await stat(file.path)).size,
+		fileName: file.extension ? `${parse(fileName).name}.${file.extension}` : fileName,
+		width: file.width ?? null,
+		height: file.height ?? null,
+		durationMs: file.durationMs ?? null,
+		waveform: waveform ?? null,
+	};
+	await insertDeletionCheck(database, id, addSeconds(clock.now(), UNUSED_UPLOAD_SECONDS));
+	await adapters.mediaStorage.writeObject(getStorageKey(id, "original"), file.path);
+	if (file.thumbnailPath) await adapters.mediaStorage.writeObject(getStorageKey(id, "thumbnail"), file.thumbnailPath);
+	await insertMedia(database, media, clock.now());
+	return media;
+}
 
-	return runInTemporaryDirectory(async (directory) => {
-		const file = await PROCESSORS[kind](filePath, directory);
-		const media: Media = {
-			id,
-			ownerId,
-			kind,
-			mime: file.mime,
-			bytes: (await stat(file.path)).size,
-			fileName: file.extension ? `${parse(fileName).name}.${file.extension}` : fileName,
-			width: file.width ?? null,
-			height: file.height ?? null,
-			durationMs: file.durationMs ?? null,
-			waveform: waveform ?? null,
-		};
-		await insertDeletionCheck(database, id, addSeconds(clock.now(), UNUSED_UPLOAD_SECONDS));
-		await adapters.mediaStorage.writeObject(getStorageKey(id, "original"), file.path);
-		if (file.thumbnailPath) await adapters.mediaStorage.writeObject(getStorageKey(id, "thumbnail"), file.thumbnailPath);
-		await insertMedia(database, media, clock.now());
-		return media;
-	});
+/** Validates, converts and stores the local file at `filePath`, which it leaves in place. */
+export function storeMediaFile(context: ServerContext, filePath: string, newMedia: NewMedia): Promise<Media> {
+	return runInTemporaryDirectory(async (directory) =>
+		storeProcessedFile(context, await PROCESSORS[newMedia.kind](filePath, directory), newMedia),
+	);
 }

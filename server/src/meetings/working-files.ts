@@ -42,6 +42,10 @@ export function getSpeechKey(meetingId: string, line: LineReference): string {
 	return `${getSpeechPrefix(meetingId, line)}/audio`;
 }
 
+export function getSegmentFileName(segmentId: number): string {
+	return `segment-${segmentId}.mp4`;
+}
+
 /** Returns the path of the copy in `directory`. */
 export async function downloadSegment(
 	{ adapters }: ServerContext,
@@ -49,7 +53,7 @@ export async function downloadSegment(
 	segmentId: number,
 	directory: string,
 ): Promise<string> {
-	const path = join(directory, `segment-${segmentId}.mp4`);
+	const path = join(directory, getSegmentFileName(segmentId));
 	await pipeline(await adapters.mediaStorage.readObject(getSegmentKey(meetingId, segmentId)), createWriteStream(path));
 	return path;
 }

@@ -39,17 +39,22 @@ async function convertToMp4(inputPath: string, outputPath: string): Promise<void
 	]);
 }
 
+/** Measures an MP4 that phones can already play, and writes its thumbnail to `outputDirectory`. */
+export async function describeMp4(path: string, outputDirectory: string): Promise<ProcessedFile> {
+	const framePath = join(outputDirectory, "frame.png");
+	// ffmpeg rotates the frame, so its dimensions are the displayed ones.
+	await runOnUpload("ffmpeg", "video", path, [["-frames:v", "1", "-vf", "scale=iw*sar:ih", framePath]]);
+	const { width, height } = await sharp(framePath).metadata();
+	const durationMs = Math.round(Number((await probeVideo(path)).format.duration) * 1000);
+	const thumbnailPath = await createThumbnail(framePath, outputDirectory);
+	return { path, mime: "video/mp4", extension: "mp4", thumbnailPath, width, height, durationMs };
+}
+
 export async function processVideo(inputPath: string, outputDirectory: string): Promise<ProcessedFile> {
 	const path = join(outputDirectory, "video.mp4");
-	const framePath = join(outputDirectory, "frame.png");
 	try {
 		await convertToMp4(inputPath, path);
-		// ffmpeg rotates the frame, so its dimensions are the displayed ones.
-		await runOnUpload("ffmpeg", "video", path, [["-frames:v", "1", "-vf", "scale=iw*sar:ih", framePath]]);
-		const { width, height } = await sharp(framePath).metadata();
-		const durationMs = Math.round(Number((await probeVideo(path)).format.duration) * 1000);
-		const thumbnailPath = await createThumbnail(framePath, outputDirectory);
-		return { path, mime: "video/mp4", extension: "mp4", thumbnailPath, width, height, durationMs };
+		return await describeMp4(path, outputDirectory);
 	} catch (error) {
 		throw error instanceof ApiError
 			? error

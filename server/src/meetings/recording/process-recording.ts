@@ -1,18 +1,14 @@
-import { writeFile } from "node:fs/promises";
-import { basename, join } from "node:path";
-import { mapAsync } from "es-toolkit";
 import type { ServerContext } from "../../context";
 import { runInTemporaryDirectory } from "../../core/temporary-directory";
-import { storeMediaFile } from "../../media/store-media";
+import { describeMp4 } from "../../media/processing/video";
+import { storeProcessedFile } from "../../media/store-media";
 import { broadcastMeetingUpdate } from "../notifications";
 import { COMPOSITION_QUEUE, enqueueProcessing, type Processor, SUMMARY_QUEUE } from "../processing-queues";
 import { findMeetingRow, type MeetingRow } from "../queries";
-import { deleteSegmentFiles, deleteWorkingFiles, downloadSegment } from "../working-files";
+import { deleteSegmentFiles, deleteWorkingFiles } from "../working-files";
 import { composeSegment } from "./compose-segment";
-import { formatSeconds, runFfmpeg } from "./ffmpeg";
+import { downloadSegments, joinSegments } from "./join-segments";
 import { deleteSegments, listClosedSegments, markRecordingFailed, type Segment, saveRecording } from "./queries";
-
-const DOWNLOAD_CONCURRENCY = 4;
 
 /** Composes in order, including segments that close meanwhile. Returns all composed segments. */
 async function composeSegments(context: ServerContext, meeting: MeetingRow): Promise<Segment[]> {
@@ -24,21 +20,30 @@ async function composeSegments(context: ServerContext, meeting: MeetingRow): Pro
 	return composeSegments(context, meeting);
 }
 
-/** Joins the segments into the meeting's one MP4, without encoding. */
-async function joinSegments(context: ServerContext, meeting: MeetingRow, segments: Segment[]): Promise<void> {
-	const media = await runInTemporaryDirectory(async (directory) => {
-		async function createListEntry({ id, durationMs }: Segment): Promise<string> {
-			const path = await downloadSegment(context, meeting.id, id, directory);
-			return `file ${basename(path)}\nduration ${formatSeconds(durationMs ?? 0)}\n`;
-		}
-		const listPath = join(directory, "segments.txt");
-		const outputPath = join(directory, "recording.mp4");
-		await writeFile(listPath, await mapAsync(segments, createListEntry, { concurrency: DOWNLOAD_CONCURRENCY }));
-		await runFfmpeg([["-f", "concat", "-auto_convert", "0", "-i", listPath, "-c", "copy", outputPath]]);
-		return storeMediaFile(context, outputPath, { ownerId: meeting.hostId, kind: "video", fileName: "recording.mp4" });
+/** Composes the remaining segments, and joins all of them into the meeting's one MP4. */
+function createRecording(context: ServerContext, meeting: MeetingRow): Promise<void> {
+	const { database } = context;
+	return runInTemporaryDirectory(async (directory) => {
+		// A long meeting's earlier segments download while its last ones are composed.
+		const earlierSegments = (await listClosedSegments(database, meeting.id)).filter(({ durationMs }) => durationMs);
+		const tasks = [
+			composeSegments(context, meeting),
+			downloadSegments(context, meeting.id, earlierSegments, directory),
+		] as const;
+		// After a failure, the other task must not outlive the job's lock or `directory`.
+		await Promise.allSettled(tasks);
+		const [segments] = await Promise.all(tasks);
+		await downloadSegments(context, meeting.id, segments.slice(earlierSegments.length), directory);
+
+		const file = await describeMp4(await joinSegments(segments, directory), directory);
+		const media = await storeProcessedFile(context, file, {
+			ownerId: meeting.hostId,
+			kind: "video",
+			fileName: "recording.mp4",
+		});
+		await saveRecording(database, meeting.id, media.id, Math.max(...segments.map(({ id }) => id)));
+		await broadcastMeetingUpdate(context, meeting.id);
 	});
-	await saveRecording(context.database, meeting.id, media.id, Math.max(...segments.map(({ id }) => id)));
-	await broadcastMeetingUpdate(context, meeting.id);
 }
 
 async function processRecording(context: ServerContext, meetingId: string): Promise<void> {
@@ -46,9 +51,8 @@ async function processRecording(context: ServerContext, meetingId: string): Prom
 	if (!meeting) return deleteWorkingFiles(context, meetingId);
 	if (meeting.recordingState === "failed") return enqueueProcessing(context, SUMMARY_QUEUE, { meetingId });
 
-	const segments = await composeSegments(context, meeting);
-	if (meeting.recordingState === "processing" && !meeting.recordingStartedAt)
-		await joinSegments(context, meeting, segments);
+	if (meeting.recordingState === "processing" && !meeting.recordingStartedAt) await createRecording(context, meeting);
+	else await composeSegments(context, meeting);
 	// Until the meeting ends, the host may record more, which is joined to the same segments.
 	if (meeting.state === "ended") {
 		await deleteSegmentFiles(context, meetingId);

@@ -101,7 +101,10 @@ export async function saveRecording(
 ): Promise<void> {
 	await database.query(
 		`UPDATE meetings SET recording_media_id = $2, recording_state = CASE
-			WHEN EXISTS (SELECT FROM meeting_segments WHERE meeting_id = $1 AND id > $3) THEN 'processing' ELSE 'ready'
+			-- The subquery misses the segment of a recording that starts while this statement waits for the row.
+			WHEN recording_started_at IS NOT NULL THEN 'processing'
+			WHEN EXISTS (SELECT FROM meeting_segments WHERE meeting_id = $1 AND id > $3) THEN 'processing'
+			ELSE 'ready'
 		END
 		WHERE id = $1`,
 		[meetingId, mediaId, lastSegmentId],
