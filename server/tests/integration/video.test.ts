@@ -60,6 +60,11 @@ test("a WebM video becomes H.264 with AAC", async () => {
 	expect(codecs).toEqual(["h264", "aac"]);
 });
 
+test("H.264 with a pixel format that phones cannot decode is converted", async () => {
+	const { body } = await uploadFile(server, ana, "video", createClip("yuv444.mp4", `${PICTURE} -pix_fmt yuv444p`));
+	expect(probeClip(await downloadBytes(server, ana, `/media/${body.id}`))).toContain("pix_fmt=yuv420p");
+});
+
 const indexFirstClip = createClip("index-first.mp4", `${PICTURE} -movflags +faststart`);
 createClip("segment.ts", PICTURE);
 

@@ -5,35 +5,38 @@ import { createThumbnail } from "./image";
 import { createUnreadableMediaError, type ProcessedFile } from "./processed-file";
 import { runOnUpload } from "./run-on-upload";
 
-/** Codecs that phones play are copied. Any other is converted to H.264. */
-const VIDEO_COPY_OPTIONS: Record<string, string[]> = {
-	h264: ["-c:v", "copy"],
-	hevc: ["-c:v", "copy", "-tag:v", "hvc1"],
-};
+/** The codecs and pixel formats that phones play, which are copied. Any other is converted to H.264. */
+const COPIED_FORMATS = [
+	{ codec: "h264", pixelFormats: ["yuv420p", "yuvj420p"], options: ["-c:v", "copy"] },
+	{ codec: "hevc", pixelFormats: ["yuv420p", "yuvj420p", "yuv420p10le"], options: ["-c:v", "copy", "-tag:v", "hvc1"] },
+];
 const H264_OPTIONS = [
 	["-c:v", "libx264", "-preset", "veryfast", "-pix_fmt", "yuv420p"],
 	["-vf", "scale=trunc(iw/2)*2:trunc(ih/2)*2"],
 ].flat();
 
 interface ProbeResult {
-	streams: { codec_type: string; codec_name?: string }[];
+	streams: { codec_type: string; codec_name?: string; pix_fmt?: string }[];
 	format: { duration: string };
 }
 
 async function probeVideo(path: string): Promise<ProbeResult> {
-	const options = [["-of", "json", "-show_entries", "stream=codec_type,codec_name:format=duration"]];
+	const options = [["-of", "json", "-show_entries", "stream=codec_type,codec_name,pix_fmt:format=duration"]];
 	return JSON.parse(await runOnUpload("ffprobe", "video", path, options));
 }
 
 /** Keeps one video and one audio track. Tags and data tracks, which hold the location, are dropped. */
 async function convertToMp4(inputPath: string, outputPath: string): Promise<void> {
 	const { streams } = await probeVideo(inputPath);
-	const videoCodec = streams.find((stream) => stream.codec_type === "video")?.codec_name;
+	const video = streams.find((stream) => stream.codec_type === "video");
 	const audioCodec = streams.find((stream) => stream.codec_type === "audio")?.codec_name;
-	if (!videoCodec) throw createUnreadableMediaError("has no video track");
+	if (!video?.codec_name) throw createUnreadableMediaError("has no video track");
+	const copiedFormat = COPIED_FORMATS.find(
+		({ codec, pixelFormats }) => codec === video.codec_name && pixelFormats.includes(video.pix_fmt ?? ""),
+	);
 	await runOnUpload("ffmpeg", "video", inputPath, [
 		["-xerror", "-map", "0:v:0", "-map", "0:a:0?", "-map_metadata", "-1", "-map_chapters", "-1"],
-		VIDEO_COPY_OPTIONS[videoCodec] ?? H264_OPTIONS,
+		copiedFormat?.options ?? H264_OPTIONS,
 		["-c:a", audioCodec === "aac" ? "copy" : "aac"],
 		["-movflags", "+faststart", outputPath],
 	]);
