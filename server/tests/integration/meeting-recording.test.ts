@@ -1,11 +1,15 @@
 import { execFileSync } from "node:child_process";
+import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
+import { readdir, readFile, truncate } from "node:fs/promises";
 import { join } from "node:path";
 import { expect, it, vi } from "vitest";
 import { encodeFrames, writeTrackFile } from "../../../dev/server/fakes/fake-track-files";
+import { runInTemporaryDirectory } from "../../src/core/temporary-directory";
 import { getStorageKey } from "../../src/media/storage/keys";
 import { resumeProcessing } from "../../src/meetings/jobs";
 import { COMPOSITION_QUEUE, runProcessingJob } from "../../src/meetings/processing-queues";
+import { convertTracks } from "../../src/meetings/recording/convert-tracks";
 import { recordingProcessor } from "../../src/meetings/recording/process-recording";
 import { summaryProcessor } from "../../src/meetings/summary/process-summary";
 import { getRoomDirectory } from "../../src/meetings/working-files";
@@ -44,9 +48,13 @@ async function endAndProcess(fixture) {
 	return runJobs(fixture);
 }
 
+function getRecordingPath({ recordingMediaId }) {
+	return join(context.config.MEDIA_DIRECTORY, getStorageKey(recordingMediaId, "original"));
+}
+
 /** "red", "blue" or "background", at mid-height and `x` pixels from the left. */
-function getColorAt({ recordingMediaId }, seconds, x = 640) {
-	const path = join(context.config.MEDIA_DIRECTORY, getStorageKey(recordingMediaId, "original"));
+function getColorAt(meeting, seconds, x = 640) {
+	const path = getRecordingPath(meeting);
 	const options = `-frames:v 1 -vf crop=2:2:${x}:360 -pix_fmt rgb24 -f rawvideo -`.split(" ");
 	const [red, , blue] = execFileSync("ffmpeg", ["-v", "error", "-ss", String(seconds), "-i", path, ...options]);
 	if (red > 200) return "red";
@@ -59,6 +67,19 @@ it("shows two cameras side by side", async () => {
 	await addTrack(fixture, fixture.benFeedId, "camera", BLUE_PORTRAIT_VIDEO);
 	const meeting = await endAndProcess(fixture);
 	expect([getColorAt(meeting, 1, 320), getColorAt(meeting, 1, 960)].sort()).toEqual(["blue", "red"]);
+});
+
+it("shows the camera of the one who speaks, among more cameras than fit", async () => {
+	const fixture = await createRecordedMeeting(server);
+	const userIdsByFeedId = new Map(["a", "b", "c", "d", "e"].map((userId) => [randomUUID(), userId]));
+	const feedIds = [...userIdsByFeedId.keys()];
+	for (const feedId of feedIds) await addTrack(fixture, feedId, "camera", RED_VIDEO);
+	await addTrack(fixture, feedIds[0], "microphone", LATE_SOUND);
+	const tracks = await runInTemporaryDirectory((directory) =>
+		convertTracks(getRoomDirectory(context, fixture.meeting.id), directory, userIdsByFeedId),
+	);
+	const cameraUserIds = tracks.filter(({ source }) => source === "camera").map(({ userId }) => userId);
+	expect(cameraUserIds.sort()).toEqual(["a", "c", "d", "e"]);
 });
 
 it("follows a camera that changes its frame size", async () => {
@@ -106,6 +127,36 @@ it.each([
 	await addTrack(fixture, fixture.anaFeedId, "microphone", SILENCE);
 	await addTrack(fixture, fixture.anaFeedId, "camera", frames);
 	expect((await endAndProcess(fixture)).recordingState).toBe("ready");
+});
+
+it.each([
+	["its header", 20],
+	["a packet", 1_500],
+])("is not failed by a track that the SFU cut off in %s", async (_name, byteCount) => {
+	const fixture = await createRecordedMeeting(server);
+	await addTrack(fixture, fixture.anaFeedId, "microphone", LATE_SOUND);
+	const directory = getRoomDirectory(context, fixture.meeting.id);
+	for (const fileName of await readdir(directory)) await truncate(join(directory, fileName), byteCount);
+	await addTrack(fixture, fixture.anaFeedId, "camera", RED_VIDEO);
+	expect((await endAndProcess(fixture)).recordingState).toBe("ready");
+});
+
+it("writes the index before the media, so that playback starts and seeks at once", async () => {
+	const fixture = await createRecordedMeeting(server);
+	await addTrack(fixture, fixture.anaFeedId, "camera", RED_VIDEO);
+	const content = await readFile(getRecordingPath(await endAndProcess(fixture)), "latin1");
+	expect(content.match(/moov|mdat/g).slice(0, 2)).toEqual(["moov", "mdat"]);
+});
+
+it("joins what the host recorded before and after a stop", async () => {
+	const fixture = await createRecordedMeeting(server);
+	await addTrack(fixture, fixture.anaFeedId, "camera", RED_VIDEO);
+	await fixture.ana.api.post(`${fixture.path}/recording/stop`);
+	await runJobs(fixture);
+	await fixture.ana.api.post(`${fixture.path}/recording/start`);
+	await addTrack(fixture, fixture.anaFeedId, "camera", BLUE_PORTRAIT_VIDEO);
+	const meeting = await endAndProcess(fixture);
+	expect([getColorAt(meeting, 1), getColorAt(meeting, 3)]).toEqual(["red", "blue"]);
 });
 
 it("saves the recording when the host leaves a meeting that goes on", async () => {

@@ -1,7 +1,7 @@
 import { readdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { describe, expect, it } from "vitest";
-import { listClosedSegments } from "../../src/meetings/recording/queries";
+import { listClosedSegments, saveRecording } from "../../src/meetings/recording/queries";
 import { getRoomDirectory } from "../../src/meetings/working-files";
 import { publishFeed } from "../support/calls";
 import {
@@ -83,6 +83,13 @@ describe("the recorder", () => {
 		await publishFeed(ana, meeting.id);
 		await sweepRoomsAt(server, 0);
 		expect(janus.isRecording(meeting.id)).toBe(true);
+	});
+
+	it("is not reported as saved when it starts again during a save", async () => {
+		const { ana, path, meeting } = await createRecordedMeeting(server);
+		// The largest id hides the open segment, as the snapshot of a save that waited for the start's lock does.
+		await saveRecording(server.context.database, meeting.id, null, Number.MAX_SAFE_INTEGER);
+		expect((await ana.api.get(path)).body.recordingState).toBe("processing");
 	});
 
 	it("discards a track that the SFU wrote after the stop", async () => {

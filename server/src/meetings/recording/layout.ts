@@ -1,9 +1,8 @@
-import { orderBy, sumBy, uniq } from "es-toolkit";
+import { uniq } from "es-toolkit";
 import type { Track } from "./convert-tracks";
 import type { ScreenShare } from "./queries";
 
 export const FULL_FRAME = { x: 0, y: 0, width: 1280, height: 720 };
-const MAX_TILE_COUNT = 4;
 
 /** One video in a segment's picture. */
 export interface Layer {
@@ -19,19 +18,6 @@ function getTileRectangle(index: number, tileCount: number): typeof FULL_FRAME {
 	const width = FULL_FRAME.width / columnCount;
 	const height = FULL_FRAME.height / Math.ceil(tileCount / columnCount);
 	return { x: (index % columnCount) * width, y: Math.floor(index / columnCount) * height, width, height };
-}
-
-/** The cameras of those who spoke most, in an order that is the same in every segment. */
-function selectTileUserIds(tracks: Track[]): string[] {
-	function getSpeechMs(userId: string): number {
-		const utterances = tracks.filter((track) => track.userId === userId).flatMap((track) => track.utterances);
-		return sumBy(utterances, ({ startMs, endMs }) => endMs - startMs);
-	}
-	const cameraTracks = tracks.filter(({ source }) => source === "camera");
-	const rankedTracks = orderBy(cameraTracks, [({ userId }) => getSpeechMs(userId), "userId"], ["desc"]);
-	return uniq(rankedTracks.map(({ userId }) => userId))
-		.slice(0, MAX_TILE_COUNT)
-		.sort();
 }
 
 interface LayoutInput {
@@ -52,7 +38,8 @@ export function layOutSegment({ tracks, originMs, shares, previousFramePath }: L
 			.sort((first, second) => first.offsetMs - second.offsetMs);
 	}
 
-	const tileUserIds = selectTileUserIds(tracks);
+	// Sorted, so that tiles keep their order from one segment to the next.
+	const tileUserIds = uniq(tracks.filter(({ source }) => source === "camera").map(({ userId }) => userId)).sort();
 	const tileLayers = tileUserIds.flatMap((userId, index) =>
 		listVideos(userId, "camera").map((video) => ({ ...video, rectangle: getTileRectangle(index, tileUserIds.length) })),
 	);
