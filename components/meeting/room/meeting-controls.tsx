@@ -16,7 +16,7 @@ import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useStoreValue } from "@/hooks/useStore";
 import { endMeeting, leaveMeeting, setRecording, startScreenShare } from "@/src/actions/meeting-room";
 import { stopScreenShare } from "@/src/calls/meeting-effects";
-import { showToast } from "@/src/utils/toast";
+import { showErrorToast, showToast } from "@/src/utils/toast";
 import type { MeetingProps } from "../meeting-gate";
 
 export function ShareControl({ meeting }: MeetingProps): ReactNode {
@@ -24,14 +24,17 @@ export function ShareControl({ meeting }: MeetingProps): ReactNode {
 	const client = useClient();
 	const { PromptHost } = client.services.screenCapture;
 	const isSharing = useStoreValue(client.stores.mediaRoom.localMedia).screenTrack !== null;
-	const toggle = useAction(async () => {
-		if (isSharing) await stopScreenShare(client, meeting.id);
+
+	// Not `useAction`, which would ignore the next tap for as long as a dismissed iOS picker is pending.
+	function toggleShare(): void {
+		if (isSharing) void stopScreenShare(client, meeting.id);
 		else if (meeting.presenterId && meeting.presenterId !== client.userId) showToast(t("errors.screen_share_busy"));
-		else await startScreenShare(client, meeting.id);
-	});
+		else startScreenShare(client, meeting.id).catch(showErrorToast);
+	}
+
 	return (
 		<>
-			<RoomControl icon={ScreenShare} label={t("meetings.room.share")} isEngaged={isSharing} onPress={toggle.run} />
+			<RoomControl icon={ScreenShare} label={t("meetings.room.share")} isEngaged={isSharing} onPress={toggleShare} />
 			<PromptHost />
 		</>
 	);

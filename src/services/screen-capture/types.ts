@@ -3,7 +3,8 @@ import type { MediaTrack } from "../webrtc/types";
 
 export interface ScreenCaptureService {
 	/**
-	 * Shows the system's prompt. Resolves to null when the user refuses, which iOS does not report.
+	 * Shows the system's prompt. Resolves once the capture runs, or to null when the user refuses. iOS does not
+	 * report a refusal, so there the promise stays pending until the next call or until `PromptHost` unmounts.
 	 * `onEnded` fires when the user stops the capture from outside the app.
 	 */
 	openScreen(onEnded: () => void): Promise<MediaTrack | null>;
