@@ -13,30 +13,34 @@ import { rankParticipants } from "@/src/calls/media-room/subscriptions";
 import { SPACING } from "@/theme/metrics";
 import { LocalTile, RemoteTile } from "./video-tile";
 
-function getCellSize(tileCount: number): ViewStyle {
-	const columnCount = tileCount > 2 ? 2 : 1;
+/** The other participants on one page. The user's own tile is on every page. */
+const PAGE_SIZE = 5;
+const COMPACT_PAGE_SIZE = 3;
+
+function getCellSize(tileCount: number, isCompact: boolean): ViewStyle {
+	const columnCount = isCompact || tileCount > 2 ? 2 : 1;
 	return { width: `${100 / columnCount}%`, height: `${100 / Math.ceil(tileCount / columnCount)}%` };
 }
 
 interface ParticipantGridProps {
-	/** The other participants on one page. The user's own tile is on every page. */
-	pageSize?: number;
+	/** For the lower half of the screen: fewer tiles, always side by side. */
+	isCompact?: boolean;
 }
 
 /** Shows one page of tiles at a time, so only that page's video is downloaded. The latest speakers are on the first. */
-export function ParticipantGrid({ pageSize = 5 }: ParticipantGridProps): ReactNode {
+export function ParticipantGrid({ isCompact = false }: ParticipantGridProps): ReactNode {
 	const { t } = useTranslation();
 	const { mediaRoom } = useClient().stores;
 	const participants = useStoreValue(mediaRoom.participants);
 	const recentSpeakerIds = useStoreValue(mediaRoom.recentSpeakerIds);
 	const [selectedPageIndex, setSelectedPageIndex] = useState(0);
 
-	const pages = chunk(rankParticipants(participants, recentSpeakerIds), pageSize);
+	const pages = chunk(rankParticipants(participants, recentSpeakerIds), isCompact ? COMPACT_PAGE_SIZE : PAGE_SIZE);
 	const pageIndex = Math.max(0, Math.min(selectedPageIndex, pages.length - 1));
 	// Within a page, tiles keep their order whoever speaks.
 	const visibleParticipants = participants.filter((participant) => pages[pageIndex]?.includes(participant));
-	const cellStyle = [styles.cell, getCellSize(visibleParticipants.length + 1)];
-	const layer = visibleParticipants.length > 1 ? "medium" : "high";
+	const cellStyle = [styles.cell, getCellSize(visibleParticipants.length + 1, isCompact)];
+	const layer = isCompact || visibleParticipants.length > 1 ? "medium" : "high";
 
 	const showPreviousPage = (): void => setSelectedPageIndex(pageIndex - 1);
 	const showNextPage = (): void => setSelectedPageIndex(pageIndex + 1);

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { hasErrorCode } from "@tern/protocol/errors";
-import { isMeetingOver } from "@tern/protocol/meetings";
+import { isMeetingOver, type MeetingLobby } from "@tern/protocol/meetings";
 import { Redirect, useFocusEffect } from "expo-router";
 import CircleDot from "lucide-react-native/icons/circle-dot";
 import Link2Off from "lucide-react-native/icons/link-2-off";
@@ -13,14 +13,15 @@ import { LocalTile } from "@/components/media-room/video-tile";
 import { Banner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryPlaceholder } from "@/components/ui/query-placeholder";
+import { ScreenHeader } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
 import { useStoreValue } from "@/hooks/useStore";
 import { startPreview } from "@/src/actions/meeting-room";
 import { getLobbyQuery } from "@/src/api/meeting-queries";
-import { formatMeetingTimes } from "@/src/utils/meetings";
+import { formatDateTime } from "@/src/utils/time-presets";
 import { HostLabel } from "../host-label";
+import { MeetingHeader } from "../meeting-header";
 import { JoinAction, type LobbyProps } from "./join-action";
 
 function PreJoinCheck({ lobby, linkCode }: LobbyProps): ReactNode {
@@ -29,14 +30,6 @@ function PreJoinCheck({ lobby, linkCode }: LobbyProps): ReactNode {
 	useFocusEffect(useCallback(() => startPreview(client), [client]));
 	return (
 		<ScrollContent>
-			<View>
-				<Text role="heading" variant="title" isCentered numberOfLines={2}>
-					{lobby.title}
-				</Text>
-				<Text variant="bodySmall" color="textSecondary" isCentered>
-					{formatMeetingTimes(lobby)} · <HostLabel hostId={lobby.hostId} />
-				</Text>
-			</View>
 			<View style={styles.preview}>
 				<LocalTile variant="grid" />
 			</View>
@@ -56,6 +49,17 @@ function PreJoinCheck({ lobby, linkCode }: LobbyProps): ReactNode {
 	);
 }
 
+function LobbyHeader({ lobby }: { lobby: MeetingLobby }): ReactNode {
+	const { t } = useTranslation();
+	const subtitle = (
+		<>
+			{lobby.state === "live" ? t("meetings.liveNow") : formatDateTime(lobby.startAt)} ·{" "}
+			<HostLabel hostId={lobby.hostId} />
+		</>
+	);
+	return <MeetingHeader title={lobby.title} subtitle={subtitle} />;
+}
+
 export function LobbyScreen({ linkCode }: Pick<LobbyProps, "linkCode">): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
@@ -63,6 +67,7 @@ export function LobbyScreen({ linkCode }: Pick<LobbyProps, "linkCode">): ReactNo
 	const joinedMeetingId = useStoreValue(client.stores.joinedMeetingId);
 	const isLocked = useStoreValue(client.stores.appLock.status) === "locked";
 	const isAudioReserved = useStoreValue(client.stores.mediaRoom.isAudioReserved);
+	const isUnknownLink = hasErrorCode(error, "not_found") || hasErrorCode(error, "invalid_input");
 
 	function renderRefusal(reason: "over" | "denied" | "busy"): ReactNode {
 		return (
@@ -74,19 +79,28 @@ export function LobbyScreen({ linkCode }: Pick<LobbyProps, "linkCode">): ReactNo
 		);
 	}
 
-	if (hasErrorCode(error, "not_found") || hasErrorCode(error, "invalid_input"))
-		return <EmptyState icon={Link2Off} title={t("common.notFoundTitle")} message={t("common.notFoundMessage")} />;
-	if (!lobby) return <QueryPlaceholder error={error} onRetry={refetch} />;
-	if (lobby.id === joinedMeetingId) return <Redirect href="/meeting/room" />;
-	if (isMeetingOver(lobby)) return renderRefusal("over");
-	if (lobby.admission === "denied") return renderRefusal("denied");
-	if (isAudioReserved) return renderRefusal("busy");
-	// A link must not open the camera and microphone behind the lock screen.
-	if (isLocked) return null;
-	return <PreJoinCheck lobby={lobby} linkCode={linkCode} />;
+	function renderContent(): ReactNode {
+		if (isUnknownLink)
+			return <EmptyState icon={Link2Off} title={t("common.notFoundTitle")} message={t("common.notFoundMessage")} />;
+		if (!lobby) return <QueryPlaceholder error={error} onRetry={refetch} />;
+		if (lobby.id === joinedMeetingId) return <Redirect href="/meeting/room" />;
+		if (isMeetingOver(lobby)) return renderRefusal("over");
+		if (lobby.admission === "denied") return renderRefusal("denied");
+		if (isAudioReserved) return renderRefusal("busy");
+		// A link must not open the camera and microphone behind the lock screen.
+		if (isLocked) return null;
+		return <PreJoinCheck lobby={lobby} linkCode={linkCode} />;
+	}
+
+	return (
+		<>
+			{lobby && !isUnknownLink ? <LobbyHeader lobby={lobby} /> : <ScreenHeader />}
+			{renderContent()}
+		</>
+	);
 }
 
 const styles = StyleSheet.create({
-	preview: { flex: 1, minHeight: 200 },
+	preview: { flex: 1, minHeight: 140 },
 	controls: { flexDirection: "row", alignSelf: "center", width: 240 },
 });

@@ -4,23 +4,20 @@ import FileText from "lucide-react-native/icons/file-text";
 import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { ConnectionBanner } from "@/components/connection-banner";
-import { BackButton, navigateBack } from "@/components/ui/back-button";
+import { navigateBack } from "@/components/ui/back-button";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
-import { HeaderRow } from "@/components/ui/screen-header";
 import { ScrollContent } from "@/components/ui/scroll-content";
-import { Text } from "@/components/ui/text";
 import { useServices } from "@/contexts/services-context";
 import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
 import { deleteMeeting } from "@/src/actions/meetings";
 import { describeMeetingLength, formatMeetingDate, formatSummaryText, getMeetingStart } from "@/src/utils/meetings";
-import { SIZE } from "@/theme/metrics";
 import type { MeetingProps } from "../meeting-gate";
+import { MeetingHeader } from "../meeting-header";
 import { MembersCard } from "../members-card";
 import { RemovalCard } from "../removal-card";
 import { RecordingSection } from "./recording-section";
@@ -37,22 +34,11 @@ function PastMeetingHeader({ meeting }: MeetingProps): ReactNode {
 		attendeeCount > 0 && t("meetings.peopleCount", { count: attendeeCount }),
 	]);
 	return (
-		<HeaderRow>
-			<BackButton />
-			<View style={styles.titles}>
-				<Text role="heading" variant="bodyStrong" isCentered numberOfLines={2}>
-					{meeting.title}
-				</Text>
-				<Text variant="caption" color="textSecondary" isCentered>
-					{details.join(" · ")}
-				</Text>
-			</View>
-			<View style={styles.trailing}>
-				{meeting.summaryState === "ready" && (
-					<IconButton icon={Share} label={t("meetings.results.shareSummary")} onPress={share.run} />
-				)}
-			</View>
-		</HeaderRow>
+		<MeetingHeader title={meeting.title} subtitle={details.join(" · ")}>
+			{meeting.summaryState === "ready" && (
+				<IconButton icon={Share} label={t("meetings.results.shareSummary")} onPress={share.run} />
+			)}
+		</MeetingHeader>
 	);
 }
 
@@ -84,8 +70,3 @@ export function PastMeetingScreen({ meeting }: MeetingProps): ReactNode {
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({
-	titles: { flex: 1 },
-	trailing: { minWidth: SIZE.touchTarget },
-});

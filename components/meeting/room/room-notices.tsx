@@ -4,7 +4,7 @@ import ScreenShare from "lucide-react-native/icons/screen-share";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { ElapsedTime } from "@/components/media-room/room-status";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
@@ -77,7 +77,7 @@ export function RoomNotices({ meeting }: MeetingProps): ReactNode {
 	const { screenTrack } = useStoreValue(useClient().stores.mediaRoom.localMedia);
 	const [waitingUser] = meeting.waitingUsers;
 	return (
-		<View style={styles.notices}>
+		<ScrollView style={styles.container} contentContainerStyle={styles.notices}>
 			{meeting.recordingStartedAt && <RecordingBanner startedAt={meeting.recordingStartedAt} />}
 			<PlanLimitNotices meeting={meeting} />
 			{screenTrack && (
@@ -86,11 +86,13 @@ export function RoomNotices({ meeting }: MeetingProps): ReactNode {
 				</Banner>
 			)}
 			{waitingUser && <JoinRequest key={waitingUser.id} meeting={meeting} user={waitingUser} />}
-		</View>
+		</ScrollView>
 	);
 }
 
 const useStyles = createStylesHook((colors) => ({
+	// With large text the notices scroll, so that the controls stay on the screen.
+	container: { flexGrow: 0, maxHeight: "50%" },
 	notices: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 	recording: {
 		minHeight: SIZE.smallControl,
@@ -98,6 +100,7 @@ const useStyles = createStylesHook((colors) => ({
 		alignItems: "center",
 		gap: SPACING.md,
 		paddingHorizontal: SPACING.xl,
+		paddingVertical: SPACING.xs,
 		borderRadius: RADIUS.lg,
 		backgroundColor: colors.dangerSubtle,
 	},

@@ -50,6 +50,11 @@ describe("the schedule form", () => {
 });
 
 describe("the pre-join check", () => {
+	it("says that the meeting may be recorded", async () => {
+		await renderLobby();
+		expect(screen.getByText(/^The host may record this meeting/)).toBeOnTheScreen();
+	});
+
 	it("releases the camera and microphone when the user goes back", async () => {
 		const { ben } = await renderLobby();
 		await pressButton("Back");
