@@ -30,6 +30,8 @@ const config: ExpoConfig = {
 			"android.permission.READ_MEDIA_IMAGES",
 			"android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
 			"android.permission.SYSTEM_ALERT_WINDOW",
+			// The call service requires this of the system. The app itself cannot hold it.
+			"android.permission.BIND_TELECOM_CONNECTION_SERVICE",
 		],
 	},
 	plugins: [
@@ -39,6 +41,7 @@ const config: ExpoConfig = {
 		"@config-plugins/react-native-callkeep",
 		"@config-plugins/react-native-webrtc",
 		["expo-pip", {}],
+		"./plugins/with-picture-in-picture",
 		["expo-asset", { assets: ["./assets/sounds/incallmanager_ringback.mp3"] }],
 		"expo-font",
 		"expo-iap",

@@ -40,12 +40,15 @@ function withBridgingImports(config) {
 
 /**
  * Sound and picture-in-picture continue in the background only with the audio mode.
+ * expo-task-manager adds the fetch mode, which no task uses.
  * @type {import("expo/config-plugins").ConfigPlugin}
  */
 function withBackgroundModes(config) {
 	return withInfoPlist(config, (plistConfig) => {
 		const { UIBackgroundModes = [] } = plistConfig.modResults;
-		plistConfig.modResults.UIBackgroundModes = [...new Set([...UIBackgroundModes, "audio", "voip"])];
+		const modes = new Set([...UIBackgroundModes, "audio", "voip"]);
+		modes.delete("fetch");
+		plistConfig.modResults.UIBackgroundModes = [...modes];
 		return plistConfig;
 	});
 }

@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { uniq } from "es-toolkit";
+import { uniq, without } from "es-toolkit";
 import { setUpPrebuild } from "../support/prebuild";
 
 const readGeneratedFile = setUpPrebuild();
@@ -31,9 +31,16 @@ describe("the iOS project", () => {
 		);
 	});
 
-	it.each(["audio", "voip"])("has the background mode %s", (mode) => {
+	it("has only the background modes that calls and pushes need", () => {
 		const [modes] = readGeneratedFile("ios/Tern/Info.plist").match(/UIBackgroundModes.+?<\/array>/s);
-		expect(modes).toContain(`<string>${mode}</string>`);
+		expect(modes.match(/(?<=<string>)[^<]+/g).sort()).toEqual(["audio", "remote-notification", "voip"]);
+	});
+
+	it("has a Spanish text for every permission of a release build", () => {
+		const listKeys = (path) => readGeneratedFile(path).match(/NS\w+UsageDescription/g);
+		// A release build strips the development launcher's local network text.
+		const expectedKeys = without(listKeys("ios/Tern/Info.plist"), "NSLocalNetworkUsageDescription");
+		expect(listKeys("ios/Tern/Supporting/es.lproj/InfoPlist.strings").sort()).toEqual(expectedKeys.sort());
 	});
 });
 
@@ -59,6 +66,12 @@ describe("the Android project", () => {
 		[".MainActivity", 'android:supportsPictureInPicture="true"'],
 	])("gives %s the attribute %s", (name, attribute) => {
 		expect(findElement(name)).toContain(attribute);
+	});
+
+	it("resumes rendering when the activity pauses into picture-in-picture", () => {
+		expect(readGeneratedFile("android/app/src/main/java/app/tern/messenger/MainActivity.kt")).toMatch(
+			/import .+UIManagerHelper.+class MainActivity.+super\.onPause\(\)\s+resumeRendererIfVisible\(\)/s,
+		);
 	});
 
 	it("exports each CallKeep method once, as the New Architecture requires", () => {

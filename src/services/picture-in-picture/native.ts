@@ -1,5 +1,5 @@
 import ExpoPip from "expo-pip";
-import { Platform } from "react-native";
+import { AppState, Dimensions, Platform } from "react-native";
 import type { PictureInPictureService } from "./types";
 
 const ASPECT_RATIO = { width: 9, height: 16 };
@@ -11,7 +11,14 @@ export const nativePictureInPictureService: PictureInPictureService = {
 	},
 	isActive: () => isAndroid && ExpoPip.isInPipMode() === true,
 	onChange(listener) {
-		const subscription = isAndroid ? ExpoPip.addEventListener("onPipModeChange", listener) : undefined;
-		return () => subscription?.remove();
+		// expo-pip's own event never fires in an app that a push started without an activity, as an incoming call does.
+		const subscriptions = [
+			AppState.addEventListener("change", listener),
+			Dimensions.addEventListener("change", listener),
+		];
+		if (isAndroid) subscriptions.push(ExpoPip.addEventListener("onPipModeChange", listener));
+		return () => {
+			for (const subscription of subscriptions) subscription.remove();
+		};
 	},
 };
