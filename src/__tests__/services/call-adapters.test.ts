@@ -76,6 +76,12 @@ describe("the system call adapter", () => {
 		expect(callKeep.reportEndCallWithUUID).toHaveBeenCalledWith(CALL_ID, 4);
 	});
 
+	it("returns from the speaker to a connected headset on Android", async () => {
+		callKeep.getAudioRoutes.mockResolvedValue([{ type: "Phone" }, { type: "Bluetooth" }]);
+		systemCalls.setSpeakerOn(CALL_ID, false);
+		await waitUntil(() => expect(callKeep.setAudioRoute.mock.calls).toEqual(isIos ? [] : [[CALL_ID, "Bluetooth"]]));
+	});
+
 	it("reports a VoIP token on iOS only", () => {
 		const tokens = [];
 		unsubscribe = systemCalls.onVoipToken((token) => tokens.push(token));

@@ -2,15 +2,11 @@ import { Platform } from "react-native";
 import RNCallKeep from "react-native-callkeep";
 import InCallManager from "react-native-incall-manager";
 import { RTCAudioSession } from "react-native-webrtc";
-import { z } from "zod";
+import { findHeadsetRoute } from "./headset";
 import type { CallAudioService } from "./types";
 
-const BUILT_IN_ROUTE_TYPES = ["Phone", "Speaker"];
 const VIBRATION_PATTERN_MS = [0, 800, 800, 800];
 const UNLIMITED_SECONDS = -1;
-
-/** The library declares no result for `getAudioRoutes`. */
-const audioRoutesSchema = z.array(z.object({ type: z.string() })).catch([]);
 
 export function createNativeCallAudioService(): CallAudioService {
 	let isSpeakerSelected = false;
@@ -35,10 +31,7 @@ export function createNativeCallAudioService(): CallAudioService {
 			isSpeakerSelected = false;
 			InCallManager.stop();
 		},
-		async hasHeadset() {
-			const routes = audioRoutesSchema.parse(await RNCallKeep.getAudioRoutes().catch(() => []));
-			return routes.some(({ type }) => !BUILT_IN_ROUTE_TYPES.includes(type));
-		},
+		hasHeadset: async () => (await findHeadsetRoute()) !== undefined,
 		setSpeakerOn(isSpeakerOn) {
 			isSpeakerSelected = isSpeakerOn;
 			applyRoute();

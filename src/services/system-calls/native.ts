@@ -2,6 +2,7 @@ import { t } from "i18next";
 import { AppRegistry, Platform } from "react-native";
 import RNCallKeep, { CONSTANTS } from "react-native-callkeep";
 import VoipPushNotification from "react-native-voip-push-notification";
+import { findHeadsetRoute } from "../call-audio/headset";
 import { subscribeToCallKeep } from "./callkeep-events";
 import type { CallEndReason, SystemCallEvent, SystemCallService } from "./types";
 
@@ -50,6 +51,12 @@ function registerAndroidAccount(): void {
 	RNCallKeep.setReachable();
 	// CallKeep starts this task to load JavaScript, which has nothing further to do.
 	AppRegistry.registerHeadlessTask("RNCallKeepBackgroundMessage", () => async () => {});
+}
+
+/** `toggleAudioRouteSpeaker` would go from the speaker to the earpiece even with a headset connected. */
+async function selectAndroidRoute(callId: string, isSpeakerOn: boolean): Promise<void> {
+	const privateRoute = (await findHeadsetRoute()) ?? "Phone";
+	await RNCallKeep.setAudioRoute(callId, isSpeakerOn ? "Speaker" : privateRoute);
 }
 
 export function createNativeSystemCallService(): SystemCallService {
@@ -108,7 +115,9 @@ export function createNativeSystemCallService(): SystemCallService {
 			expectedEchoes.push(isMuted ? "mute" : "unmute");
 			RNCallKeep.setMutedCall(callId, isMuted);
 		},
-		setSpeakerOn: (callId, isSpeakerOn) => RNCallKeep.toggleAudioRouteSpeaker(callId, isSpeakerOn),
+		setSpeakerOn(callId, isSpeakerOn) {
+			if (Platform.OS === "android") selectAndroidRoute(callId, isSpeakerOn).catch(() => {});
+		},
 		onEvent: (listener) => subscribeToCallKeep((event) => handleEvent(event, listener)),
 		onVoipToken(listener) {
 			if (Platform.OS !== "ios") return () => {};
