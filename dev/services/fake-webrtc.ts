@@ -41,6 +41,7 @@ export function createFakeWebRtcService(device: FakeDevice): FakeWebRtcService {
 			microphone: createFakePermission(device, "the microphone"),
 			camera: createFakePermission(device, "the camera"),
 		},
+		hasBackgroundCamera: false,
 		openMicrophone: () => openTrack("microphone"),
 		openCamera: openTrack,
 		stopTrack: (track) => void openTracks.delete(track),

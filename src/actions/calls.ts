@@ -24,7 +24,9 @@ function enterCall(client: AppClient, { id: callId, roomAccess }: JoinedCall, ki
 	client.stores.calls.currentCall.set({ callId, phase: "joined" });
 	// The call goes on without a device that is denied or fails to open.
 	setMuted(client, false).catch(showErrorToast);
-	if (kind === "video") Promise.all([setCameraOn(client, true), preferSpeaker(client)]).catch(showErrorToast);
+	// A meeting's pre-join check may have left the camera on.
+	setCameraOn(client, kind === "video").catch(showErrorToast);
+	if (kind === "video") preferSpeaker(client).catch(showErrorToast);
 }
 
 function isBusyElsewhere({ stores }: AppClient, conversationId: string): boolean {

@@ -1,8 +1,9 @@
-import { RING_TIMEOUT_SECONDS } from "@tern/protocol/calls";
+import { listParticipantIds, RING_TIMEOUT_SECONDS } from "@tern/protocol/calls";
 import type { AppClient } from "@/src/client";
 import { getModuleLogger } from "@/src/logger/logger";
 import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";
 import { finishCall, refreshLiveCalls, runCallTransition, storeCall } from "./call-state";
+import { startCameraRecovery } from "./media-room/camera-recovery";
 import { startRoomConnection } from "./media-room/room-connection";
 import { startMeetingEffects } from "./meeting-effects";
 
@@ -33,7 +34,9 @@ function playCallTones({ services, stores }: AppClient): Unsubscribe {
 
 	function updateTone(): void {
 		const { callId = "", phase } = currentCall.get() ?? {};
-		const isCalling = phase === "joined" && recentCalls.get(callId)?.state === "ringing";
+		const call = recentCalls.get(callId);
+		// The call of a large group is "ringing" until someone joins, although it rings nobody.
+		const isCalling = phase === "joined" && call?.state === "ringing" && listParticipantIds(call, "ringing").length > 0;
 		if (phase === "ringingInApp" && services.appState.isForeground()) services.callAudio.setTone("ringtone");
 		else services.callAudio.setTone(isCalling ? "ringback" : null);
 	}
@@ -106,6 +109,7 @@ export function startCalls(client: AppClient): Unsubscribe {
 	return combineSubscriptions(
 		finishCurrentCall,
 		startRoomConnection(client),
+		startCameraRecovery(client),
 		startMeetingEffects(client),
 		followServerCalls(client),
 		limitRinging(client),

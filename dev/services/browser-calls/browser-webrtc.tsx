@@ -36,6 +36,7 @@ function playReceivedAudio({ track }: RTCTrackEvent): void {
 export function createBrowserWebRtcService(device: FakeDevice): WebRtcService {
 	return {
 		permissions: createFakeWebRtcService(device).permissions,
+		hasBackgroundCamera: true,
 		openMicrophone: () => openTrack({ audio: true }),
 		openCamera: (facingMode) => openTrack({ video: { ...CAMERA_FORMAT, facingMode } }),
 		stopTrack: (track: MediaStreamTrack) => track.stop(),

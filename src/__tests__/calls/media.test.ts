@@ -1,4 +1,6 @@
-import { endCall } from "@/src/actions/calls";
+import { answerCall, endCall } from "@/src/actions/calls";
+import { joinMeeting, muteParticipant } from "@/src/actions/meeting-room";
+import { createMeeting } from "@/src/actions/meetings";
 import { setCameraOn, setMuted, switchCamera } from "@/src/calls/media-room/local-media";
 import { selectSubscriptions } from "@/src/calls/media-room/subscriptions";
 import {
@@ -70,6 +72,42 @@ describe("local tracks", () => {
 	});
 });
 
+describe("the camera", () => {
+	it("is turned off when a voice call is answered over a meeting's preview", async () => {
+		const { ben, callId } = await createRingingCall(server, "voice");
+		await setCameraOn(ben.client, true);
+		await answerCall(ben.client, callId);
+		await waitUntil(() => expect(listOpenTracks(ben)).toEqual(["microphone"]));
+	});
+
+	it("is released in the background when there is no video for picture-in-picture", async () => {
+		const { ana } = await createActiveCall(server);
+		await setCameraOn(ana.client, true);
+		ana.setForeground(false);
+		expect(listOpenTracks(ana)).toEqual(["microphone"]);
+	});
+
+	async function createBackgroundVideoCall() {
+		const { ana } = await createActiveCall(server, "video");
+		await waitUntil(() => expect(getPeer(ana)).toMatchObject({ isCameraOn: true }));
+		const { cameraTrack } = ana.client.stores.mediaRoom.localMedia.get();
+		ana.setForeground(false);
+		return { ana, cameraTrack };
+	}
+
+	it("keeps running for picture-in-picture", async () => {
+		const { ana, cameraTrack } = await createBackgroundVideoCall();
+		expect(ana.services.webRtc.openTracks.has(cameraTrack)).toBe(true);
+	});
+
+	it("is opened anew on return to the foreground", async () => {
+		const { ana, cameraTrack } = await createBackgroundVideoCall();
+		ana.setForeground(true);
+		await waitUntil(() => expect(listOpenTracks(ana)).toEqual(["microphone", "user"]));
+		expect(ana.services.webRtc.openTracks.has(cameraTrack)).toBe(false);
+	});
+});
+
 describe("a denied permission", () => {
 	it("for the camera leaves a voice call", async () => {
 		const { ana, conversationId } = await createDirectChat(server);
@@ -106,6 +144,18 @@ describe("a device rejoins", () => {
 		ben.setOnline(true);
 		await waitForNewFeed(ana, feedId);
 		await waitUntil(() => expect(ana.client.stores.mediaRoom.participants.get()).toMatchObject([{ isMuted: true }]));
+	});
+
+	it("muted, when a meeting's host muted it while it was offline", async () => {
+		const { ana, ben } = await createDirectChat(server);
+		const fields = { title: "Budget review", durationMin: 30, inviteeIds: [ben.client.userId] };
+		const meeting = await createMeeting(ana.client, fields);
+		await setMuted(ben.client, false);
+		for (const { client } of [ana, ben]) await joinMeeting(client, meeting.id, {});
+		ben.setOnline(false);
+		await muteParticipant(ana.client, meeting.id, ben.client.userId);
+		ben.setOnline(true);
+		await waitUntil(() => expect(ben.client.stores.mediaRoom.localMedia.get().isMuted).toBe(true));
 	});
 
 	it("after the SFU restarts", async () => {

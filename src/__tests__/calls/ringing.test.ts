@@ -93,6 +93,21 @@ describe("an incoming call", () => {
 	});
 });
 
+describe("the ringback tone", () => {
+	it.each([
+		[false, "ringback"],
+		[true, null],
+	])("when the only other member has muted=%s is %s", async (muted, expectedTone) => {
+		const { ana, ben } = await createDirectChat(server);
+		const memberIds = [ben.client.userId];
+		const { data: group } = await ana.client.api.post("/conversations", { type: "group", title: "Choir", memberIds });
+		await ben.client.api.patch(`/conversations/${group.id}/membership`, { muted });
+		const setTone = jest.spyOn(ana.services.callAudio, "setTone");
+		await startTestCall(ana, group.id);
+		expect(setTone).toHaveBeenLastCalledWith(expectedTone);
+	});
+});
+
 describe("a call to an app that is not running", () => {
 	it("connects after an early answer, even with an expired access token", async () => {
 		const { ana, ben, conversationId } = await createDirectChat(server);

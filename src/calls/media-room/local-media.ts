@@ -1,6 +1,6 @@
 import type { AppClient } from "@/src/client";
 import type { AppStateService } from "@/src/services/app-state/types";
-import type { CaptureDevice } from "@/src/services/webrtc/types";
+import type { CameraFacing, CaptureDevice } from "@/src/services/webrtc/types";
 import { IDLE_LOCAL_MEDIA, type LocalMedia } from "@/src/stores/media-room-stores";
 
 // Opening a device takes a while. Each function records the user's choice first, and checks it again
@@ -88,11 +88,14 @@ export async function setCameraOn(client: AppClient, isCameraOn: boolean): Promi
 	if (isCameraOn) await openCamera(client);
 }
 
-/** Closes one camera before it opens the other, since many phones cannot run both. */
-export async function switchCamera(client: AppClient): Promise<void> {
-	const cameraFacing = getLocalMedia(client).cameraFacing === "user" ? "environment" : "user";
+/** Releases the camera at once, since many phones cannot run two, and opens it when the app is in the foreground. */
+export async function restartCamera(client: AppClient, cameraFacing: CameraFacing): Promise<void> {
 	updateLocalMedia(client, { cameraFacing, cameraTrack: null });
 	await openCamera(client);
+}
+
+export function switchCamera(client: AppClient): Promise<void> {
+	return restartCamera(client, getLocalMedia(client).cameraFacing === "user" ? "environment" : "user");
 }
 
 export function setScreenTrack(client: AppClient, screenTrack: LocalMedia["screenTrack"]): void {

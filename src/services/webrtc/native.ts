@@ -28,6 +28,7 @@ export function extractTrack(stream: MediaStream): MediaStreamTrack {
 
 export const nativeWebRtcService: WebRtcService = {
 	permissions: { microphone: createPermission("microphone"), camera: createPermission("camera") },
+	hasBackgroundCamera: false,
 	openMicrophone: () => mediaDevices.getUserMedia({ audio: true }).then(extractTrack),
 	openCamera: (facingMode) => mediaDevices.getUserMedia({ video: { ...CAMERA_FORMAT, facingMode } }).then(extractTrack),
 	stopTrack(track: MediaStreamTrack) {

@@ -44,6 +44,8 @@ export const CAMERA_FORMAT = { width: 960, height: 540, frameRate: 30 };
 
 export interface WebRtcService {
 	permissions: Record<CaptureDevice, Permission>;
+	/** Whether the camera keeps running in the background without picture-in-picture. */
+	hasBackgroundCamera: boolean;
 	openMicrophone(): Promise<MediaTrack>;
 	openCamera(facing: CameraFacing): Promise<MediaTrack>;
 	/** Releases the microphone or camera. */
