@@ -26,11 +26,12 @@ export function CallButtons({ conversation, variant }: CallButtonsProps): ReactN
 	const call = useAction((kind: CallKind) => startCall(client, conversation.id, kind));
 	if (conversation.type === "channel" || conversation.isPeerBlocked || isDeletedUser(conversation.peer)) return null;
 	return CALL_KINDS.map((kind) => {
-		const props = { icon: CALL_ICONS[kind], label: t(`calls.kinds.${kind}`), onPress: () => call.run(kind) };
+		const props = { icon: CALL_ICONS[kind], onPress: () => call.run(kind) };
+		const label = t(`calls.kinds.${kind}`);
 		return variant === "header" ? (
-			<IconButton key={kind} {...props} variant="plain" disabled={call.isPending} />
+			<IconButton key={kind} {...props} label={label} variant="plain" disabled={call.isPending} />
 		) : (
-			<InfoShortcut key={kind} {...props} />
+			<InfoShortcut key={kind} {...props} label={t(`calls.shortKinds.${kind}`)} accessibilityLabel={label} />
 		);
 	});
 }

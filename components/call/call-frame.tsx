@@ -1,13 +1,12 @@
-import { router, usePathname } from "expo-router";
+import { router } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { RoomFrame } from "@/components/media-room/room-frame";
 import { useMinimizedMeeting } from "@/components/meeting/room/minimized-meeting";
 import { useCurrentCall } from "@/hooks/useCurrentCall";
+import { useIsCallScreenOpen } from "@/hooks/useIsCallScreenOpen";
 import { CallStatus } from "./call-status";
-
-const CALL_PATHS = ["/call", "/call/add"];
 
 function openCallScreen(): void {
 	Keyboard.dismiss();
@@ -22,7 +21,7 @@ interface CallFrameProps {
 export function CallFrame({ children }: CallFrameProps): ReactNode {
 	const { t } = useTranslation();
 	const call = useCurrentCall();
-	const isCallScreenOpen = CALL_PATHS.includes(usePathname());
+	const isCallScreenOpen = useIsCallScreenOpen();
 	const minimizedMeeting = useMinimizedMeeting();
 	const callId = call?.id;
 

@@ -17,6 +17,7 @@ import { getCallHistoryQuery } from "@/src/api/call-queries";
 import { buildCallHistory, type CallHistoryRow, isMissedCall, searchCalls } from "@/src/utils/calls";
 import { SIZE, SPACING } from "@/theme/metrics";
 import { CallRow } from "./call-row";
+import { SystemScreenCard } from "./system-screen-card";
 
 export type CallFilter = "all" | "missed";
 
@@ -62,6 +63,7 @@ export function CallHistory({ filter, query }: CallHistoryProps): ReactNode {
 		const cause = query === "" ? filter : "search";
 		return (
 			<ScrollView keyboardDismissMode="on-drag" contentContainerStyle={{ flexGrow: 1, paddingBottom }}>
+				{cause === "all" && <SystemScreenCard />}
 				<EmptyState icon={Phone} title={t(`calls.empty.${cause}.title`)} message={t(`calls.empty.${cause}.message`)}>
 					{cause === "all" && <Button label={t("calls.startCall")} onPress={() => router.push("/new-call")} />}
 				</EmptyState>
@@ -74,6 +76,7 @@ export function CallHistory({ filter, query }: CallHistoryProps): ReactNode {
 			keyExtractor={(row) => row.id}
 			getItemType={(row) => row.type}
 			renderItem={({ item }) => renderRow(item)}
+			ListHeaderComponent={query === "" ? SystemScreenCard : undefined}
 			onEndReached={() => canLoadMore && fetchNextPage()}
 			maintainVisibleContentPosition={{ disabled: true }}
 			keyboardShouldPersistTaps="handled"

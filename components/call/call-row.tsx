@@ -45,24 +45,31 @@ export function CallRow({ call, missedCount }: CallRowProps): ReactNode {
 			<PressableRow onPress={handlePress} style={styles.row}>
 				<CallAvatar call={call} size={48} />
 				<View style={styles.content}>
-					<View style={styles.labels}>
-						<Text variant="bodyStrong" color={isMissed ? "danger" : "textPrimary"} numberOfLines={1}>
-							{missedCount > 1 ? `${title} (${missedCount})` : title}
+					<View style={styles.line}>
+						<Text
+							variant="bodyStrong"
+							color={isMissed ? "danger" : "textPrimary"}
+							numberOfLines={1}
+							style={styles.text}
+						>
+							{title}
 						</Text>
-						<View style={styles.description}>
-							<Icon
-								icon={isMissed ? PhoneMissed : directionIcon}
-								color={isMissed ? "danger" : "textSecondary"}
-								size={15}
-							/>
-							<Text variant="bodySmall" color="textSecondary" numberOfLines={1} style={styles.descriptionText}>
-								{describeCall(call, client.userId)}
-							</Text>
-						</View>
+						<Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+							{formatTime(call.startedAt)}
+						</Text>
 					</View>
-					<Text variant="caption" color="textSecondary">
-						{formatTime(call.startedAt)}
-					</Text>
+					<View style={styles.line}>
+						<Icon
+							icon={isMissed ? PhoneMissed : directionIcon}
+							color={isMissed ? "danger" : "textSecondary"}
+							size={15}
+						/>
+						<Text variant="bodySmall" color="textSecondary" numberOfLines={2} style={styles.text}>
+							{missedCount > 1
+								? t("calls.history.missedCount", { count: missedCount })
+								: describeCall(call, client.userId)}
+						</Text>
+					</View>
 				</View>
 			</PressableRow>
 			<IconButton
@@ -82,15 +89,13 @@ const useStyles = createStylesHook((colors) => ({
 	content: {
 		flex: 1,
 		minHeight: 66,
-		flexDirection: "row",
-		alignItems: "center",
-		gap: SPACING.md,
+		justifyContent: "center",
+		paddingVertical: SPACING.sm,
 		paddingRight: SPACING.lg + SIZE.touchTarget + SPACING.xl,
 		borderBottomWidth: StyleSheet.hairlineWidth,
 		borderBottomColor: colors.border,
 	},
-	labels: { flex: 1 },
-	description: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
-	descriptionText: { flex: 1 },
+	line: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+	text: { flex: 1 },
 	button: { position: "absolute", right: SPACING.xl },
 }));

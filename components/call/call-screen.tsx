@@ -1,3 +1,4 @@
+import type { RoomParticipant } from "@tern/protocol/media-rooms";
 import { LinearGradient } from "expo-linear-gradient";
 import { router } from "expo-router";
 import MicOff from "lucide-react-native/icons/mic-off";
@@ -10,8 +11,9 @@ import { StyleSheet, View } from "react-native";
 import { ControlBar, RoomControl } from "@/components/media-room/control-bar";
 import { CameraControl, FlipControl, MuteControl, SpeakerControl } from "@/components/media-room/media-controls";
 import { ParticipantGrid } from "@/components/media-room/participant-grid";
+import { VideoLabel } from "@/components/media-room/video-label";
 import { FLOATING_TILE_SIZE, LocalTile, RemoteTile } from "@/components/media-room/video-tile";
-import { Banner } from "@/components/ui/banner";
+import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { HeaderRow } from "@/components/ui/screen-header";
 import { Text } from "@/components/ui/text";
@@ -19,7 +21,7 @@ import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
 import type { DisplayedCall } from "@/hooks/useCurrentCall";
 import { useStoreValue } from "@/hooks/useStore";
-import { answerCall, endCall } from "@/src/actions/calls";
+import { endCall } from "@/src/actions/calls";
 import { getCallTitle } from "@/src/utils/calls";
 import { getFirstName } from "@/src/utils/names";
 import { SPACING } from "@/theme/metrics";
@@ -50,16 +52,27 @@ function CallHeader({ call }: CallProps): ReactNode {
 				icon={UserRoundPlus}
 				label={t("calls.addParticipant")}
 				variant="elevated"
-				disabled={call.phase !== "joined"}
 				onPress={() => router.push("/call/add")}
 			/>
 		</HeaderRow>
 	);
 }
 
+/** Says why the other person cannot be heard. */
+function PeerNotice({ peer }: { peer: RoomParticipant }): ReactNode {
+	const { t } = useTranslation();
+	const name = getFirstName(peer.user);
+	if (!peer.feedId) return <VideoLabel text={t("calls.peerConnecting", { name })} />;
+	if (!peer.isMuted) return null;
+	return (
+		<VideoLabel text={t("calls.peerMuted", { name })}>
+			<Icon icon={MicOff} color="white" size={15} />
+		</VideoLabel>
+	);
+}
+
 /** The other person fills the screen. Until they join, the user's own camera or the call's avatar does. */
 function OneToOneLayout({ call }: CallProps): ReactNode {
-	const { t } = useTranslation();
 	const colors = useThemeColors();
 	const { mediaRoom } = useClient().stores;
 	const [peer] = useStoreValue(mediaRoom.participants);
@@ -79,11 +92,9 @@ function OneToOneLayout({ call }: CallProps): ReactNode {
 			<CallHeader call={call} />
 			<View style={styles.stage}>
 				<View style={styles.selfView}>{peer && isCameraOn && <LocalTile variant="floating" />}</View>
-				{peer?.isMuted && (
-					<Banner variant="warning" icon={MicOff}>
-						{t("calls.peerMuted", { name: getFirstName(peer.user) })}
-					</Banner>
-				)}
+				<View aria-live="polite" style={styles.notice}>
+					{peer && <PeerNotice peer={peer} />}
+				</View>
 			</View>
 		</>
 	);
@@ -93,7 +104,6 @@ export function CallScreen({ call }: CallProps): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
 	const participants = useStoreValue(client.stores.mediaRoom.participants);
-	const answer = useAction(() => answerCall(client, call.id));
 	const end = useAction(() => endCall(client, call.id));
 
 	return (
@@ -106,20 +116,13 @@ export function CallScreen({ call }: CallProps): ReactNode {
 			) : (
 				<OneToOneLayout call={call} />
 			)}
-			{call.phase === "joined" ? (
-				<ControlBar>
-					<SpeakerControl />
-					<CameraControl />
-					<MuteControl />
-					<FlipControl />
-					<RoomControl icon={Phone} label={t("calls.end")} variant="hangUp" onPress={end.run} />
-				</ControlBar>
-			) : (
-				<ControlBar>
-					<RoomControl icon={Phone} label={t("calls.decline")} variant="hangUp" onPress={end.run} />
-					<RoomControl icon={Phone} label={t("calls.answer")} variant="answer" onPress={answer.run} />
-				</ControlBar>
-			)}
+			<ControlBar>
+				<SpeakerControl />
+				<CameraControl />
+				<MuteControl />
+				<FlipControl />
+				<RoomControl icon={Phone} label={t("calls.end")} variant="hangUp" onPress={end.run} />
+			</ControlBar>
 		</>
 	);
 }
@@ -129,5 +132,6 @@ const styles = StyleSheet.create({
 	placeholder: { flex: 1, alignItems: "center", justifyContent: "center" },
 	scrim: { position: "absolute", top: 0, left: 0, right: 0, height: 220 },
 	stage: { flex: 1, justifyContent: "space-between", paddingTop: SPACING.lg, paddingHorizontal: SPACING.xl },
+	notice: { alignItems: "center" },
 	selfView: { alignSelf: "flex-end", ...FLOATING_TILE_SIZE },
 });

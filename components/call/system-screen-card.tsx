@@ -1,12 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
-import PhoneIncoming from "lucide-react-native/icons/phone-incoming";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
-import { ListRow } from "@/components/ui/list-row";
+import { NoticeCard } from "@/components/ui/notice-card";
 import { useServices } from "@/contexts/services-context";
-import { useAction } from "@/hooks/useAction";
 
 /** Shown on Android until the user lets Tern use the phone's call screen. */
 export function SystemScreenCard(): ReactNode {
@@ -17,20 +13,19 @@ export function SystemScreenCard(): ReactNode {
 		queryKey: ["calls", "systemScreen"],
 		queryFn: systemCalls.isEnabled,
 	});
-	const enable = useAction(async () => {
+
+	async function requestAccess(): Promise<void> {
 		await systemCalls.requestAccess();
 		await refetch();
-	});
+	}
 
 	if (isEnabled !== false) return null;
 	return (
-		<Card>
-			<ListRow
-				icon={PhoneIncoming}
-				title={t("calls.systemScreen.title")}
-				subtitle={t("calls.systemScreen.message")}
-				trailing={<Button label={t("calls.systemScreen.enable")} size="small" onPress={enable.run} />}
-			/>
-		</Card>
+		<NoticeCard
+			title={t("calls.systemScreen.title")}
+			message={t("calls.systemScreen.message")}
+			actionLabel={t("calls.systemScreen.enable")}
+			onAction={requestAccess}
+		/>
 	);
 }

@@ -81,7 +81,9 @@ const useStyles = createStylesHook((colors) => ({
 	control: { flex: 1, alignItems: "center", gap: SPACING.sm },
 	circle: {
 		width: CONTROL_SIZE,
-		height: CONTROL_SIZE,
+		// Leaves a gap between five controls on a narrow phone.
+		maxWidth: "88%",
+		aspectRatio: 1,
 		alignItems: "center",
 		justifyContent: "center",
 		borderRadius: RADIUS.full,

@@ -2,11 +2,10 @@ import type { RoomParticipant, VideoLayer } from "@tern/protocol/media-rooms";
 import type { UserProfile } from "@tern/protocol/users";
 import AudioLines from "lucide-react-native/icons/audio-lines";
 import MicOff from "lucide-react-native/icons/mic-off";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
 import { UserAvatar } from "@/components/user-avatar";
 import { useClient } from "@/contexts/session-context";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
@@ -17,8 +16,11 @@ import type { MediaTrack, VideoViewProps } from "@/src/services/webrtc/types";
 import { getFirstName } from "@/src/utils/names";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
+import { VideoLabel } from "./video-label";
 
 const AVATAR_SIZES = { grid: 72, fullScreen: 128, floating: 48 };
+/** Keeps the avatar of a short tile clear of the name. */
+const MAX_AVATAR_HEIGHT_RATIO = 0.42;
 
 export const FLOATING_TILE_SIZE = { width: 100, height: 140 };
 
@@ -40,28 +42,28 @@ function VideoTile({ user, name, track, isMuted, variant, ...videoProps }: Video
 	const { VideoView } = services.webRtc;
 	const isSpeaking = useStoreValue(stores.mediaRoom.speakingUserIds).includes(user.id) && !isMuted;
 	const unmutedLabel = isSpeaking ? t("mediaRoom.speakingName", { name }) : name;
+	const [height, setHeight] = useState(Number.POSITIVE_INFINITY);
+	const avatarSize = Math.min(AVATAR_SIZES[variant], Math.round(height * MAX_AVATAR_HEIGHT_RATIO));
 
 	return (
 		<View
 			accessible
 			role="img"
 			aria-label={isMuted ? t("mediaRoom.mutedName", { name }) : unmutedLabel}
+			onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
 			style={[styles.tile, variant !== "fullScreen" && styles.rounded]}
 		>
 			{track ? (
 				<VideoView track={track} fit="cover" isAboveOtherVideo={variant === "floating"} {...videoProps} />
 			) : (
-				<UserAvatar user={user} size={AVATAR_SIZES[variant]} />
+				<UserAvatar user={user} size={avatarSize} />
 			)}
 			{variant === "grid" && isSpeaking && <View style={[styles.rounded, styles.speakerOutline]} />}
 			{variant === "grid" && (
-				<View style={styles.nameTag}>
+				<VideoLabel text={name} style={styles.nameTag}>
 					{isMuted && <Icon icon={MicOff} color="white" size={15} />}
 					{isSpeaking && <Icon icon={AudioLines} color="accent" size={15} />}
-					<Text variant="caption" weight="medium" color="white" numberOfLines={1} style={styles.name}>
-						{name}
-					</Text>
-				</View>
+				</VideoLabel>
 			)}
 		</View>
 	);
@@ -116,18 +118,5 @@ const useStyles = createStylesHook((colors) => ({
 	},
 	rounded: { borderRadius: RADIUS.lg },
 	speakerOutline: { position: "absolute", inset: 0, borderWidth: 3, borderColor: colors.accent },
-	nameTag: {
-		position: "absolute",
-		left: SPACING.md,
-		bottom: SPACING.md,
-		maxWidth: "85%",
-		flexDirection: "row",
-		alignItems: "center",
-		gap: SPACING.xs,
-		paddingHorizontal: SPACING.md,
-		paddingVertical: SPACING.xxs,
-		borderRadius: RADIUS.full,
-		backgroundColor: colors.mediaOverlay,
-	},
-	name: { flexShrink: 1 },
+	nameTag: { position: "absolute", left: SPACING.md, bottom: SPACING.md },
 }));

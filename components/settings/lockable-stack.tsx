@@ -1,4 +1,4 @@
-import { Stack, usePathname } from "expo-router";
+import { Stack } from "expo-router";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import { type ReactElement, type ReactNode, useEffect, useRef, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,6 +9,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { MessageScreen } from "@/components/ui/message-screen";
 import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
+import { useIsCallScreenOpen } from "@/hooks/useIsCallScreenOpen";
 import { useStoreValue } from "@/hooks/useStore";
 import { unlockApp } from "@/src/actions/app-lock";
 import { showAuthenticationToast } from "./authentication-toast";
@@ -46,7 +47,7 @@ export function LockableStack(): ReactNode {
 	const status = useStoreValue(stores.appLock.status);
 	const isActive = useSyncExternalStore(services.appState.onChange, services.appState.isActive);
 	const hasCall = Boolean(useStoreValue(stores.calls.currentCall));
-	const isCallScreenOpen = usePathname() === "/call";
+	const isCallScreenOpen = useIsCallScreenOpen();
 	const { run: requestUnlock } = useAction(() => unlockApp(client).then(showAuthenticationToast));
 	const hasPromptedRef = useRef(false);
 	const isLocked = status === "locked";

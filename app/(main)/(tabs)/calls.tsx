@@ -5,7 +5,6 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { type CallFilter, CallHistory } from "@/components/call/call-history";
-import { SystemScreenCard } from "@/components/call/system-screen-card";
 import { ConnectionBanner } from "@/components/connection-banner";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
@@ -49,7 +48,6 @@ export default function CallsRoute(): ReactNode {
 					value={filter}
 					onChange={setFilter}
 				/>
-				<SystemScreenCard />
 			</View>
 			<ConnectionBanner />
 			<CallHistory filter={filter} query={query ?? ""} />
@@ -58,5 +56,5 @@ export default function CallsRoute(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	controls: { gap: SPACING.lg, paddingHorizontal: SPACING.xl },
+	controls: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xs },
 });
