@@ -35,6 +35,15 @@ export function useDraft(conversationId: string): Draft {
 		};
 	}, [client, scheduleSave]);
 
+	// A refused edit is added to the draft, also while the chat is open.
+	useEffect(() => {
+		const { drafts } = client.stores;
+		return drafts.subscribe(() => {
+			const storedText = drafts.get(conversationId);
+			if (storedText) setText(storedText);
+		}, conversationId);
+	}, [client, conversationId]);
+
 	return {
 		text,
 		changeText(value) {

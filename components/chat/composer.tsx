@@ -53,7 +53,7 @@ export function Composer({ conversation, target, onClearTarget }: ComposerProps)
 	useComposerInsertion(conversationId, (insertedText) => replaceText(`${text.trimEnd()} ${insertedText}`.trimStart()));
 
 	const edit = useAction(async (messageId: string) => {
-		await editMessage(client, messageId, text);
+		await editMessage(client, { id: messageId, conversationId }, text);
 		onClearTarget();
 	});
 

@@ -7,8 +7,13 @@ import type { MessagePredicate } from "@/src/utils/expiry";
 
 // Each of these shows at once, resolves when it is on disk, and is sent when there is a connection.
 
-export async function editMessage(client: AppClient, messageId: string, body: string): Promise<void> {
-	await queueChange(client, { event: "message:edit", payload: editMessageSchema.parse({ messageId, body }) });
+export async function editMessage(
+	client: AppClient,
+	{ id, conversationId }: Pick<Message, "id" | "conversationId">,
+	body: string,
+): Promise<void> {
+	const payload = editMessageSchema.parse({ messageId: id, body });
+	await queueChange(client, { event: "message:edit", payload, conversationId });
 }
 
 export function setMessagePinned(client: AppClient, messageId: string, pinned: boolean): Promise<void> {

@@ -29,7 +29,10 @@ type ChangeEventName = "message:edit" | "message:delete" | "message:pin" | "reac
 /** A request that changes a message which the server has stored. */
 export type MessageChange = {
 	[Name in ChangeEventName]: { event: Name; payload: EventPayload<Name> };
-}[ChangeEventName];
+}[ChangeEventName] & {
+	/** The conversation whose draft receives the text of a refused edit. */
+	conversationId?: string;
+};
 
 /** Screens draw it over the stored message, so deleting the record rolls the change back. */
 export type PendingChange = MessageChange & {

@@ -1,4 +1,5 @@
 import { ApiError, type ErrorCode, isTransientErrorCode } from "@tern/protocol/errors";
+import { compact } from "es-toolkit/array/compact";
 import { minBy } from "es-toolkit/array/minBy";
 import { t } from "i18next";
 import { sendRequest } from "@/src/api/socket";
@@ -52,8 +53,17 @@ function isAlreadyApplied({ event, payload }: PendingChange, code: ErrorCode): b
 	return event === "poll:close" && code === "poll_closed";
 }
 
+/** Says why `change` is rolled back, and keeps the text of an edit as a draft. */
+function reportRefusal({ stores }: AppClient, change: PendingChange, code: ErrorCode): void {
+	showToast(`${t(REFUSAL_TEXT_KEYS[change.event])} ${getErrorCodeText(code)}`, "error");
+	const conversation = change.conversationId && stores.conversations.get(change.conversationId);
+	if (change.event !== "message:edit" || !conversation) return;
+	stores.drafts.set(conversation.id, compact([stores.drafts.get(conversation.id), change.payload.body]).join("\n"));
+}
+
 /** Rejects when `change` must be sent again. */
-async function sendChange({ socket, stores, services, syncQueue }: AppClient, change: PendingChange): Promise<void> {
+async function sendChange(client: AppClient, change: PendingChange): Promise<void> {
+	const { socket, stores, services, syncQueue } = client;
 	try {
 		await stores.saveOutbox();
 		await sendRequest(socket, change.event, change.payload);
@@ -62,7 +72,7 @@ async function sendChange({ socket, stores, services, syncQueue }: AppClient, ch
 		if (!isAlreadyApplied(change, error.code)) {
 			// The user must see the refusal, so it is repeated until the app is in the foreground.
 			if (!services.appState.isForeground()) throw error;
-			showToast(`${t(REFUSAL_TEXT_KEYS[change.event])} ${getErrorCodeText(error.code)}`, "error");
+			reportRefusal(client, change, error.code);
 		}
 	}
 	// Queued behind the server's event for this change, so the old state never shows in between.

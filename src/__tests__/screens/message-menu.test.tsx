@@ -57,13 +57,14 @@ describe("message menu", () => {
 		expect(screen.getByLabelText("Waiting to send")).toBeOnTheScreen();
 	});
 
-	it("rolls back an offline edit that the server refuses, and says so", async () => {
+	it("rolls back an offline edit that the server refuses into the composer, and says so", async () => {
 		const { ana, ben } = await renderChat();
 		await editOffline({ ana }, "Train at 7");
 		await setUserBlocked(ben.client, ana.client.userId, true);
 		ana.setOnline(true);
-		await screen.findByText("Your edit wasn't saved. You can't contact this person.");
+		await screen.findByText("Your edit wasn't saved, so it's now a draft. You can't contact this person.");
 		expect(await screen.findByText("Train at 6")).toBeOnTheScreen();
+		expect(screen.getByLabelText("Message")).toHaveDisplayValue("Train at 7");
 	});
 });
 

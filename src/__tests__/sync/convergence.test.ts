@@ -38,7 +38,7 @@ const OPERATIONS = {
 	sendText: ({ device, conversationId, choice }) => sendTextMessage(device.client, conversationId, `Text ${choice}`),
 	sendPoll: ({ device, conversationId }) => sendPoll(device.client, conversationId, POLL),
 	editMessage: createMessageOperation(
-		(client, { id }, choice) => editMessage(client, id, `Edit ${choice}`),
+		(client, message, choice) => editMessage(client, message, `Edit ${choice}`),
 		({ kind, senderId }, { client }) => kind === "text" && senderId === client.userId,
 	),
 	deleteForMe: createMessageOperation((client, message) => deleteMessageForMe(client, message)),

@@ -16,6 +16,7 @@ import {
 	sendPoll,
 	sendTextMessage,
 } from "@/src/actions/messages";
+import { setUserBlocked } from "@/src/actions/safety";
 import { getPinnedMessagesQuery } from "@/src/api/message-queries";
 import { sendRequest } from "@/src/api/socket";
 import {
@@ -136,8 +137,8 @@ describe("changes made offline", () => {
 
 	it("go out in order after a force-quit", async () => {
 		const { ana, ben, conversationId, text, poll } = await createOfflineChat();
-		await editMessage(ana.client, text.id, "Train at 7");
-		await editMessage(ana.client, text.id, "Train at 8");
+		await editMessage(ana.client, text, "Train at 7");
+		await editMessage(ana.client, text, "Train at 8");
 		await deleteMessageForEveryone(ana.client, poll.id);
 		await relaunchApp(ana);
 		ana.setOnline(true);
@@ -146,8 +147,8 @@ describe("changes made offline", () => {
 
 	it("leave a forward with the text that its original had when it was forwarded", async () => {
 		const { ana, ben, conversationId, text } = await createOfflineChat();
-		await editMessage(ana.client, text.id, "Train at 7");
-		await editMessage(ana.client, text.id, "Train at 8");
+		await editMessage(ana.client, text, "Train at 7");
+		await editMessage(ana.client, text, "Train at 8");
 		await sendTextMessage(ana.client, conversationId, "Again:");
 		await forwardMessage(ana.client, conversationId, text);
 		await deleteMessageForEveryone(ana.client, text.id);
@@ -175,10 +176,26 @@ describe("changes made offline", () => {
 		expect(showToast).not.toHaveBeenCalled();
 	});
 
+	it("hold a refusal back until the app is in the foreground", async () => {
+		const showToast = jest.spyOn(Toast, "show").mockClear();
+		const { ana, ben, conversationId, text } = await createOfflineChat();
+		await toggleReaction(ana.client, text, "👍");
+		await deleteMessageForEveryone(ana.client, text.id);
+		await setUserBlocked(ben.client, ana.client.userId, true);
+		const emitSpy = jest.spyOn(ana.client.socket, "emitWithAck");
+		ana.setForeground(false);
+		ana.setOnline(true);
+		await waitUntil(() => expect(emitSpy.mock.calls.filter(([name]) => name === "reaction:set")).toHaveLength(2));
+		expect(showToast).not.toHaveBeenCalled();
+		ana.setForeground(true);
+		await waitForCachedBodies(ben, conversationId, [null, "Which trail?"]);
+		expect(showToast).toHaveBeenCalledTimes(1);
+	});
+
 	it("are not queued when they cannot be saved", async () => {
 		const { ana, text } = await createOfflineChat();
 		jest.spyOn(ana.services.storage, "setItem").mockRejectedValue(new Error("Disk full"));
-		await expect(editMessage(ana.client, text.id, "Train at 7")).rejects.toThrow("Disk full");
+		await expect(editMessage(ana.client, text, "Train at 7")).rejects.toThrow("Disk full");
 		expect(ana.client.stores.pendingChanges.getAll()).toEqual([]);
 	});
 });
