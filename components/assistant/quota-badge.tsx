@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
-import { Text } from "@/components/ui/text";
+import { FittedText } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
 import { getUsageQuery } from "@/src/api/assistant-queries";
 import { RADIUS, SPACING } from "@/theme/metrics";
@@ -40,15 +40,21 @@ export function QuotaBadge({ variant }: QuotaBadgeProps): ReactNode {
 					transform="rotate(-90 8 8)"
 				/>
 			</Svg>
-			<Text variant="caption" weight={isPill ? "semibold" : "regular"} color={isPill ? "textPrimary" : "textSecondary"}>
+			<FittedText
+				variant="caption"
+				weight={isPill ? "semibold" : "regular"}
+				color={isPill ? "textPrimary" : "textSecondary"}
+				style={styles.text}
+			>
 				{t("assistant.quota", { remainingCount, dailyLimit })}
-			</Text>
+			</FittedText>
 		</View>
 	);
 }
 
 const useStyles = createStylesHook((colors) => ({
-	badge: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+	badge: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+	text: { flexShrink: 1 },
 	pill: {
 		paddingHorizontal: SPACING.lg,
 		paddingVertical: SPACING.sm,

@@ -1,4 +1,5 @@
 import dayjs from "dayjs";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
@@ -22,7 +23,7 @@ export function CalendarHeader({ date, today, unit, onSelect }: CalendarHeaderPr
 	return (
 		<View style={styles.row}>
 			<Text role="heading" variant="heading" style={styles.title}>
-				{dayjs(date).format("MMMM")}{" "}
+				{upperFirst(dayjs(date).format("MMMM"))}{" "}
 				<Span weight="regular" color="textSecondary">
 					{dayjs(date).format("YYYY")}
 				</Span>

@@ -1,4 +1,5 @@
 import dayjs from "dayjs";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -62,7 +63,7 @@ export function CalendarView({ date, now, onSelect, onAddTask }: CalendarViewPro
 			</View>
 			<View style={styles.dayHeader}>
 				<Text role="heading" variant="bodySmall" weight="semibold" color="textSecondary" style={styles.dayTitle}>
-					{dayNames.filter(Boolean).join(", ")}
+					{upperFirst(dayNames.filter(Boolean).join(", "))}
 				</Text>
 				{agenda.isLoading && <Spinner />}
 				<Button

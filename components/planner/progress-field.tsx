@@ -54,7 +54,7 @@ export function ProgressField({ value: { progress, status }, onChange }: Progres
 			</View>
 			<SwitchRow
 				icon={CircleCheck}
-				title={t("planner.filters.done")}
+				title={t("planner.editor.done")}
 				isOn={status === "done"}
 				onChange={handleDoneChange}
 			/>

@@ -86,6 +86,8 @@ export function TaskEditor({ task, date, draft }: TaskEditorProps): ReactNode {
 						placeholder={t("planner.editor.titlePlaceholder")}
 						invalidText={t("planner.editor.invalidTitle", { maxLength: MAX_TASK_TITLE_LENGTH })}
 						autoFocus={!title}
+						multiline
+						submitBehavior="blurAndSubmit"
 						returnKeyType="done"
 					/>
 					<FormField
