@@ -10,6 +10,7 @@ jest.mock("../../../node_modules/expo-calendar/src/legacy/ExpoCalendar", () => (
 	getSourcesAsync: async () => [{ id: "local-source", type: "local" }],
 	saveCalendarAsync: jest.fn(),
 	getEventByIdAsync: jest.fn(),
+	getEventsAsync: jest.fn(),
 	saveEventAsync: jest.fn(async () => "7"),
 }));
 jest.mock("expo-web-browser", () => ({ openAuthSessionAsync: jest.fn() }));
@@ -43,6 +44,24 @@ test("an existing task calendar is reused", async () => {
 
 test("a phone without calendars has no events", async () => {
 	expect(await service.listEvents({ from: EVENT.startDate, to: EVENT.endDate })).toEqual([]);
+});
+
+test("a day lists the trip that spans it, and no event of another day", async () => {
+	const trip = {
+		...EVENT,
+		title: "Lisbon trip",
+		startDate: "2027-05-25T09:00:00.000Z",
+		endDate: "2027-06-15T09:00:00.000Z",
+	};
+	nativeModule.getCalendarsAsync.mockResolvedValue([{ id: "3" }]);
+	// Each platform's own selection: containment on Android, overlap on iOS.
+	nativeModule.getEventsAsync.mockImplementation(async (from, to) =>
+		[EVENT, trip].filter(({ startDate, endDate }) =>
+			Platform.OS === "android" ? startDate >= from && endDate <= to : startDate < to && endDate > from,
+		),
+	);
+	const events = await service.listEvents({ from: "2027-06-05T00:00:00.000Z", to: "2027-06-06T00:00:00.000Z" });
+	expect(events).toMatchObject([{ title: "Lisbon trip" }]);
 });
 
 test("a task's event lasts 30 minutes and shows as free", async () => {

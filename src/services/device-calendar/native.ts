@@ -1,4 +1,4 @@
-import type { TimeSpan } from "@tern/protocol/agenda";
+import { overlapsRange, type TimeSpan } from "@tern/protocol/agenda";
 import { getTaskEventEnd } from "@tern/protocol/task-events";
 import dayjs from "dayjs";
 // On iOS, the object API reports an event's `calendarItemIdentifier` but looks events up by `eventIdentifier`,
@@ -10,6 +10,8 @@ import { COLORS_BY_SCHEME } from "@/theme/colors";
 import type { DeviceCalendarService, DeviceEvent } from "./types";
 
 const CALENDAR_TITLE = "Tern";
+/** Android lists only events that lie wholly inside a range, so a trip that overlaps its edge needs a margin. */
+const RANGE_MARGIN_DAYS = Platform.OS === "android" ? 62 : 0;
 /** On iOS and on Android. */
 const NOT_FOUND_CODES: unknown[] = ["ERR_EVENT_NOT_FOUND", "E_EVENT_NOT_FOUND"];
 
@@ -90,10 +92,13 @@ export const nativeDeviceCalendarService: DeviceCalendarService = {
 	async listEvents({ from, to }) {
 		const calendarIds = (await listCalendars()).map(({ id }) => id);
 		if (calendarIds.length === 0) return [];
-		// The margin covers Android's all-day events in every time zone.
-		const [start, end] = [dayjs(from).subtract(1, "day").toDate(), dayjs(to).add(1, "day").toDate()];
+		const start = dayjs(from).subtract(RANGE_MARGIN_DAYS, "day").toDate();
+		const end = dayjs(to).add(RANGE_MARGIN_DAYS, "day").toDate();
 		const events = await Calendar.getEventsAsync(calendarIds, start, end);
-		return events.filter(({ status }) => status !== Calendar.EventStatus.CANCELED).map(convertEvent);
+		return events
+			.filter(({ status }) => status !== Calendar.EventStatus.CANCELED)
+			.map(convertEvent)
+			.filter((event) => overlapsRange(event, { from, to }));
 	},
 
 	findEvent: (eventId) =>
