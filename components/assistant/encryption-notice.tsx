@@ -11,7 +11,7 @@ export function EncryptionNotice(): ReactNode {
 	return (
 		<View style={styles.notice}>
 			<Icon icon={Lock} color="textSecondary" size={13} />
-			<Text variant="caption" color="textSecondary" style={styles.text}>
+			<Text variant="caption" color="textSecondary" isCentered style={styles.text}>
 				{t("assistant.thread.encrypted")}
 			</Text>
 		</View>

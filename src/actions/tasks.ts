@@ -8,11 +8,17 @@ import {
 } from "@tern/protocol/tasks";
 import { isEqual } from "es-toolkit/predicate/isEqual";
 import type { AppClient } from "@/src/client";
+import { getServerTimeMs } from "@/src/stores/message-expiry";
 import type { TaskMutation } from "@/src/stores/planner-stores";
 import { createId } from "@/src/utils/ids";
 import { convertToLocalDateTime } from "@/src/utils/local-date-time";
 import { applyTaskMutations } from "@/src/utils/tasks";
 import { promptForNotifications } from "./notifications";
+
+/** By the server's clock, because the later edit wins and other devices' edits are compared with it. */
+function getEditTime({ stores }: AppClient): string {
+	return new Date(getServerTimeMs(stores)).toISOString();
+}
 
 /** The user's tasks, including edits that the server has not received. */
 export function listTasks({ userId, stores }: AppClient): readonly Task[] {
@@ -34,7 +40,7 @@ export async function createTask(
 	client: AppClient,
 	fields: TaskChanges & { title: string; source?: TaskSource },
 ): Promise<string> {
-	const creation = { ...createTaskSchema.parse(fields), id: createId(), editedAt: new Date().toISOString() };
+	const creation = { ...createTaskSchema.parse(fields), id: createId(), editedAt: getEditTime(client) };
 	await queueTaskMutation(client, { type: "create", taskId: creation.id, creation });
 	if (fields.deadline) void promptForNotifications(client);
 	return creation.id;
@@ -42,7 +48,7 @@ export async function createTask(
 
 /** Pass only the fields that the user changed, so that concurrent edits of the others are kept. */
 export async function updateTask(client: AppClient, task: Task, changes: TaskChanges): Promise<void> {
-	const edit = createTaskEdit(task, updateTaskSchema.parse(changes), new Date().toISOString());
+	const edit = createTaskEdit(task, updateTaskSchema.parse(changes), getEditTime(client));
 	await queueTaskMutation(client, { type: "update", taskId: task.id, edit });
 	if (changes.deadline) void promptForNotifications(client);
 }

@@ -3,6 +3,7 @@ import { readConsentLink } from "@/dev/server/fakes/calendars/consent-link";
 import { connectHostedCalendar, disconnectCalendar } from "@/src/actions/calendar-links";
 import { connectDeviceCalendar, syncDeviceCalendar } from "@/src/actions/device-calendar";
 import { createTask, deleteTask, findTask, listTasks, saveEditedTask, updateTask } from "@/src/actions/tasks";
+import { registerCleanup } from "../support/cleanup";
 import { createSecondDevice, createSignedInDevice, relaunchApp } from "../support/test-client";
 import { setUpServer } from "../support/test-server";
 import { waitUntil } from "../support/wait-until";
@@ -53,6 +54,20 @@ describe("tasks", () => {
 		await updateTask(device.client, findTask(device.client, taskId), { status: "done" });
 		device.setOnline(true);
 		await waitForServerTasks(secondDevice, [{ title: "Buy stamps", progress: 100 }]);
+	});
+
+	test("the later edit wins although its phone's clock is two hours slow", async () => {
+		const { device, task } = await createDeviceWithTask();
+		const tablet = await createSecondDevice(server, device);
+		device.setOnline(false);
+		registerCleanup(() => server.callMethod("clock.reset"));
+		await server.callMethod("clock.advanceSeconds", 3_600);
+		await tablet.client.api.patch(`/tasks/${task.id}`, { title: "Earlier edit" });
+		await server.callMethod("clock.advanceSeconds", 3_600);
+		device.client.stores.clockOffsetMs.set(7_200_000);
+		await updateTask(device.client, task, { title: "Later edit" });
+		device.setOnline(true);
+		await waitForServerTasks(device, [{ title: "Later edit" }]);
 	});
 
 	test("saving the editor keeps a deadline that moved while it was open", async () => {
