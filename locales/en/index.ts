@@ -1,4 +1,5 @@
 import type { ErrorCode } from "@tern/protocol/errors";
+import { legal } from "@tern/protocol/legal/en";
 import assistant from "./assistant.json";
 import auth from "./auth.json";
 import billing from "./billing.json";
@@ -11,7 +12,6 @@ import dateTime from "./date-time.json";
 import emoji from "./emoji.json";
 import errors from "./errors.json";
 import groups from "./groups.json";
-import legal from "./legal.json";
 import media from "./media.json";
 import mediaRoom from "./media-room.json";
 import meetings from "./meetings.json";

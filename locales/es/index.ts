@@ -1,3 +1,4 @@
+import { legal } from "@tern/protocol/legal/es";
 import assistant from "./assistant.json";
 import auth from "./auth.json";
 import billing from "./billing.json";
@@ -10,7 +11,6 @@ import dateTime from "./date-time.json";
 import emoji from "./emoji.json";
 import errors from "./errors.json";
 import groups from "./groups.json";
-import legal from "./legal.json";
 import media from "./media.json";
 import mediaRoom from "./media-room.json";
 import meetings from "./meetings.json";
