@@ -19,7 +19,6 @@ async function renderPaywall(storedEntries = {}) {
 async function upgradeToPro() {
 	await pressButton("See plans");
 	await pressButton(BUY_PRO);
-	await pressButton("Continue");
 }
 
 /** Ana administers a team in which Ben has a seat. */
@@ -69,6 +68,7 @@ describe("buying Pro", () => {
 		await fillField("Title", "Launch review");
 		await pressButton("Allow recording", "switch");
 		await upgradeToPro();
+		await pressButton("Continue");
 		await pressButton("Allow recording", "switch");
 		expect(await screen.findByRole("switch", { name: "Allow recording", checked: true })).toBeOnTheScreen();
 		expect(screen.getByLabelText("Title")).toHaveDisplayValue("Launch review");
