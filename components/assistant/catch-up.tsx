@@ -47,5 +47,5 @@ export function CatchUpSheet(props: CatchUpSheetProps): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-	button: { maxWidth: "60%", backgroundColor: colors.accentSubtle },
+	button: { backgroundColor: colors.accentSubtle },
 }));
