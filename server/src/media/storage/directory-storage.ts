@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { constants, copyFile, mkdir, open, rename, rm } from "node:fs/promises";
+import { constants, copyFile, link, mkdir, open, rename, rm } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { MediaStorage } from "./types";
 
@@ -9,7 +9,8 @@ export function createDirectoryStorage(directory: string): MediaStorage {
 			const objectPath = join(directory, key);
 			const partialPath = `${objectPath}.${randomUUID()}`;
 			await mkdir(dirname(objectPath), { recursive: true, mode: 0o700 });
-			await copyFile(filePath, partialPath, constants.COPYFILE_FICLONE);
+			// A hard link takes no time at any size, but works only within one file system.
+			await link(filePath, partialPath).catch(() => copyFile(filePath, partialPath, constants.COPYFILE_FICLONE));
 			await rename(partialPath, objectPath);
 		},
 		async readObject(key, range) {

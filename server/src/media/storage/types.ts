@@ -7,7 +7,7 @@ export interface ByteRange {
 }
 
 export interface MediaStorage {
-	/** Copies a local file into storage. */
+	/** Stores a local file. The caller may delete the file afterwards, but must not modify it. */
 	writeObject(key: string, filePath: string): Promise<void>;
 	/** Rejects when there is no such object. */
 	readObject(key: string, range?: ByteRange): Promise<Readable>;

@@ -34,7 +34,8 @@ export async function joinSegments(segments: Segment[], directory: string): Prom
 	);
 	const frameCount = Math.ceil(sumBy(segments, ({ durationMs }) => durationMs ?? 0) / FRAME_MS);
 	await runFfmpeg([
-		["-f", "concat", "-auto_convert", "0", "-i", listPath],
+		// The segments' packets are whole and have timestamps, so parsing them would only take time.
+		["-fflags", "+noparse+nofillin", "-f", "concat", "-auto_convert", "0", "-i", listPath],
 		// Reserves room for the index at the start. `-movflags +faststart` would rewrite the whole file to move it there.
 		["-c", "copy", "-moov_size", String(INDEX_HEADER_BYTES + frameCount * INDEX_BYTES_PER_FRAME), outputPath],
 	]);
