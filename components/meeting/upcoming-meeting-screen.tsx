@@ -25,6 +25,8 @@ import { MembersCard } from "./members-card";
 import { RemovalCard } from "./removal-card";
 import { RecordingSection } from "./results/recording-section";
 
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 function ResponseButton({ meeting, response }: MeetingProps & { response: InvitationResponse }): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
@@ -64,7 +66,11 @@ export function UpcomingMeetingScreen({ meeting }: MeetingProps): ReactNode {
 			<ConnectionBanner />
 			<ScrollContent>
 				<View style={styles.titles}>
-					<UserText role="heading" variant="largeTitle" text={meeting.title} />
+					<UserText
+						role="heading"
+						variant={meeting.title.length > MAX_LARGE_TITLE_LENGTH ? "title" : "largeTitle"}
+						text={meeting.title}
+					/>
 					<Text color="textSecondary">
 						{formatMeetingDate(meeting.startAt)} · {formatMeetingTimes(meeting)}
 					</Text>

@@ -2,9 +2,9 @@ import type { SummaryState } from "@tern/protocol/meetings";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import Info from "lucide-react-native/icons/info";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Spinner } from "@/components/ui/spinner";
@@ -24,14 +24,27 @@ export function ResultStatusCard({ meetingId, state, title }: ResultStatusCardPr
 	const client = useClient();
 	const retry = useAction(() => retryProcessing(client, meetingId));
 
-	function renderRow(): ReactNode {
-		if (state === "processing") return <ListRow title={title} icon={Hourglass} trailing={<Spinner />} />;
-		if (state !== "failed") return <ListRow title={title} icon={Info} color="textSecondary" />;
-		const retryButton = (
-			<Button label={t("common.tryAgain")} size="small" isBusy={retry.isPending} onPress={retry.run} />
+	if (state === "failed") {
+		return (
+			<Card>
+				<ListRow title={title} icon={CircleAlert} color="danger" />
+				<ListRow
+					title={t("common.tryAgain")}
+					icon={RotateCw}
+					color="accent"
+					trailing={retry.isPending && <Spinner />}
+					onPress={retry.run}
+				/>
+			</Card>
 		);
-		return <ListRow title={title} icon={CircleAlert} color="danger" trailing={retryButton} />;
 	}
-
-	return <Card>{renderRow()}</Card>;
+	return (
+		<Card>
+			{state === "processing" ? (
+				<ListRow title={title} icon={Hourglass} trailing={<Spinner />} />
+			) : (
+				<ListRow title={title} icon={Info} color="textSecondary" />
+			)}
+		</Card>
+	);
 }
