@@ -106,11 +106,9 @@ export function PeoplePicker({ header, getRowProps, onInvite }: PeoplePickerProp
 		if (search.isSearching) return <SkeletonRows />;
 		if (searchError) return null;
 		return hasQuery ? (
-			<EmptyState
-				icon={UserRoundSearch}
-				title={t("contacts.noResultsTitle")}
-				message={t("contacts.noResultsMessage")}
-			/>
+			<EmptyState icon={UserRoundSearch} title={t("contacts.noResultsTitle")} message={t("contacts.noResultsMessage")}>
+				{onInvite && <Button label={t("contacts.shareInviteLink")} onPress={onInvite} />}
+			</EmptyState>
 		) : (
 			<EmptyState icon={UserRoundSearch} title={t("contacts.emptyTitle")} message={t("contacts.emptyMessage")} />
 		);

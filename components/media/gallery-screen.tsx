@@ -57,11 +57,13 @@ interface GalleryListProps {
 function GalleryList({ conversationId, category }: GalleryListProps): ReactNode {
 	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();
-	const { messages, query } = useGallery(conversationId, category);
+	// A page can consist of cached messages only, so pages load until the list has grown.
+	const [requestedCount, setRequestedCount] = useState(0);
+	const { messages, isLoading, query } = useGallery(conversationId, category, ({ length }) => length < requestedCount);
 
-	if (query.isPending) return <SkeletonRows />;
-	if (query.isLoadingError) return <ErrorState error={query.error} onRetry={query.refetch} />;
 	if (messages.length === 0) {
+		if (isLoading) return <SkeletonRows />;
+		if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
 		const title = t(`media.gallery.emptyTitle.${category}`);
 		return <EmptyState icon={CATEGORY_ICONS[category]} title={title} message={t("media.gallery.emptyMessage")} />;
 	}
@@ -71,10 +73,11 @@ function GalleryList({ conversationId, category }: GalleryListProps): ReactNode 
 			numColumns={category === "visual" ? GRID_COLUMN_COUNT : 1}
 			keyExtractor={(message) => message.id}
 			renderItem={({ item }) => <GalleryItem key={item.clientId} message={item} />}
-			onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+			onEndReached={() => setRequestedCount(messages.length + 1)}
+			maintainVisibleContentPosition={{ disabled: true }}
 			ListFooterComponent={
-				query.isFetchNextPageError ? (
-					<Button label={t("common.tryAgain")} variant="link" onPress={query.fetchNextPage} />
+				query.isError ? (
+					<Button label={t("media.gallery.loadOlder")} variant="link" onPress={query.fetchNextPage} />
 				) : null
 			}
 			contentContainerStyle={{ paddingHorizontal: SPACING.xl - SPACING.xxs, paddingBottom: insets.bottom + SPACING.xl }}

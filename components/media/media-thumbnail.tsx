@@ -47,6 +47,7 @@ export function MediaThumbnail({ message, style }: MediaThumbnailProps): ReactNo
 		>
 			{(isError || message.status === "failed") && <Icon icon={ImageOff} color="textSecondary" />}
 			{uri && isLocalVideo ? <VideoStill uri={uri} /> : <LocalImage uri={uri} style={StyleSheet.absoluteFill} />}
+			<View style={[StyleSheet.absoluteFill, styles.tint]} />
 			<VideoBadge media={media} />
 		</Pressable>
 	);
@@ -79,6 +80,8 @@ const useStyles = createStylesHook((colors) => ({
 		overflow: "hidden",
 		backgroundColor: colors.surfacePressed,
 	},
+	// Gives a white picture an edge against the background.
+	tint: { opacity: 0.06, backgroundColor: colors.mediaOverlay },
 	pressed: { opacity: 0.85 },
 	badge: {
 		position: "absolute",

@@ -24,7 +24,8 @@ export function PhotoView({ message, onSwipe }: PhotoViewProps): ReactNode {
 	if (!uri) return <Spinner style={StyleSheet.absoluteFill} />;
 	return (
 		<ZoomableView label={t("media.kind.image")} aspectRatio={getAspectRatio(message.media)} onSwipe={onSwipe}>
-			<LocalImage uri={uri} contentFit="contain" style={StyleSheet.absoluteFill} />
+			{/* Decoded at full size, so that zooming reveals detail. */}
+			<LocalImage uri={uri} allowDownscaling={false} contentFit="contain" style={StyleSheet.absoluteFill} />
 		</ZoomableView>
 	);
 }

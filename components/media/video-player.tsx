@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEvent } from "expo";
+import { useIsFocused } from "expo-router";
 import { useVideoPlayer, VideoView } from "expo-video";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Phone from "lucide-react-native/icons/phone";
@@ -11,7 +12,6 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
 import { Spinner } from "@/components/ui/spinner";
 import { useClient } from "@/contexts/session-context";
-import { useIsScreenVisible } from "@/hooks/useIsScreenVisible";
 import { useStoreValue } from "@/hooks/useStore";
 import { getPlaybackUrlQuery } from "@/src/api/media-queries";
 
@@ -44,15 +44,15 @@ function StreamingVideo({ uri, onRetry }: StreamingVideoProps): ReactNode {
 	const { t } = useTranslation();
 	const player = useVideoPlayer(uri);
 	const { status } = useEvent(player, "statusChange", { status: player.status });
-	const isVisible = useIsScreenVisible();
+	const isFocused = useIsFocused();
 
 	useEffect(() => {
 		player.play();
 	}, [player]);
 
 	useEffect(() => {
-		if (!isVisible) player.pause();
-	}, [player, isVisible]);
+		if (!isFocused) player.pause();
+	}, [player, isFocused]);
 
 	if (status !== "error") return <VideoView player={player} nativeControls contentFit="contain" style={styles.fill} />;
 	return (

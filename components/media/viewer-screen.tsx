@@ -17,9 +17,7 @@ import { Screen } from "@/components/ui/screen";
 import { HeaderRow } from "@/components/ui/screen-header";
 import { Spinner } from "@/components/ui/spinner";
 import { UserText } from "@/components/ui/user-text";
-import { useMessageShard } from "@/hooks/useMessageShard";
 import { useViewerMessages } from "@/hooks/useViewerMessages";
-import type { MessageShard } from "@/src/stores/message-shard";
 import { SPACING } from "@/theme/metrics";
 import { ColorSchemeContext } from "@/theme/theme-context";
 import { MessageByline } from "./message-byline";
@@ -33,27 +31,21 @@ const MAX_CAPTION_HEIGHT = 110;
 
 /** A conversation's photos and videos at full size, starting at the route's `messageId`. */
 export function ViewerScreen({ conversation }: ConversationProps): ReactNode {
-	const shard = useMessageShard(conversation.id);
 	const insets = useSafeAreaInsets();
 	return (
 		<ColorSchemeContext value="dark">
 			<StatusBar style="light" />
 			<Screen style={{ paddingBottom: insets.bottom + SPACING.md }}>
-				{shard && <Viewer conversationId={conversation.id} shard={shard} />}
+				<Viewer conversation={conversation} />
 			</Screen>
 		</ColorSchemeContext>
 	);
 }
 
-interface ViewerProps {
-	conversationId: string;
-	shard: MessageShard;
-}
-
-function Viewer({ conversationId, shard }: ViewerProps): ReactNode {
+function Viewer({ conversation }: ConversationProps): ReactNode {
 	const { t } = useTranslation();
 	const [messageId, setMessageId] = useState(useLocalSearchParams<{ messageId: string }>().messageId);
-	const { message, previousId, nextId, isLoading } = useViewerMessages(conversationId, shard, messageId);
+	const { message, previousId, nextId, isLoading } = useViewerMessages(conversation.id, messageId);
 
 	function showMessage(id: string | undefined): void {
 		if (id) setMessageId(id);

@@ -5,12 +5,15 @@ import MessageCircle from "lucide-react-native/icons/message-circle";
 import UserRoundSearch from "lucide-react-native/icons/user-round-search";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { INFO_AVATAR_SIZE } from "@/components/chat-info/info-identity";
+import { Invitation } from "@/components/contacts/invitation";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { SkeletonRows } from "@/components/ui/skeleton-rows";
+import { UserAvatar } from "@/components/user-avatar";
 import { useClient } from "@/contexts/session-context";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useOpenDirectChat } from "@/hooks/useOpenDirectChat";
@@ -38,14 +41,18 @@ export default function InviteRoute(): ReactNode {
 				/>
 			);
 		return (
-			<EmptyState title={getDisplayName(user)} message={t("contacts.invitedBy", { username })}>
+			<Invitation
+				avatar={<UserAvatar user={user} size={INFO_AVATAR_SIZE} />}
+				title={getDisplayName(user)}
+				subtitle={t("contacts.invitedBy", { username })}
+			>
 				<Button
 					label={t("contacts.startChat")}
 					icon={MessageCircle}
 					isBusy={openChat.isPending}
 					onPress={() => openChat.run(user.id)}
 				/>
-			</EmptyState>
+			</Invitation>
 		);
 	}
 

@@ -6,15 +6,14 @@ import Megaphone from "lucide-react-native/icons/megaphone";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { INFO_AVATAR_SIZE, InfoIdentity } from "@/components/chat-info/info-identity";
+import { INFO_AVATAR_SIZE } from "@/components/chat-info/info-identity";
+import { Invitation } from "@/components/contacts/invitation";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { QueryPlaceholder } from "@/components/ui/query-placeholder";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { ScrollContent } from "@/components/ui/scroll-content";
 import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
 import { useRecord } from "@/hooks/useStore";
@@ -37,24 +36,21 @@ export default function JoinRoute(): ReactNode {
 		if (!preview) return <QueryPlaceholder error={error} onRetry={refetch} />;
 		const { conversationId, type, title, description } = preview;
 		return (
-			<ScrollContent>
-				<View style={styles.identity}>
-					<InfoIdentity
-						avatar={
-							<Avatar
-								id={conversationId}
-								name={title}
-								icon={type === "channel" ? Megaphone : Users}
-								size={INFO_AVATAR_SIZE}
-							/>
-						}
-						title={title}
-						subtitle={formatGroupSummary(preview)}
-						description={description}
+			<Invitation
+				avatar={
+					<Avatar
+						id={conversationId}
+						name={title}
+						icon={type === "channel" ? Megaphone : Users}
+						size={INFO_AVATAR_SIZE}
 					/>
-				</View>
+				}
+				title={title}
+				subtitle={formatGroupSummary(preview)}
+				description={description}
+			>
 				<Button label={t(`groups.${type}.join`)} isBusy={joining.isPending} onPress={joining.run} />
-			</ScrollContent>
+			</Invitation>
 		);
 	}
 
@@ -66,7 +62,3 @@ export default function JoinRoute(): ReactNode {
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({
-	identity: { flexGrow: 1, justifyContent: "center" },
-});

@@ -1,10 +1,22 @@
 import { screen } from "@testing-library/react-native";
+import { sendAttachment } from "@/src/actions/attachments";
 import { pressButton, renderApp } from "../support/render-app";
 import { createDirectChat } from "../support/test-client";
+import { createMediaChat, createPickedDocument, waitForMediaMessage } from "../support/test-media";
 import { setUpServer } from "../support/test-server";
 import { waitUntil } from "../support/wait-until";
 
 const server = setUpServer();
+
+test("the gallery lists cached messages offline", async () => {
+	const { ana, ben, conversationId } = await createMediaChat(server);
+	await sendAttachment(ana.client, createPickedDocument(ana, "Pier 4"), { conversationId });
+	await waitForMediaMessage(ben, conversationId);
+	ben.setOnline(false);
+	await renderApp(ben, `/chat/${conversationId}/gallery`);
+	await pressButton("Files", "radio");
+	expect(await screen.findByText("Relatório.txt")).toBeOnTheScreen();
+});
 
 describe("a recorded video over the plan's limit", () => {
 	async function recordLargeVideo() {
