@@ -52,6 +52,8 @@ export function AttachmentSheet({
 	const [caption, setCaption] = useState("");
 	const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 	const isTooLarge = refusals.some(({ error }) => hasErrorCode(error, "file_too_large"));
+	// The paywall must stay mounted after the purchase, to confirm it.
+	const [offersUpgrade] = useState(isTooLarge);
 	const excessLength = caption.trim().length - MAX_MESSAGE_LENGTH;
 	const errorTexts = [
 		...refusals.map(({ file, error }) =>
@@ -106,7 +108,7 @@ export function AttachmentSheet({
 						{errorTexts.join("\n")}
 					</Banner>
 				)}
-				{isTooLarge && <UpgradeButton limit="maxFileBytes" style={styles.inset} />}
+				{offersUpgrade && <UpgradeButton limit="maxFileBytes" style={styles.inset} />}
 				{isTooLarge && isFromCamera && (
 					<Button
 						label={t("media.saveToPhotos")}
