@@ -48,10 +48,7 @@ export interface MediaStores {
 
 export async function openMediaStores(persister: Persister, outboxStore: Store): Promise<MediaStores> {
 	// An unreadable index loses nothing: files without an entry are deleted and downloaded again.
-	const cacheIndex = await persister.openStore(CACHE_INDEX_NAME).catch(async () => {
-		await persister.deleteStore(CACHE_INDEX_NAME);
-		return persister.openStore(CACHE_INDEX_NAME);
-	});
+	const cacheIndex = await persister.openCacheStore(CACHE_INDEX_NAME);
 	const memoryStore = createStore();
 	return {
 		cachedFiles: createRecordTable(cacheIndex.store, "files"),

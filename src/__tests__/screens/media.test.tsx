@@ -12,6 +12,7 @@ test("the gallery lists cached messages offline", async () => {
 	const { ana, ben, conversationId } = await createMediaChat(server);
 	await sendAttachment(ana.client, createPickedDocument(ana, "Pier 4"), { conversationId });
 	await waitForMediaMessage(ben, conversationId);
+	await waitUntil(() => expect(ben.client.stores.conversations.get(conversationId)).toBeDefined());
 	ben.setOnline(false);
 	await renderApp(ben, `/chat/${conversationId}/gallery`);
 	await pressButton("Files", "radio");
