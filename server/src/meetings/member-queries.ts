@@ -8,6 +8,15 @@ export function listMemberIds(database: Database, meetingId: string): Promise<st
 	return queryIds(database, "SELECT user_id AS id FROM meeting_members WHERE meeting_id = $1", [meetingId]);
 }
 
+/** Omits those who only asked to join. Includes a participant who was removed, whose speech is in the transcript. */
+export function listAdmittedMemberIds(database: Database, meetingId: string): Promise<string[]> {
+	return queryIds(
+		database,
+		"SELECT user_id AS id FROM meeting_members WHERE meeting_id = $1 AND (admission = 'admitted' OR has_joined)",
+		[meetingId],
+	);
+}
+
 export function listParticipantIds(database: Database, meetingId: string): Promise<string[]> {
 	return queryIds(database, "SELECT user_id AS id FROM media_room_members WHERE room_id = $1", [meetingId]);
 }

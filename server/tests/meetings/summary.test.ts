@@ -82,6 +82,16 @@ describe("the summary job", () => {
 		});
 	});
 
+	it("gives no action item to someone who only asked to join", async () => {
+		const fixture = await createComposedMeeting("Cleo will book the room");
+		await context.database.query("UPDATE meeting_members SET admission = 'waiting' WHERE user_id = $1", [
+			fixture.cleo.id,
+		]);
+		const actionItems = [{ title: "Book the room", owner: "Cleo" }];
+		modelHost.enqueueResponse({ text: JSON.stringify({ overview: "Planning.", actionItems }) });
+		expect((await summarizeMeeting(fixture)).actionItems).toMatchObject([{ ownerId: null }]);
+	});
+
 	it("does not ask the model when nobody spoke", async () => {
 		const { summaryState } = await summarizeMeeting(await createComposedMeeting("[BLANK_AUDIO]"));
 		expect([summaryState, modelHost.listRequests()]).toEqual(["no_speech", []]);

@@ -9,7 +9,7 @@ import type { Database } from "../../core/database";
 import type { LanguageModel } from "../../language-model/language-model";
 import type { Transcriber } from "../../transcription/transcriber";
 import { getUser, listProfiles } from "../../users/queries";
-import { listMemberIds } from "../member-queries";
+import { listAdmittedMemberIds } from "../member-queries";
 import { broadcastMeetingUpdate } from "../notifications";
 import { type Processor, SUMMARY_QUEUE } from "../processing-queues";
 import { findMeetingRow, type MeetingRow } from "../queries";
@@ -58,7 +58,7 @@ async function generateSummary(
 	meeting: MeetingRow,
 	lines: TranscriptLine[],
 ): Promise<MeetingSummary> {
-	const members = await listProfiles(database, await listMemberIds(database, meeting.id));
+	const members = await listProfiles(database, await listAdmittedMemberIds(database, meeting.id));
 	const namesById = new Map(members.map(({ id, displayName }) => [id, displayName]));
 	const { timeZone } = await getUser(database, meeting.hostId);
 	const startedAt = new Date(meeting.startedAt ?? meeting.startAt);
