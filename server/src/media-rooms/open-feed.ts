@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { ApiError } from "@tern/protocol/errors";
 import type { RoomParticipant } from "@tern/protocol/media-rooms";
+import { Mutex } from "async-mutex";
 import { requireAdapter, type ServerContext } from "../context";
 import type { ClientSocket } from "../core/socket-types";
 import { getParticipantsRoom } from "./membership";
@@ -20,7 +21,9 @@ interface FeedLocation {
 	feedId: string;
 }
 
-export type Feed = SfuFeed & FeedLocation;
+type FeedUpdater = (changes: FeedChanges) => Promise<RoomParticipant | undefined>;
+
+export type Feed = SfuFeed & FeedLocation & { applyChanges: FeedUpdater };
 
 function createNotAdmittedError(roomId: string): ApiError {
 	return new ApiError("forbidden", `device is not admitted to roomId=${roomId}`);
@@ -37,13 +40,20 @@ export async function changeFeed(
 	return participant;
 }
 
-function createFeedListeners(context: ServerContext, socket: ClientSocket, location: FeedLocation): FeedListeners {
-	const { roomId, feedId } = location;
+/** The device and the SFU both change a feed. Concurrent updates could broadcast the older state last. */
+function createFeedUpdater(context: ServerContext, location: FeedLocation): FeedUpdater {
+	const lock = new Mutex();
+	return (changes) => lock.runExclusive(() => changeFeed(context, location, changes));
+}
 
+function createFeedListeners(
+	context: ServerContext,
+	socket: ClientSocket,
+	{ roomId, feedId }: FeedLocation,
+	applyChanges: FeedUpdater,
+): FeedListeners {
 	function setPublishing(isPublishing: boolean): void {
-		changeFeed(context, location, { isPublishing }).catch((error) =>
-			context.logger.warn({ error, roomId }, "feed update failed"),
-		);
+		applyChanges({ isPublishing }).catch((error) => context.logger.warn({ error, roomId }, "feed update failed"));
 	}
 
 	return {
@@ -77,16 +87,18 @@ export async function openFeed(context: ServerContext, socket: ClientSocket, roo
 	if (member?.sessionId !== socket.data.sessionId) throw createNotAdmittedError(roomId);
 
 	const location = { roomId, feedId: randomUUID() };
+	const applyChanges = createFeedUpdater(context, location);
+	const listeners = createFeedListeners(context, socket, location, applyChanges);
 	let sfuFeed: SfuFeed | undefined;
 	try {
 		// After a network change, the previous feed's socket may still look open to another process.
 		if (member.feedId) await sfu.removeFeed(member.room, member.feedId);
-		sfuFeed = await sfu.openFeed(member.room, location.feedId, createFeedListeners(context, socket, location));
+		sfuFeed = await sfu.openFeed(member.room, location.feedId, listeners);
 		const participant = await replaceFeed(context.database, member, location.feedId);
 		if (!participant) throw new ApiError("sfu_unavailable", `membership of roomId=${roomId} changed during the join`);
 		await socket.join(getParticipantsRoom(roomId));
 		socket.to(getParticipantsRoom(roomId)).emit("room:participant", { roomId, participant });
-		return { ...sfuFeed, ...location };
+		return { ...sfuFeed, ...location, applyChanges };
 	} catch (error) {
 		sfuFeed?.close();
 		// A join that overlaps the closing of its room has created the room on the SFU again.

@@ -11,7 +11,7 @@ import { handleEvent } from "../core/socket-events";
 import type { ClientSocket } from "../core/socket-types";
 import { liftForcedMute, restoreForcedMute } from "./forced-mute";
 import { getParticipantsRoom } from "./membership";
-import { changeFeed, type Feed, openFeed } from "./open-feed";
+import { type Feed, openFeed } from "./open-feed";
 import { listParticipants } from "./queries";
 
 /** A socket has at most one feed, which closes with it. */
@@ -57,7 +57,7 @@ export function registerMediaRoomHandlers(context: ServerContext, socket: Client
 	handleEvent(context, socket, "room:update", updateFeedSchema, async ({ feedId, ...mediaState }) => {
 		const feed = requireFeed(feedId);
 		if (!mediaState.isMuted) await liftForcedMute(context, feedId);
-		const { isMuted } = (await changeFeed(context, feed, mediaState)) ?? mediaState;
+		const { isMuted } = (await feed.applyChanges(mediaState)) ?? mediaState;
 		return { isMuted };
 	});
 

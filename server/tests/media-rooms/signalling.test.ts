@@ -21,6 +21,19 @@ async function createConnectedRoom() {
 	return { ana, ben, roomId, anaFeedId: await publishFeed(ana, roomId), benFeedId: await publishFeed(ben, roomId) };
 }
 
+/** Makes the response to the next feed update take longer than a whole later update. */
+function delayFeedUpdateResponse() {
+	const { database } = server.context;
+	const runQuery = database.query.bind(database);
+	const spy = vi.spyOn(database, "query").mockImplementation(async (sql, values) => {
+		if (!String(sql).includes("is_camera_on = coalesce")) return runQuery(sql, values);
+		spy.mockRestore();
+		const result = await runQuery(sql, values);
+		await runQuery("SELECT pg_sleep(0.1)");
+		return result;
+	});
+}
+
 describe("admission", () => {
 	it("refuses a callee who has not answered", async () => {
 		const { ben, callId } = await createRingingCall(server);
@@ -99,6 +112,15 @@ describe("room events", () => {
 		await ana.sendRequest("room:update", { feedId: anaFeedId, isMuted: true, isCameraOn: true });
 		const { participant } = (await ben.listEvents("room:participant")).at(-1);
 		expect(participant).toMatchObject({ user: { displayName: "Ana" }, isMuted: true, isCameraOn: true });
+	});
+
+	it("end with the latest state when the database's responses arrive out of order", async () => {
+		const { ana, ben, anaFeedId: feedId } = await createConnectedRoom();
+		delayFeedUpdateResponse();
+		await Promise.all(
+			[false, true].map((isCameraOn) => ana.sendRequest("room:update", { feedId, isMuted: true, isCameraOn })),
+		);
+		expect((await ben.listEvents("room:participant")).at(-1).participant.isCameraOn).toBe(true);
 	});
 
 	it("report a speaker once, although Janus tells every handle", async () => {
