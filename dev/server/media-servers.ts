@@ -1,16 +1,12 @@
-import { spawn } from "node:child_process";
 import { randomBytes } from "node:crypto";
-import { once } from "node:events";
 import { cp, mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
-import { type AddressInfo, connect, createServer } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { setTimeout } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
-import which from "which";
+import { findFreePort } from "./ports";
+import { startProgram } from "./program";
 
 const DEPLOY_DIRECTORY = fileURLToPath(new URL("../../deploy", import.meta.url));
-const POLL_INTERVAL_MS = 25;
 
 /** Janus or coturn, running with the configuration in deploy/. */
 export interface MediaServer {
@@ -26,49 +22,10 @@ export function requireNamespaceAddress(): string {
 	return address;
 }
 
-export async function findFreePort(): Promise<number> {
-	const server = createServer().listen(0, "127.0.0.1");
-	await once(server, "listening");
-	const { port } = server.address() as AddressInfo;
-	await once(server.close(), "close");
-	return port;
-}
-
-export function isListening(port: number): Promise<boolean> {
-	const socket = connect(port, "127.0.0.1");
-	return once(socket, "connect")
-		.then(
-			() => true,
-			() => false,
-		)
-		.finally(() => socket.destroy());
-}
-
-/** Resolves once `program` listens on `port`, to a function that ends it and deletes `directory`. */
-async function startProgram(
-	program: string,
-	programArguments: string[],
-	port: number,
-	directory: string,
-): Promise<() => Promise<void>> {
-	const child = spawn(await which(program), programArguments, {
-		cwd: directory,
-		stdio: process.env.TEST_SERVER_LOG ? "inherit" : "ignore",
-	});
-	const exit = once(child, "exit");
-	const killChild = (): boolean => child.kill("SIGKILL");
-	process.once("exit", killChild);
-	while (!(await isListening(port))) {
-		const status = child.exitCode ?? child.signalCode;
-		if (status !== null) throw new Error(`${program} exited with status=${status}. TEST_SERVER_LOG=1 prints its log`);
-		await setTimeout(POLL_INTERVAL_MS);
-	}
-	return async function stopProgram() {
-		process.off("exit", killChild);
-		killChild();
-		await exit;
-		await rm(directory, { recursive: true, force: true });
-	};
+/** Resolves once `command` listens on `port`, to a function that ends it and deletes `directory`. */
+async function startInDirectory(command: string[], port: number, directory: string): Promise<MediaServer["stop"]> {
+	const program = await startProgram(command, { port }, { cwd: directory });
+	return () => program.kill().then(() => rm(directory, { recursive: true, force: true }));
 }
 
 export async function startJanus(secret = randomBytes(16).toString("hex")): Promise<MediaServer> {
@@ -85,7 +42,7 @@ export async function startJanus(secret = randomBytes(16).toString("hex")): Prom
 			JANUS_API_SECRET: secret,
 			RECORDING_DIRECTORY: join(directory, "recordings"),
 		},
-		stop: await startProgram("janus", [`--configs-folder=${directory}`, `--apisecret=${secret}`], port, directory),
+		stop: await startInDirectory(["janus", `--configs-folder=${directory}`, `--apisecret=${secret}`], port, directory),
 	};
 }
 
@@ -107,6 +64,6 @@ export async function startCoturn(): Promise<MediaServer> {
 	];
 	return {
 		environment: { TURN_URLS: `turn:127.0.0.1:${port}`, TURN_SECRET: secret },
-		stop: await startProgram("turnserver", programArguments, port, directory),
+		stop: await startInDirectory(["turnserver", ...programArguments], port, directory),
 	};
 }

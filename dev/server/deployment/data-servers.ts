@@ -3,8 +3,8 @@ import { chown, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir, userInfo } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
-import { findFreePort } from "../media-servers";
-import { type Program, startProgram } from "./program";
+import { findFreePort } from "../ports";
+import { type Program, startProgram } from "../program";
 
 /** A private server on loopback, with its data in a temporary directory. */
 export interface DataServer extends Program {
@@ -39,7 +39,11 @@ export async function startPostgres(settings: string[] = []): Promise<DataServer
 	const port = await findFreePort();
 	const allSettings = [`port=${port}`, "listen_addresses=127.0.0.1", "unix_socket_directories=", ...settings];
 	const command = [join(programDirectory, "postgres"), ...allSettings.map((setting) => `--${setting}`)];
-	const program = await startProgram(command, "ready to accept connections", { ...options, killSignal: "SIGQUIT" });
+	const program = await startProgram(
+		command,
+		{ text: "ready to accept connections" },
+		{ ...options, killSignal: "SIGQUIT" },
+	);
 	return createDataServer(program, `postgres://tern@127.0.0.1:${port}/postgres`, directory);
 }
 
@@ -47,6 +51,6 @@ export async function startRedis(): Promise<DataServer> {
 	const directory = await mkdtemp(join(tmpdir(), "tern-redis-"));
 	const port = await findFreePort();
 	const command = ["redis-server", "--bind", "127.0.0.1", "--port", String(port), "--save", ""];
-	const program = await startProgram(command, "Ready to accept connections", { cwd: directory });
+	const program = await startProgram(command, { text: "Ready to accept connections" }, { cwd: directory });
 	return createDataServer(program, `redis://127.0.0.1:${port}`, directory);
 }

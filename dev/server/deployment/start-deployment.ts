@@ -5,9 +5,9 @@ import { tmpdir, userInfo } from "node:os";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { parseConfig, type ServerConfig } from "@tern/server/config";
-import { findFreePort } from "../media-servers";
+import { findFreePort } from "../ports";
+import { type Program, startProgram } from "../program";
 import { type DataServer, startPostgres, startRedis } from "./data-servers";
-import { type Program, startProgram } from "./program";
 
 const SERVER_DIRECTORY = fileURLToPath(new URL("../../../server", import.meta.url));
 const MEDIA_DISK_BYTES = 4 * 1024 * 1024;
@@ -33,7 +33,7 @@ async function startServerProcess(environment: NodeJS.ProcessEnv): Promise<Serve
 	const namespaceOptions = userInfo().uid === 0 ? ["--mount"] : ["--mount", "--map-root-user"];
 	const program = await startProgram(
 		["unshare", ...namespaceOptions, "sh", "-c", MOUNT_MEDIA_DISK, process.execPath, "dist/main.js"],
-		"server listening",
+		{ text: "server listening" },
 		{ cwd: SERVER_DIRECTORY, env: { ...environment, PATH: process.env.PATH, PORT: String(port) } },
 	);
 	const getFillerPath = (): string => `/proc/${program.getPid()}/root${environment.MEDIA_DIRECTORY}/filler`;

@@ -2,8 +2,8 @@ import { createHash } from "node:crypto";
 import { createPool } from "@tern/server/core/database";
 import { createLogger } from "@tern/server/core/logger";
 import { range, sortBy, sumBy } from "es-toolkit";
-import { waitUntil } from "../deployment/program";
 import { startDeployment } from "../deployment/start-deployment";
+import { waitUntil } from "../program";
 import { FAULTS, type FaultName } from "./faults";
 import {
 	countDiscrepancies,

@@ -1,4 +1,3 @@
-import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { createServer } from "node:net";
@@ -6,7 +5,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { S3 } from "@aws-sdk/client-s3";
 import { vi } from "vitest";
-import { requireProgram } from "./programs";
+import { startProgram } from "../../../dev/server/program";
 
 const BUCKET = "tern";
 const CREDENTIALS = { accessKeyId: "test-access-key", secretAccessKey: "test-secret-key" };
@@ -23,7 +22,6 @@ async function findFreePorts(count) {
 
 /** Starts SeaweedFS on loopback, with one empty bucket. */
 export async function startSeaweedFs() {
-	const program = requireProgram("weed");
 	const directory = await mkdtemp(join(tmpdir(), "tern-seaweedfs-"));
 	const credentials = [{ accessKey: CREDENTIALS.accessKeyId, secretKey: CREDENTIALS.secretAccessKey }];
 	const identities = [{ name: "tern", credentials, actions: ["Admin", "Read", "Write", "List"] }];
@@ -36,14 +34,12 @@ export async function startSeaweedFs() {
 		["-s3", "-s3.ip.bind=127.0.0.1", "-s3.config=s3.json", "-s3.port.iceberg=0"],
 		PORT_OPTIONS.map((name, index) => `-${name}=${ports[index]}`),
 	];
-	const child = spawn(program, options.flat(), { cwd: directory, stdio: "ignore" });
-	const exit = once(child, "exit");
+	const program = await startProgram(["weed", ...options.flat()], { port: ports[0] }, { cwd: directory });
 	const endpoint = `http://127.0.0.1:${ports[0]}`;
 	const client = new S3({ endpoint, region: "us-east-1", credentials: CREDENTIALS, forcePathStyle: true });
 
 	async function stopSeaweedFs() {
-		child.kill("SIGKILL");
-		await exit;
+		await program.kill();
 		await rm(directory, { recursive: true });
 	}
 

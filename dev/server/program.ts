@@ -2,6 +2,7 @@ import { type ChildProcess, type SpawnOptions, spawn } from "node:child_process"
 import { once } from "node:events";
 import { delay } from "es-toolkit";
 import which from "which";
+import { isListening } from "./ports";
 
 const POLL_INTERVAL_MS = 25;
 const WAIT_TIMEOUT_MS = 180_000;
@@ -22,13 +23,23 @@ export async function waitUntil(description: string, isDone: () => boolean | Pro
 	}
 }
 
-/** Resolves once the program has printed `readyText`. `TEST_SERVER_LOG=1` shows its output. */
+/** Returns the path of the program `name`. */
+export function requireProgram(name: string): string {
+	const path = which.sync(name, { nothrow: true });
+	if (!path) throw new Error(`The program "${name}" is not on PATH`);
+	return path;
+}
+
+/**
+ * Resolves once the program prints `readiness.text` or listens on `readiness.port`. It ends with this process at the latest.
+ * `TEST_SERVER_LOG=1` shows its output.
+ */
 export async function startProgram(
 	[name = "", ...programArguments]: string[],
-	readyText: string,
+	readiness: { text: string } | { port: number },
 	{ killSignal = "SIGKILL", ...options }: SpawnOptions = {},
 ): Promise<Program> {
-	const path = await which(name);
+	const path = requireProgram(name);
 	let child: ChildProcess;
 
 	function isRunning(): boolean {
@@ -37,17 +48,20 @@ export async function startProgram(
 
 	async function startChild(): Promise<void> {
 		let output = "";
+		let isStarting = true;
 		child = spawn(path, programArguments, options);
 		const killChild = (): boolean => child.kill(killSignal);
 		process.once("exit", killChild);
 		child.once("exit", () => process.off("exit", killChild));
 		for (const stream of [child.stdout, child.stderr]) {
 			stream?.on("data", (chunk) => {
-				if (!output.includes(readyText)) output += chunk;
+				if (isStarting) output += chunk;
 				if (process.env.TEST_SERVER_LOG) process.stderr.write(chunk);
 			});
 		}
-		await waitUntil(name, () => output.includes(readyText) || !isRunning());
+		const isReady = () => ("port" in readiness ? isListening(readiness.port) : output.includes(readiness.text));
+		await waitUntil(name, () => !isRunning() || isReady());
+		isStarting = false;
 		if (!isRunning()) throw new Error(`${name} exited with exitCode=${child.exitCode}:\n${output}`);
 	}
 
