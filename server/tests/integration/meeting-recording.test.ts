@@ -5,6 +5,7 @@ import { readdir, readFile, truncate } from "node:fs/promises";
 import { join } from "node:path";
 import { expect, it, vi } from "vitest";
 import { encodeFrames, writeTrackFile } from "../../../dev/server/fakes/fake-track-files";
+import { requireProgram } from "../../../dev/server/program";
 import { runInTemporaryDirectory } from "../../src/core/temporary-directory";
 import { getStorageKey } from "../../src/media/storage/keys";
 import { resumeProcessing } from "../../src/meetings/jobs";
@@ -14,7 +15,6 @@ import { recordingProcessor } from "../../src/meetings/recording/process-recordi
 import { summaryProcessor } from "../../src/meetings/summary/process-summary";
 import { getRoomDirectory } from "../../src/meetings/working-files";
 import { createRecordedMeeting, pauseMeetingJobs, sweepRoomsAt } from "../support/meetings";
-import { requireProgram } from "../support/programs";
 import { setUpServer } from "../support/test-server";
 
 requireProgram("ffmpeg");

@@ -4,8 +4,8 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import sharp from "sharp";
 import { afterAll, expect, test } from "vitest";
+import { requireProgram } from "../../../dev/server/program";
 import { downloadBytes, uploadFile } from "../support/media";
-import { requireProgram } from "../support/programs";
 import { setUpServer } from "../support/test-server";
 import { createTestUser } from "../support/users";
 

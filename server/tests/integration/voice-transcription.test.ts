@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { beforeEach, describe, expect, it, vi } from "vitest";
+import { requireProgram } from "../../../dev/server/program";
 import { createVoiceWav } from "../../../dev/server/seed/voice-wav";
 import { runInTemporaryDirectory } from "../../src/core/temporary-directory";
 import { createConsentingUser, getUsage, requestReply } from "../support/assistant";
@@ -10,7 +11,6 @@ import { createDirectChat, sendText } from "../support/chats";
 import { dumpDatabase } from "../support/database-dump";
 import { uploadFile } from "../support/media";
 import { getErrorCode } from "../support/meetings";
-import { requireProgram } from "../support/programs";
 import { setUpServer } from "../support/test-server";
 
 const ffmpegPath = requireProgram("ffmpeg");
