@@ -9,7 +9,7 @@ import { UserText } from "@/components/ui/user-text";
 import { useClient } from "@/contexts/session-context";
 import { useAction } from "@/hooks/useAction";
 import { useTransferredBytes } from "@/hooks/useMediaFile";
-import { shareAttachment } from "@/src/actions/attachments";
+import { openAttachment } from "@/src/actions/attachments";
 import { getMessageSource, type MediaMessage } from "@/src/utils/media-sources";
 import { formatFileDetails, formatFileSize } from "@/src/utils/media-text";
 import { RADIUS, SIZE, SPACING } from "@/theme/metrics";
@@ -21,14 +21,14 @@ interface FileRowProps {
 	isOnPrimary?: boolean;
 }
 
-/** A document. Pressing it downloads it and opens the share sheet. */
+/** A document. Pressing it downloads and opens it. */
 export function FileRow({ message, isOnPrimary }: FileRowProps): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
 	const styles = useStyles();
 	const { media } = message;
 	const transferredBytes = useTransferredBytes(getMessageSource(message, "original"));
-	const share = useAction(() => shareAttachment(client, message));
+	const open = useAction(() => openAttachment(client, message));
 
 	const labels = (
 		<View style={styles.labels}>
@@ -55,7 +55,7 @@ export function FileRow({ message, isOnPrimary }: FileRowProps): ReactNode {
 		);
 	}
 	return (
-		<PressableScale onPress={share.run} style={styles.row}>
+		<PressableScale onPress={open.run} style={styles.row}>
 			<View style={styles.icon}>
 				<Icon icon={FileText} color="accent" />
 			</View>

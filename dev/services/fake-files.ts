@@ -71,6 +71,7 @@ export function createFakeFileService(blobs: BlobStore): FileService {
 			form.append("file", await blobs.resolveUri(uri));
 			return uploadBody("POST", form, request);
 		},
+		async openFile() {},
 		async shareFile() {},
 		async shareTextFile() {},
 	};

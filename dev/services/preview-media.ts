@@ -82,6 +82,7 @@ export function createPreviewMediaServices(device: FakeDevice): Partial<MediaSer
 		audioPlayer,
 		files: {
 			...fakes.files,
+			openFile: downloadInBrowser,
 			shareFile: downloadInBrowser,
 			shareTextFile: (text, fileName) => downloadInBrowser(URL.createObjectURL(new Blob([text])), fileName),
 		},

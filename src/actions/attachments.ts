@@ -70,6 +70,11 @@ export function cancelDownload(client: AppClient, message: MediaMessage): void {
 	void client.queryClient.cancelQueries({ queryKey });
 }
 
+export async function openAttachment(client: AppClient, message: MediaMessage): Promise<void> {
+	const uri = await downloadOriginal(client, message);
+	if (uri) await client.services.files.openFile(uri, message.media.fileName);
+}
+
 export async function shareAttachment(client: AppClient, message: MediaMessage): Promise<void> {
 	const uri = await downloadOriginal(client, message);
 	if (uri) await client.services.files.shareFile(uri, message.media.fileName);

@@ -3,6 +3,7 @@ import * as DocumentPicker from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+import * as IntentLauncher from "expo-intent-launcher";
 import * as KeepAwake from "expo-keep-awake";
 import * as Sharing from "expo-sharing";
 import { Platform } from "react-native";
@@ -17,6 +18,7 @@ jest.mock("expo-keep-awake", () => ({
 	activateKeepAwakeAsync: jest.fn(async () => {}),
 	deactivateKeepAwake: jest.fn(async () => {}),
 }));
+jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -88,6 +90,24 @@ describe("files", () => {
 	])("sharing uses a safe form of name %#", async (fileName, expectedName) => {
 		await nativeFileService.shareFile(createFile("abc").uri, fileName);
 		expect(decodeURIComponent(Sharing.shareAsync.mock.lastCall[0])).toBe(`file:///mock/cache/shared/${expectedName}`);
+	});
+
+	test("a document opens in a viewer on Android, and in the share sheet on iOS", async () => {
+		Sharing.shareAsync.mockClear();
+		IntentLauncher.startActivityAsync.mockReset().mockResolvedValue({});
+		await nativeFileService.openFile(createFile("abc").uri, "plan.pdf");
+		expect([IntentLauncher.startActivityAsync.mock.calls, Sharing.shareAsync.mock.calls]).toMatchObject(
+			Platform.select({
+				android: [[["android.intent.action.VIEW", { flags: 1 }]], []],
+				ios: [[], [["file:///mock/cache/shared/plan.pdf"]]],
+			}),
+		);
+	});
+
+	test("a document that no app opens goes to the share sheet", async () => {
+		IntentLauncher.startActivityAsync.mockRejectedValue(new Error("No Activity found to handle Intent"));
+		await nativeFileService.openFile(createFile("abc").uri, "plan.xyz");
+		expect(Sharing.shareAsync).toHaveBeenLastCalledWith("file:///mock/cache/shared/plan.xyz");
 	});
 });
 

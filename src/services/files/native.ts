@@ -1,5 +1,7 @@
 import { Directory, File, FileMode, Paths, type UploadOptions, UploadType } from "expo-file-system";
+import * as IntentLauncher from "expo-intent-launcher";
 import * as Sharing from "expo-sharing";
+import { Platform } from "react-native";
 import { createId } from "@/src/utils/ids";
 import type { FilePath, FileService, TransferRequest, TransferResponse } from "./types";
 
@@ -14,6 +16,7 @@ const TEMPORARY_DIRECTORIES = [
 	"Audio",
 ];
 const MAX_FILE_NAME_BYTES = 255;
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 function getRootDirectory(path: string): Directory {
 	return path.startsWith("queue") ? Paths.document : Paths.cache;
@@ -84,6 +87,12 @@ function prepareSharedFile(fileName: string): File {
 	return new File(`${directory.uri.replace(/\/$/, "")}/${encodeURIComponent(getSafeFileName(fileName))}`);
 }
 
+async function copyToSharedFile(uri: string, fileName: string): Promise<File> {
+	const copy = prepareSharedFile(fileName);
+	await new File(uri).copy(copy);
+	return copy;
+}
+
 export const nativeFileService: FileService = {
 	async findFile(path) {
 		const file = getFile(path);
@@ -125,9 +134,17 @@ export const nativeFileService: FileService = {
 		}),
 	uploadForm: (uri, parameters, request) =>
 		uploadFile(new File(uri), request, { uploadType: UploadType.MULTIPART, fieldName: "file", parameters }),
+	async openFile(uri, fileName) {
+		const copy = await copyToSharedFile(uri, fileName);
+		if (Platform.OS === "ios") return Sharing.shareAsync(copy.uri);
+		const intent = { data: copy.contentUri, flags: FLAG_GRANT_READ_URI_PERMISSION };
+		// Rejects when no installed app opens this type of file.
+		await IntentLauncher.startActivityAsync("android.intent.action.VIEW", intent).catch(() =>
+			Sharing.shareAsync(copy.uri),
+		);
+	},
 	async shareFile(uri, fileName) {
-		const copy = prepareSharedFile(fileName);
-		await new File(uri).copy(copy);
+		const copy = await copyToSharedFile(uri, fileName);
 		await Sharing.shareAsync(copy.uri);
 	},
 	async shareTextFile(text, fileName) {

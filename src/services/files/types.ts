@@ -41,6 +41,8 @@ export interface FileService {
 	): Promise<TransferResponse>;
 	/** POSTs `fields` and the file as multipart/form-data. */
 	uploadForm(uri: string, fields: Record<string, string>, request: TransferRequest): Promise<TransferResponse>;
+	/** Opens an app that shows the file on Android. On iOS, or when there is no such app, opens the share sheet. */
+	openFile(uri: string, fileName: string): Promise<void>;
 	/** Opens the share sheet, which also saves to Files. */
 	shareFile(uri: string, fileName: string): Promise<void>;
 	shareTextFile(text: string, fileName: string): Promise<void>;
