@@ -25,7 +25,7 @@ import { createMediaRoutes, createPlaybackRoutes } from "./media/routes";
 import { createMeetingPageRoutes, createMeetingRoutes } from "./meetings/routes";
 import { createMessageRoutes } from "./messages/routes";
 import { createReadinessRoutes } from "./operations/routes";
-import { createPageRoutes } from "./pages/routes";
+import { createPageRoutes, handleInvalidLink } from "./pages/routes";
 import { createCalendarCallbackRoutes, createCalendarRoutes } from "./planner/calendars/routes";
 import { createPlannerRoutes } from "./planner/routes";
 import { createPresenceRoutes } from "./presence/routes";
@@ -58,6 +58,7 @@ export function createHttpApp(context: ServerContext, middleware: RequestHandler
 	app.use(createPlaybackRoutes(context));
 	app.use(createInvitePageRoutes());
 	app.use(createMeetingPageRoutes());
+	app.use(["/invite", "/join", "/meet"], handleInvalidLink);
 	app.use(createAuthRoutes(context));
 	app.use(createCalendarCallbackRoutes());
 	app.use(createStoreNotificationRoutes(context));

@@ -1,15 +1,26 @@
 import { LANGUAGES } from "@tern/protocol/languages";
 import { usernameSchema } from "@tern/protocol/users";
-import { Router } from "express";
-import { z } from "zod";
-import { renderLandingPage } from "./landing-page";
+import { type ErrorRequestHandler, Router } from "express";
+import { ZodError, z } from "zod";
+import { renderHomePage, renderInvalidLinkPage, renderLandingPage } from "./landing-page";
 import { renderLegalPage } from "./legal-page";
 
 const invitePathSchema = z.object({ username: usernameSchema });
 const languageSchema = z.enum(LANGUAGES).catch("en");
 
+/** Answers a browser with a page, instead of JSON, when the parameter of a shared link is invalid. */
+export const handleInvalidLink: ErrorRequestHandler = (error, request, response, next) => {
+	if (error instanceof ZodError && request.accepts("json", "html") === "html")
+		response.status(400).send(renderInvalidLinkPage());
+	else next(error);
+};
+
 export function createPageRoutes(): Router {
 	const router = Router();
+
+	router.get("/", (_request, response) => {
+		response.send(renderHomePage());
+	});
 
 	// Reads nothing from the database, so it tells an anonymous visitor nothing about the account.
 	router.get("/invite/:username", (request, response) => {

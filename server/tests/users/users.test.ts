@@ -42,6 +42,20 @@ describe("username search", () => {
 	});
 });
 
+describe("public pages", () => {
+	it.each(["/privacy", "/terms", "/delete-account"])("the home page links to %s", async (path) => {
+		expect((await createHttpClient(server).get("/")).body).toContain(`href="${path}"`);
+	});
+
+	it.each(["/invite/x", "/join/code)", "/meet/code."])(
+		"the invalid link %s is explained to a browser",
+		async (path) => {
+			const response = await fetch(`${server.url}${path}`, { headers: { Accept: "text/html" } });
+			expect(await response.text()).toContain("Ask the sender to share it again.");
+		},
+	);
+});
+
 describe("invite page", () => {
 	it("links to the app without a sign-in", async () => {
 		expect((await createHttpClient(server).get("/invite/Maya_O")).body).toContain('href="tern://invite/maya_o"');

@@ -26,6 +26,7 @@ function getOtherUser({ nonMember }) {
 }
 
 export const ACCOUNT_ENDPOINTS = {
+	"GET /": { access: PUBLIC },
 	"GET /health": { access: PUBLIC },
 	"GET /ready": { access: PUBLIC },
 	"GET /privacy": { access: PUBLIC },
