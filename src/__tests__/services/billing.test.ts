@@ -11,6 +11,7 @@ jest.mock("../../../node_modules/expo-iap/build/ExpoIapModule", () => {
 		getAvailableItems: jest.fn(),
 		requestPurchase: jest.fn(),
 		finishTransaction: jest.fn(),
+		getPendingTransactionsIOS: jest.fn(),
 	});
 	return { __esModule: true, default: nativeModule, getNativeModule: () => nativeModule, NATIVE_ERROR_CODES: {} };
 });
@@ -60,6 +61,8 @@ beforeEach(() => {
 		{ id: PRO, type: "subs", platform: Platform.OS, currency: "EUR", ...pricing },
 	]);
 	nativeModule.getAvailableItems.mockResolvedValue([]);
+	nativeModule.getPendingTransactionsIOS.mockResolvedValue([]);
+	nativeModule.finishTransaction.mockClear();
 	emitAfterRequest("purchase-updated", createPurchase());
 });
 
@@ -109,6 +112,15 @@ test.each([
 test("a declined payment rejects with purchase_failed", async () => {
 	emitAfterRequest("purchase-error", { code: "billing-unavailable" });
 	await expect(service.purchasePlan(PRO, USER_ID)).rejects.toMatchObject({ code: "purchase_failed" });
+});
+
+test("an App Store purchase finishes the pending transactions that have expired", async () => {
+	const expired = createPurchase({ expirationDateIOS: Date.now() - 60_000 });
+	const active = createPurchase({ expirationDateIOS: Date.now() + 60_000 });
+	nativeModule.getPendingTransactionsIOS.mockResolvedValue([expired, active]);
+	await service.purchasePlan(PRO, USER_ID);
+	const finishedIds = nativeModule.finishTransaction.mock.calls.map(([{ id }]) => id);
+	expect(finishedIds).toEqual(Platform.select({ ios: [expired.id], android: [] }));
 });
 
 test("a purchase leaves no listener", async () => {

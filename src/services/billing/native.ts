@@ -88,6 +88,14 @@ function requestPurchase(
 	});
 }
 
+/** While an expired renewal is unfinished, StoreKit can return it instead of selling the subscription again. */
+async function finishExpiredTransactions(): Promise<void> {
+	for (const purchase of await Iap.getPendingTransactionsIOS()) {
+		if (purchase.expirationDateIOS && purchase.expirationDateIOS < Date.now())
+			await Iap.finishTransaction({ purchase, isConsumable: false });
+	}
+}
+
 async function createGoogleRequest(productId: ProductId, userId: string): Promise<Iap.RequestSubscriptionAndroidProps> {
 	const [product] = await fetchProducts([productId]);
 	const offerToken = findBaseOffer(product)?.offerTokenAndroid;
@@ -111,9 +119,10 @@ export const nativeBillingService: BillingService = {
 	getEntitlements,
 	getPlans: async () => compact((await fetchProducts(PRODUCT_IDS)).map(convertProduct)),
 	async purchasePlan(productId, userId) {
-		if (Platform.OS === "ios")
-			return requestPurchase(productId, { apple: { sku: productId, appAccountToken: userId } });
-		return requestPurchase(productId, { google: await createGoogleRequest(productId, userId) });
+		if (Platform.OS !== "ios")
+			return requestPurchase(productId, { google: await createGoogleRequest(productId, userId) });
+		await callStore(finishExpiredTransactions);
+		return requestPurchase(productId, { apple: { sku: productId, appAccountToken: userId } });
 	},
 	async restorePurchases() {
 		await callStore(() => Iap.restorePurchases());
