@@ -1,11 +1,16 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Mutex } from "async-mutex";
+import { router } from "expo-router";
 import { Linking } from "react-native";
 import { setAppLockEnabled, setAppLockTimeout } from "@/src/actions/app-lock";
 import { startCall } from "@/src/actions/calls";
+import { editMessage } from "@/src/actions/message-changes";
+import { registerCleanup } from "../support/cleanup";
 import { fillField, pressButton, renderApp } from "../support/render-app";
 import { createDirectChat, createSignedInDevice, PASSWORD, sendTexts } from "../support/test-client";
 import { createTestDevice } from "../support/test-device";
 import { setUpServer } from "../support/test-server";
+import { waitUntil } from "../support/wait-until";
 
 const server = setUpServer();
 
@@ -51,9 +56,11 @@ describe("app lock", () => {
 
 describe("the profile form", () => {
 	async function editName(name) {
-		await renderApp(await createSignedInDevice(server, "Ana"), "/settings");
+		const device = await createSignedInDevice(server, "Ana");
+		await renderApp(device, "/settings");
 		await pressButton("Edit profile");
 		await fillField("Name", name);
+		return device;
 	}
 
 	it("asks before discarding a changed name", async () => {
@@ -68,6 +75,19 @@ describe("the profile form", () => {
 		expect(await screen.findByRole("button", { name: "Edit profile" })).toHaveTextContent(/Ana Silva/);
 	});
 
+	it("does not close a screen that was opened during a slow save", async () => {
+		const device = await editName("Ana Silva");
+		const requestLock = new Mutex();
+		await requestLock.acquire();
+		device.client.api.interceptors.request.use((request) => requestLock.runExclusive(() => request));
+		await pressButton("Save");
+		act(() => router.push("/settings/about"));
+		requestLock.release();
+		await waitUntil(() => expect(device.client.stores.currentUser.get().displayName).toBe("Ana Silva"));
+		await act(async () => {});
+		expect(device.route).toBe("(main)/settings/about");
+	});
+
 	it("opens once after a double tap", async () => {
 		await renderApp(await createSignedInDevice(server), "/settings");
 		const row = await screen.findByRole("button", { name: "Edit profile" });
@@ -76,6 +96,27 @@ describe("the profile form", () => {
 		await screen.findByText("Your profile");
 		expect(screen.getAllByText("Your profile", { includeHiddenElements: true })).toHaveLength(1);
 	});
+});
+
+it("Sign out warns of an edit that was made offline", async () => {
+	const { ana, conversationId } = await createDirectChat(server);
+	const [message] = await sendTexts(ana, conversationId, ["See you at 6"]);
+	ana.setOnline(false);
+	await editMessage(ana.client, message, "See you at 7");
+	await renderApp(ana, "/settings");
+	await pressButton("Sign out");
+	expect(await screen.findByText(/that you made offline will be lost/)).toBeOnTheScreen();
+});
+
+it("a screen that fails to render says what to do next", async () => {
+	const device = await createSignedInDevice(server);
+	const consoleSpy = jest.spyOn(console, "error").mockImplementation(() => {});
+	registerCleanup(() => consoleSpy.mockRestore());
+	device.services.crashReporter.getStatus = () => {
+		throw new Error("getStatus failed");
+	};
+	await renderApp(device, "/settings/about");
+	expect(await screen.findByText(/close Tern and open it again/)).toBeOnTheScreen();
 });
 
 it("About Tern opens the build's support address", async () => {
