@@ -19,6 +19,7 @@ import { SIZE, SPACING } from "@/theme/metrics";
 import { AssistantComposer } from "./assistant-composer";
 import { AssistantGateSheet } from "./assistant-gate-sheet";
 import { JunoAvatar } from "./juno-avatar";
+import { RecoveryCodePrompt } from "./recovery-code-prompt";
 import { SuggestionCards } from "./suggestion-cards";
 import { ThreadRow } from "./thread-row";
 
@@ -85,8 +86,7 @@ export function JunoHome({ threads }: JunoHomeProps): ReactNode {
 
 	async function startThread(question: string): Promise<boolean> {
 		if (!(await gate.requestAccess())) return false;
-		const threadId = createId();
-		await askQuestion(client, threadId, question);
+		const threadId = await askQuestion(client, createId(), question);
 		router.push(`/juno/${threadId}`);
 		return true;
 	}
@@ -108,6 +108,7 @@ export function JunoHome({ threads }: JunoHomeProps): ReactNode {
 					</Text>
 				</View>
 				<SuggestionCards onSelect={applySuggestion} />
+				{threads.length > 0 && <RecoveryCodePrompt />}
 				<RecentThreads threads={threads} />
 			</ScrollView>
 			<AssistantComposer {...draft} label={t("assistant.home.placeholder")} inputRef={inputRef} onSend={startThread} />

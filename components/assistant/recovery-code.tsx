@@ -1,11 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 import Copy from "lucide-react-native/icons/copy";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/session-context";
+import { dismissRecoveryPrompt } from "@/src/actions/assistant-recovery";
 import { getAssistantKeyQuery } from "@/src/api/assistant-queries";
 import { copyText } from "@/src/utils/clipboard";
 import { formatRecoveryCode } from "@/src/utils/recovery-code";
@@ -18,12 +19,16 @@ const CODE_LINE = /(.{19}) /g;
 
 export function RecoveryCode(): ReactNode {
 	const { t } = useTranslation();
-	const keyQuery = useQuery(getAssistantKeyQuery(useClient()));
+	const client = useClient();
+	const keyQuery = useQuery(getAssistantKeyQuery(client));
+	useEffect(() => {
+		if (keyQuery.isSuccess) dismissRecoveryPrompt(client);
+	}, [client, keyQuery.isSuccess]);
 	return (
 		<DecryptedContent query={keyQuery}>
 			{({ encodedKey }) => (
 				<View style={styles.content}>
-					<Text selectable variant="heading" isCentered numberOfLines={4} adjustsFontSizeToFit style={styles.code}>
+					<Text selectable variant="heading" isCentered style={styles.code}>
 						{formatRecoveryCode(encodedKey).replace(CODE_LINE, "$1\n")}
 					</Text>
 					<Button

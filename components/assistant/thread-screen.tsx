@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -36,13 +37,15 @@ interface ThreadBodyProps extends ThreadScreenProps {
 function ThreadBody({ threadId, isNew }: ThreadBodyProps): ReactNode {
 	const { t } = useTranslation();
 	const client = useClient();
+	const navigation = useNavigation<{ setParams(params: { id: string }): void }>();
 	const gate = useAssistantGate();
 	const draft = useAssistantDraft(isNew ? NEW_THREAD_DRAFT_KEY : threadId);
 	const pendingReply = useRecord(client.stores.assistant.pendingReplies, threadId);
 
 	async function sendQuestion(question: string): Promise<boolean> {
 		if (!(await gate.requestAccess())) return false;
-		await askQuestion(client, threadId, question);
+		const savedThreadId = await askQuestion(client, threadId, question);
+		if (savedThreadId !== threadId) navigation.setParams({ id: savedThreadId });
 		return true;
 	}
 

@@ -2,7 +2,7 @@ import { ApiError } from "@tern/protocol/errors";
 import type { AppClient } from "@/src/client";
 import { getModuleLogger } from "@/src/logger/logger";
 import { sortThreads } from "@/src/stores/assistant-history";
-import type { PendingReply } from "@/src/stores/assistant-stores";
+import { NEW_THREAD_DRAFT_KEY, type PendingReply, type UnconfirmedQuestion } from "@/src/stores/assistant-stores";
 import { loadThreadMessages, syncThreads } from "@/src/sync/assistant-history";
 import type { AssistantMessage } from "@/src/utils/assistant-cipher";
 import { buildTopicSummary, selectContextTurns } from "@/src/utils/assistant-context";
@@ -75,10 +75,37 @@ export async function generateReply(
 	}
 }
 
-/** Resolves once the question is saved. An unknown `threadId` starts a thread. The reply continues on any screen. */
-export async function askQuestion(client: AppClient, threadId: string, text: string): Promise<void> {
-	const question: AssistantMessage = { id: createId(), role: "user", content: text.trim() };
-	const { history, pendingReplies } = client.stores.assistant;
+/** The failed attempt to save the same `content`, unless its thread has continued past it. */
+function findPreviousAttempt(client: AppClient, draftKey: string, content: string): UnconfirmedQuestion | undefined {
+	const { history, unconfirmedQuestions } = client.stores.assistant;
+	const attempt = unconfirmedQuestions.get(draftKey);
+	if (attempt?.message.content !== content) return undefined;
+	const earlierMessages = history.messages.get(attempt.threadId)?.slice(0, -1) ?? [];
+	return earlierMessages.some(({ id }) => id === attempt.message.id) ? undefined : attempt;
+}
+
+/** A repeated attempt reuses the thread id and message id, so the server stores it once. Resolves to the thread id. */
+async function saveQuestion(client: AppClient, threadId: string, content: string): Promise<string> {
+	const { history, unconfirmedQuestions } = client.stores.assistant;
+	if (!history.hasLoaded.get()) await syncThreads(client, "recent");
+	const draftKey = history.threads.get(threadId) ? threadId : NEW_THREAD_DRAFT_KEY;
+	const attempt = findPreviousAttempt(client, draftKey, content) ?? {
+		threadId,
+		message: { id: createId(), role: "user", content },
+	};
+	unconfirmedQuestions.set(draftKey, attempt);
+	if (history.threads.get(attempt.threadId)) await saveThreadMessage(client, attempt.threadId, attempt.message);
+	else await createThread(client, attempt.threadId, attempt.message);
+	unconfirmedQuestions.delete(draftKey);
+	return attempt.threadId;
+}
+
+/**
+ * Resolves to the id of the question's thread once the question is saved. The reply continues on any screen.
+ * An unknown `threadId` starts a thread, or resumes the one that a failed attempt at the same question started.
+ */
+export async function askQuestion(client: AppClient, threadId: string, text: string): Promise<string> {
+	const { pendingReplies } = client.stores.assistant;
 	const unsavedReply = pendingReplies.get(threadId);
 	if (unsavedReply?.text) {
 		await saveThreadMessage(client, threadId, {
@@ -88,10 +115,9 @@ export async function askQuestion(client: AppClient, threadId: string, text: str
 			proposals: unsavedReply.proposals,
 		});
 	}
-	if (!history.hasLoaded.get()) await syncThreads(client, "recent");
-	if (history.threads.get(threadId)) await saveThreadMessage(client, threadId, question);
-	else await createThread(client, threadId, question);
-	void generateReply(client, threadId, { messageId: createId(), text: "" });
+	const savedThreadId = await saveQuestion(client, threadId, text.trim());
+	void generateReply(client, savedThreadId, { messageId: createId(), text: "" });
+	return savedThreadId;
 }
 
 /** The text received so far is saved as the reply. */

@@ -2,6 +2,7 @@ import type { CreateThreadInput, UpdateThreadInput } from "@tern/protocol/assist
 import { fetchAssistantKey } from "@/src/api/assistant-queries";
 import type { AppClient } from "@/src/client";
 import { eraseThread } from "@/src/stores/assistant-history";
+import { NEW_THREAD_DRAFT_KEY } from "@/src/stores/assistant-stores";
 import { getServerTimeMs } from "@/src/stores/message-expiry";
 import { loadThreadMessages, storeThreadMessage, uploadThreadMessage } from "@/src/sync/assistant-history";
 import {
@@ -76,12 +77,15 @@ export async function renameThread(client: AppClient, threadId: string, topic: s
 }
 
 export function deleteThread(client: AppClient, threadId: string): Promise<void> {
-	const { history, replyControllers, pendingReplies, drafts } = client.stores.assistant;
+	const { history, replyControllers, pendingReplies, drafts, unconfirmedQuestions } = client.stores.assistant;
 	return history.lock.runExclusive(async () => {
 		await client.api.delete(`/assistant/threads/${threadId}`);
 		replyControllers.get(threadId)?.abort();
 		pendingReplies.delete(threadId);
 		drafts.delete(threadId);
+		for (const draftKey of [threadId, NEW_THREAD_DRAFT_KEY]) {
+			if (unconfirmedQuestions.get(draftKey)?.threadId === threadId) unconfirmedQuestions.delete(draftKey);
+		}
 		eraseThread(history, threadId);
 	});
 }

@@ -1,6 +1,7 @@
 import type { ErrorCode } from "@tern/protocol/errors";
 import type { Proposal } from "@tern/protocol/proposals";
 import type { Store } from "tinybase/store";
+import type { AssistantMessage } from "@/src/utils/assistant-cipher";
 import { type AssistantHistory, openAssistantHistory } from "./assistant-history";
 import type { Persister } from "./persister";
 import { createRecordTable, createRecordValue, type RecordTable, type RecordValue } from "./records";
@@ -17,11 +18,20 @@ export interface PendingReply {
 	errorCode?: ErrorCode;
 }
 
+/** A question whose save has not been acknowledged. The server may have stored it. */
+export interface UnconfirmedQuestion {
+	threadId: string;
+	message: AssistantMessage;
+}
+
 export interface AssistantStores {
 	history: AssistantHistory;
 	isSpeakerOn: RecordValue<boolean>;
 	/** Unsent questions by thread or conversation id. */
 	drafts: RecordTable<string>;
+	/** By draft key. */
+	unconfirmedQuestions: RecordTable<UnconfirmedQuestion>;
+	isRecoveryPromptDismissed: RecordValue<boolean>;
 
 	/** By thread id. */
 	pendingReplies: RecordTable<PendingReply>;
@@ -42,6 +52,8 @@ export async function openAssistantStores(
 		history: await openAssistantHistory(persister),
 		isSpeakerOn: createRecordValue(accountStore, "isAssistantSpeakerOn", false),
 		drafts: createRecordTable(accountStore, "assistantDrafts"),
+		unconfirmedQuestions: createRecordTable(accountStore, "unconfirmedQuestions"),
+		isRecoveryPromptDismissed: createRecordValue(accountStore, "isRecoveryPromptDismissed", false),
 
 		pendingReplies: createRecordTable(memoryStore, "pendingReplies"),
 		replyControllers: new Map(),

@@ -8,12 +8,12 @@ import { readAloud } from "@/src/actions/assistant-speech";
 import { createThread, deleteThread, saveThreadMessage } from "@/src/actions/assistant-threads";
 import { signIn } from "@/src/actions/auth";
 import { signOut } from "@/src/actions/session";
-import { fetchAssistantKey, fetchThreadMessages, fetchThreads } from "@/src/api/assistant-queries";
+import { ASSISTANT_QUERY_KEY, fetchAssistantKey, fetchThreadMessages, fetchThreads } from "@/src/api/assistant-queries";
 import { loadThreadMessages, syncThreads } from "@/src/sync/assistant-history";
 import { generateEncodedKey } from "@/src/utils/cipher";
 import { createId } from "@/src/utils/ids";
 import { formatRecoveryCode, recoveryCodeSchema } from "@/src/utils/recovery-code";
-import { createConsentingDevice, enqueueModelResponse, findPrompt } from "../support/assistant";
+import { askWithLostResponse, createConsentingDevice, enqueueModelResponse, findPrompt } from "../support/assistant";
 import { registerCleanup } from "../support/cleanup";
 import { attachClient, createSecondDevice, PASSWORD, relaunchApp } from "../support/test-client";
 import { setUpServer } from "../support/test-server";
@@ -193,6 +193,49 @@ describe("the device's copy", () => {
 		device.setOnline(true);
 		await loadThreadMessages(device.client, threadId);
 		expect((await fetchThreadMessages(device.client, threadId))[1].decisions).toEqual({ milk: { type: "dismissed" } });
+	});
+});
+
+describe("a question whose response was lost", () => {
+	async function listSavedQuestions({ client }, threadId) {
+		const messages = await fetchThreadMessages(client, threadId);
+		return messages.filter(({ role }) => role === "user").map(({ content }) => content);
+	}
+
+	it("is stored once when it is sent again", async () => {
+		const device = await createConsentingDevice(server);
+		const threadId = await completeExchange(device, "I keep bees");
+		await askWithLostResponse(device, threadId, "How many?");
+		await askQuestion(device.client, threadId, "How many?");
+		expect(await listSavedQuestions(device, threadId)).toEqual(["I keep bees", "How many?"]);
+	});
+
+	it("starts one thread when it is sent again after a launch", async () => {
+		const device = await createConsentingDevice(server);
+		await askWithLostResponse(device, createId(), "I keep bees");
+		await device.client.stores.persister.saveAllStores();
+		await relaunchApp(device);
+		const threadId = await askQuestion(device.client, createId(), "I keep bees");
+		expect(await listThreads(device)).toMatchObject([{ id: threadId }]);
+		expect(await listSavedQuestions(device, threadId)).toEqual(["I keep bees"]);
+	});
+
+	it("is not overwritten by a different question", async () => {
+		const device = await createConsentingDevice(server);
+		const threadId = createId();
+		await askWithLostResponse(device, threadId, "I keep bees");
+		await askQuestion(device.client, createId(), "Name a hobby");
+		expect(await listSavedQuestions(device, threadId)).toEqual(["I keep bees"]);
+	});
+
+	it("can be asked a second time once it has a reply", async () => {
+		const device = await createConsentingDevice(server);
+		const threadId = await completeExchange(device, "I keep bees");
+		await askWithLostResponse(device, threadId, "Go on");
+		await device.client.queryClient.invalidateQueries({ queryKey: ASSISTANT_QUERY_KEY });
+		await generateReply(device.client, threadId, { messageId: createId(), text: "" });
+		await askQuestion(device.client, threadId, "Go on");
+		expect(await listSavedQuestions(device, threadId)).toEqual(["I keep bees", "Go on", "Go on"]);
 	});
 });
 

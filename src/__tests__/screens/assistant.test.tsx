@@ -1,8 +1,10 @@
 import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { updateAccount } from "@/src/actions/account";
 import { askQuestion } from "@/src/actions/assistant-replies";
+import { createThread } from "@/src/actions/assistant-threads";
 import { createId } from "@/src/utils/ids";
-import { createConsentingDevice, enqueueModelResponse, findPrompt } from "../support/assistant";
+import { askWithLostResponse, createConsentingDevice, enqueueModelResponse, findPrompt } from "../support/assistant";
 import { fillField, pressButton, renderApp } from "../support/render-app";
 import {
 	createDirectChat,
@@ -32,6 +34,20 @@ describe("a Juno topic", () => {
 		expect(await screen.findByText("20 of 20 left today")).toBeOnTheScreen();
 	});
 
+	it("announces a finished reply to screen readers, without its Markdown", async () => {
+		await enqueueModelResponse(server, { text: "Bring a **coat**" });
+		await askInNewTopic(await createConsentingDevice(server), "Is it going to rain?");
+		await waitUntil(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Bring a coat"));
+	});
+
+	it("shows the reply to a first question that failed in another new topic", async () => {
+		const device = await createConsentingDevice(server);
+		await askWithLostResponse(device, createId(), "Will it snow?");
+		await enqueueModelResponse(server, { text: "Bring boots" });
+		await askInNewTopic(device, "Will it snow?");
+		expect(await screen.findByText("Bring boots")).toBeOnTheScreen();
+	});
+
 	it("keeps the question unsent when consent is declined", async () => {
 		const device = await createSignedInDevice(server);
 		await askInNewTopic(device, "Hello");
@@ -59,6 +75,38 @@ describe("a Juno topic", () => {
 		await renderApp(device, "/juno");
 		await pressButton("Speak to Juno");
 		expect(await screen.findByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
+	});
+});
+
+describe("the recovery code prompt", () => {
+	const PROMPT = /Save your recovery code/;
+
+	async function renderHomeWithTopic() {
+		const device = await createConsentingDevice(server);
+		await createThread(device.client, createId(), { id: createId(), role: "user", content: "I keep bees" });
+		await renderApp(device, "/juno");
+		return device;
+	}
+
+	it("is absent without a topic", async () => {
+		await renderApp(await createConsentingDevice(server), "/juno");
+		await screen.findByLabelText("Ask Juno anything");
+		expect(screen.queryByText(PROMPT)).toBeNull();
+	});
+
+	it("is replaced by the code", async () => {
+		await renderHomeWithTopic();
+		await pressButton("Show recovery code");
+		expect(await screen.findByText(/^(\w{4}\s){15}\w{4}$/)).toBeOnTheScreen();
+		await waitUntil(() => expect(screen.queryByText(PROMPT, { includeHiddenElements: true })).toBeNull());
+	});
+
+	it("stays dismissed after a launch", async () => {
+		const device = await renderHomeWithTopic();
+		await pressButton("Dismiss");
+		await renderApp(device, "/juno");
+		await screen.findAllByText("I keep bees");
+		expect(screen.queryByText(PROMPT)).toBeNull();
 	});
 });
 

@@ -1,4 +1,5 @@
 import { updateAccount } from "@/src/actions/account";
+import { askQuestion } from "@/src/actions/assistant-replies";
 import { createSignedInDevice } from "./test-client";
 
 export async function createConsentingDevice(server) {
@@ -9,6 +10,18 @@ export async function createConsentingDevice(server) {
 
 export function enqueueModelResponse(server, response) {
 	return server.callMethod("fakes.modelHost.enqueueResponse", response);
+}
+
+/** The server stores the question, and the device's request fails. */
+export async function askWithLostResponse({ client }, threadId, question) {
+	const { post } = client.api;
+	const postSpy = jest.spyOn(client.api, "post").mockImplementation(async (path, ...options) => {
+		const response = await post(path, ...options);
+		if (path.startsWith("/assistant/threads")) throw new Error("response lost");
+		return response;
+	});
+	await expect(askQuestion(client, threadId, question)).rejects.toThrow("response lost");
+	postSpy.mockRestore();
 }
 
 /** The whole prompt of the latest model request whose last turn ends with `question`. */
