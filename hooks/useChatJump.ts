@@ -1,7 +1,9 @@
 import type { Conversation } from "@tern/protocol/conversations";
+import { differenceBy } from "es-toolkit/array/differenceBy";
 import { router, useIsFocused, useLocalSearchParams } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useClient } from "@/contexts/session-context";
+import { markConversationRead } from "@/src/actions/conversations";
 import { loadHistoryWindow } from "@/src/actions/messages";
 import type { MessageShard } from "@/src/stores/message-shard";
 import { showErrorToast } from "@/src/utils/toast";
@@ -63,17 +65,21 @@ export function useChatJump(conversation: Conversation, shard: MessageShard): Ch
 		wasFocusedRef.current = isFocused;
 	}, [isFocused]);
 
-	// Sending from old history returns to the newest messages, where the sent one appears.
-	const isInHistoryWindow = anchorSequence !== undefined;
+	const handleSend = useEffectEvent(() => {
+		if (isFocused) markConversationRead(client, conversationId);
+		// Sending from old history returns to the newest messages, where the sent one appears.
+		if (anchorSequence !== undefined) setJump({});
+	});
+
 	useEffect(() => {
-		if (!isInHistoryWindow) return;
 		const { outbox } = client.stores;
-		const earlierIds = outbox.getAll().map((item) => item.clientId);
+		let previousItems = outbox.getAll();
 		return outbox.subscribe(() => {
-			const newItems = outbox.getAll().filter((item) => !earlierIds.includes(item.clientId));
-			if (newItems.some((item) => item.payload.conversationId === conversationId)) setJump({});
+			const newItems = differenceBy(outbox.getAll(), previousItems, (item) => item.clientId);
+			previousItems = outbox.getAll();
+			if (newItems.some((item) => item.payload.conversationId === conversationId)) handleSend();
 		});
-	}, [client, conversationId, isInHistoryWindow]);
+	}, [client, conversationId]);
 
 	return {
 		jump,

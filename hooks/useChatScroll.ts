@@ -1,4 +1,4 @@
-import type { FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef, ViewToken } from "@shopify/flash-list";
 import { type RefObject, useEffect, useRef, useState } from "react";
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from "react-native";
 import { type ChatRow, findMessageRowIndex } from "@/src/utils/chat-rows";
@@ -7,11 +7,18 @@ import type { ChatJump } from "./useChatJump";
 /** Within this distance of the end, the user is reading the latest messages. */
 const LATEST_DISTANCE = 120;
 
+/** The threshold is a share of the list, not of the row, because a message can be several screens high. */
+export const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 3, minimumViewTime: 250 };
+
 interface ChatScroll {
-	isAtLatest: boolean;
+	isAwayFromLatest: boolean;
+	/** The sequence of the newest message that has been on screen, or 0. */
+	viewedSequence: number;
 	/** Opens the list at the target of the jump, otherwise at the first unread message. */
 	initialScrollIndex?: number;
 	handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
+	/** A token has no `item` when its row was removed during `minimumViewTime`. */
+	handleViewableItemsChanged(info: { viewableItems: ViewToken<ChatRow | undefined>[] }): void;
 	/** Keeps the latest message in view when the keyboard or the composer shrinks the list. */
 	handleLayout(event: LayoutChangeEvent): void;
 	scrollToLatest(): void;
@@ -23,28 +30,46 @@ export function useChatScroll(
 	jump: ChatJump | undefined,
 	isDetached: boolean,
 ): ChatScroll {
-	const [isAtEnd, setIsAtEnd] = useState(true);
-	const isAtLatest = isAtEnd && !isDetached;
 	const [initialIndex] = useState(() =>
 		jump ? findMessageRowIndex(rows, jump.messageId) : rows.findIndex((row) => row.type === "unread"),
 	);
+	// Undefined until the list reports its position.
+	const [isAtEnd, setIsAtEnd] = useState(initialIndex < 0 ? true : undefined);
+	const [viewedSequence, setViewedSequence] = useState(0);
 	const listHeightRef = useRef(0);
 	const lastRow = rows.at(-1);
 	const pendingRowKey = lastRow?.type === "message" && lastRow.message.status === "pending" ? lastRow.key : undefined;
+	const [initialPendingRowKey] = useState(pendingRowKey);
 
 	// Sending always reveals the sent message.
 	useEffect(() => {
-		if (pendingRowKey) listRef.current?.scrollToEnd({ animated: true });
-	}, [listRef, pendingRowKey]);
+		if (pendingRowKey && pendingRowKey !== initialPendingRowKey) listRef.current?.scrollToEnd({ animated: true });
+	}, [listRef, pendingRowKey, initialPendingRowKey]);
+
+	// FlashList compares viewable indexes, so it does not report a row that takes the index of another.
+	// The delay lets it discard the indexes of removed rows, for which `recomputeViewableItems` throws.
+	useEffect(() => {
+		if (!lastRow?.key) return;
+		const timer = setTimeout(() => listRef.current?.recomputeViewableItems(), VIEWABILITY_CONFIG.minimumViewTime);
+		return () => clearTimeout(timer);
+	}, [listRef, lastRow?.key]);
 
 	return {
-		isAtLatest,
+		isAwayFromLatest: isAtEnd === false || isDetached,
+		viewedSequence,
 		initialScrollIndex: initialIndex >= 0 ? initialIndex : undefined,
 		handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
 			setIsAtEnd(contentSize.height - layoutMeasurement.height - contentOffset.y < LATEST_DISTANCE);
 		},
+		handleViewableItemsChanged({ viewableItems }) {
+			const sequences = viewableItems.map(({ item }) => (item?.type === "message" ? item.message.sequence : 0));
+			setViewedSequence((sequence) => Math.max(sequence, ...sequences));
+			// A list that opens at its first row sends no scroll event.
+			if (viewableItems.length > 0) setIsAtEnd((value) => value ?? viewableItems.at(-1)?.key === lastRow?.key);
+		},
 		handleLayout({ nativeEvent: { layout } }) {
-			if (isAtLatest && layout.height < listHeightRef.current) listRef.current?.scrollToEnd({ animated: false });
+			const hasShrunk = layout.height < listHeightRef.current;
+			if (hasShrunk && isAtEnd && !isDetached) listRef.current?.scrollToEnd({ animated: false });
 			listHeightRef.current = layout.height;
 		},
 		scrollToLatest: () => listRef.current?.scrollToEnd({ animated: true }),

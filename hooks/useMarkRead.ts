@@ -1,18 +1,26 @@
-import type { Conversation } from "@tern/protocol/conversations";
+import type { Message } from "@tern/protocol/messages";
 import { useEffect } from "react";
+import { useThrottledCallback } from "use-debounce";
 import { useClient } from "@/contexts/session-context";
-import { markConversationRead } from "@/src/actions/conversations";
-import type { MessageShard } from "@/src/stores/message-shard";
+import { markMessagesRead } from "@/src/actions/conversations";
+import { isUnsentMessage } from "@/src/utils/messages";
 import { useIsScreenVisible } from "./useIsScreenVisible";
-import { useRecord } from "./useStore";
 
-/** Marks the chat read while its newest message is loaded and the user can see it. */
-export function useMarkRead({ id, lastMessage }: Conversation, shard: MessageShard, isAtLatest: boolean): void {
+/** Scrolling through unread messages sends at most one receipt in this interval. */
+const RECEIPT_INTERVAL_MS = 500;
+
+/** Marks the chat read up to `viewedSequence`, while the user can see the screen. */
+export function useMarkRead(messages: Message[], viewedSequence: number): void {
 	const client = useClient();
 	const isVisible = useIsScreenVisible();
-	const loadedMessageId = useRecord(shard.messages, lastMessage?.id)?.id;
+	const markRead = useThrottledCallback((lastSequence: number) => {
+		const viewedMessages = messages.filter((message) => !isUnsentMessage(message) && message.sequence <= lastSequence);
+		markMessagesRead(client, viewedMessages);
+	}, RECEIPT_INTERVAL_MS);
 
 	useEffect(() => {
-		if (loadedMessageId && isAtLatest && isVisible) markConversationRead(client, id);
-	}, [client, id, loadedMessageId, isAtLatest, isVisible]);
+		if (isVisible && viewedSequence > 0) markRead(viewedSequence);
+	}, [isVisible, viewedSequence, markRead]);
+
+	useEffect(() => () => markRead.flush(), [markRead]);
 }

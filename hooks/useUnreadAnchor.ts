@@ -1,7 +1,6 @@
 import type { Conversation } from "@tern/protocol/conversations";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useClient } from "@/contexts/session-context";
-import { markConversationRead } from "@/src/actions/conversations";
 import { loadPagesAround } from "@/src/actions/messages";
 import { MAX_SHARD_MESSAGES } from "@/src/stores/message-shard";
 
@@ -21,7 +20,6 @@ export function useUnreadAnchor({ id, unreadCount, lastReadSequence }: Conversat
 		const anchorSequence = lastReadSequence + 1;
 		await loadPagesAround(client, id, anchorSequence);
 		setAnchor({ anchorSequence, isLoading: false });
-		markConversationRead(client, id);
 	});
 
 	useEffect(() => {

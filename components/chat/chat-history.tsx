@@ -47,7 +47,6 @@ export function ChatHistory({ conversation, shard }: ChatHistoryProps): ReactNod
 		<MessageList
 			key={listKey}
 			conversation={conversation}
-			shard={shard}
 			rows={rows}
 			history={history}
 			jump={jump}

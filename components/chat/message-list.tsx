@@ -7,13 +7,14 @@ import { SystemMessage } from "@/components/groups/system-message";
 import { ChatMeetingCard } from "@/components/meeting/chat-meeting-card";
 import { OverlayModal } from "@/components/ui/overlay";
 import { Spinner } from "@/components/ui/spinner";
+import { useClient } from "@/contexts/session-context";
 import { useChatArrivals } from "@/hooks/useChatArrivals";
 import { useChatHighlight } from "@/hooks/useChatHighlight";
 import type { ChatJump } from "@/hooks/useChatJump";
 import type { ChatMessages } from "@/hooks/useChatMessages";
-import { useChatScroll } from "@/hooks/useChatScroll";
+import { useChatScroll, VIEWABILITY_CONFIG } from "@/hooks/useChatScroll";
 import { useMarkRead } from "@/hooks/useMarkRead";
-import type { MessageShard } from "@/src/stores/message-shard";
+import { markConversationRead } from "@/src/actions/conversations";
 import type { ChatRow } from "@/src/utils/chat-rows";
 import { playHaptic } from "@/src/utils/haptics";
 import { canPostMessages } from "@/src/utils/messages";
@@ -25,14 +26,14 @@ import { ScrollToLatestButton } from "./scroll-to-latest-button";
 
 interface MessageListProps {
 	conversation: Conversation;
-	shard: MessageShard;
 	rows: ChatRow[];
 	history: ChatMessages;
 	jump?: ChatJump;
 	onJumpToLatest(): void;
 }
 
-export function MessageList({ conversation, shard, rows, history, jump, onJumpToLatest }: MessageListProps): ReactNode {
+export function MessageList({ conversation, rows, history, jump, onJumpToLatest }: MessageListProps): ReactNode {
+	const client = useClient();
 	const listRef = useRef<FlashListRef<ChatRow>>(null);
 	const scroll = useChatScroll(listRef, rows, jump, history.isDetached);
 	const highlight = useChatHighlight(listRef, rows, jump);
@@ -40,7 +41,7 @@ export function MessageList({ conversation, shard, rows, history, jump, onJumpTo
 	const [menuTarget, setMenuTarget] = useState<MenuTarget>();
 	const [catchUpSequence, setCatchUpSequence] = useState<number>();
 	const menuRow = rows.find((row) => row.key === menuTarget?.rowKey);
-	useMarkRead(conversation, shard, scroll.isAtLatest);
+	useMarkRead(history.messages, scroll.viewedSequence);
 
 	const handleOpenMenu = useCallback((target: MenuTarget) => {
 		playHaptic("medium");
@@ -50,6 +51,12 @@ export function MessageList({ conversation, shard, rows, history, jump, onJumpTo
 
 	function handleCloseMenu(): void {
 		setMenuTarget(undefined);
+	}
+
+	function handleGoToLatest(): void {
+		markConversationRead(client, conversation.id);
+		if (history.isDetached) onJumpToLatest();
+		else scroll.scrollToLatest();
 	}
 
 	function renderRow(row: ChatRow): ReactElement {
@@ -104,6 +111,8 @@ export function MessageList({ conversation, shard, rows, history, jump, onJumpTo
 				initialScrollIndex={scroll.initialScrollIndex}
 				onLoad={highlight.handleLoad}
 				onScroll={scroll.handleScroll}
+				viewabilityConfig={VIEWABILITY_CONFIG}
+				onViewableItemsChanged={scroll.handleViewableItemsChanged}
 				onStartReached={history.requestOlderPage}
 				onStartReachedThreshold={1}
 				onEndReached={history.requestNewerPage}
@@ -113,11 +122,8 @@ export function MessageList({ conversation, shard, rows, history, jump, onJumpTo
 				contentContainerStyle={styles.content}
 			/>
 			{history.isLoading && <Spinner style={styles.spinner} />}
-			{!scroll.isAtLatest && (
-				<ScrollToLatestButton
-					unreadCount={conversation.unreadCount}
-					onPress={history.isDetached ? onJumpToLatest : scroll.scrollToLatest}
-				/>
+			{scroll.isAwayFromLatest && (
+				<ScrollToLatestButton unreadCount={conversation.unreadCount} onPress={handleGoToLatest} />
 			)}
 			{catchUpSequence !== undefined && (
 				<CatchUpSheet

@@ -5,12 +5,15 @@ import type {
 	UpdateMembershipInput,
 } from "@tern/protocol/conversations";
 import { ApiError } from "@tern/protocol/errors";
+import { MAX_UNREAD_COUNT } from "@tern/protocol/limits";
+import type { Message } from "@tern/protocol/messages";
 import { idSchema } from "@tern/protocol/text";
 import type { AxiosRequestConfig } from "axios";
 import { getUserSearchQuery } from "@/src/api/user-queries";
 import type { AppClient } from "@/src/client";
 import { refreshConversation, storeConversation } from "@/src/sync/conversations";
 import { sendPendingReads } from "@/src/sync/receipts";
+import { isUnreadMessage } from "@/src/utils/messages";
 
 /** Sends a request that responds with a conversation, stores that, and returns its id. */
 function sendConversationRequest(client: AppClient, request: AxiosRequestConfig): Promise<string> {
@@ -86,14 +89,36 @@ export async function updateMembership(
 	client.stores.conversations.update(conversationId, changes);
 }
 
-/** Takes effect at once. Offline, the receipt is sent at the next catch-up. */
-export function markConversationRead(client: AppClient, conversationId: string): void {
-	const { conversations, pendingReads } = client.stores;
-	const conversation = conversations.get(conversationId);
-	const message = conversation?.lastMessage;
-	if (!message || message.sequence <= conversation.lastReadSequence || conversation.unreadCount === 0) return;
+/** Too high when `readMessages` has gaps, until the server answers the receipt with its own count. */
+function countRemainingUnread(conversation: Conversation, readMessages: Message[], userId: string): number {
+	const { unreadCount, lastMessage, lastReadSequence } = conversation;
+	if (readMessages.some(({ sequence }) => sequence >= (lastMessage?.sequence ?? 0))) return 0;
+	// The real count is unknown, and may stay above the limit.
+	if (unreadCount >= MAX_UNREAD_COUNT) return unreadCount;
+	const readCount = readMessages.filter((message) => isUnreadMessage(message, userId, lastReadSequence)).length;
+	return Math.max(unreadCount - readCount, 0);
+}
 
-	pendingReads.set(conversationId, { conversationId, messageId: message.id, sequence: message.sequence });
-	conversations.update(conversationId, { lastReadSequence: message.sequence, unreadCount: 0, hasUnreadMention: false });
+/**
+ * Marks a conversation read up to the last of `messages`, which are in ascending order.
+ * Takes effect at once. Offline, the receipt is sent at the next catch-up.
+ */
+export function markMessagesRead(client: AppClient, messages: Message[]): void {
+	const { conversations, pendingReads } = client.stores;
+	const message = messages.at(-1);
+	const conversation = message && conversations.get(message.conversationId);
+	if (!conversation || message.sequence <= conversation.lastReadSequence || conversation.unreadCount === 0) return;
+
+	const { id: messageId, conversationId, sequence } = message;
+	if (sequence > (pendingReads.get(conversationId)?.sequence ?? 0))
+		pendingReads.set(conversationId, { conversationId, messageId, sequence });
+	const unreadCount = countRemainingUnread(conversation, messages, client.userId);
+	const hasUnreadMention = conversation.hasUnreadMention && unreadCount > 0;
+	conversations.update(conversationId, { lastReadSequence: sequence, unreadCount, hasUnreadMention });
 	if (client.socket.connected) client.syncQueue.enqueueTask(() => sendPendingReads(client));
+}
+
+export function markConversationRead(client: AppClient, conversationId: string): void {
+	const lastMessage = client.stores.conversations.get(conversationId)?.lastMessage;
+	if (lastMessage) markMessagesRead(client, [lastMessage]);
 }

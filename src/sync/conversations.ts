@@ -1,5 +1,6 @@
 import type { Conversation } from "@tern/protocol/conversations";
 import { hasErrorCode } from "@tern/protocol/errors";
+import { pick } from "es-toolkit/object/pick";
 import { sendEvent } from "@/src/api/socket";
 import type { AppClient } from "@/src/client";
 import { refreshClockOffset } from "./clock-offset";
@@ -12,10 +13,17 @@ export function storeConversation(client: AppClient, conversation: Conversation)
 	const changes: Partial<Conversation> = {};
 
 	const pendingRead = client.stores.pendingReads.get(id);
+	const storedConversation = client.stores.conversations.get(id);
 	if (pendingRead && pendingRead.sequence >= (lastMessage?.sequence ?? 0)) {
 		changes.lastReadSequence = pendingRead.sequence;
 		changes.unreadCount = 0;
 		changes.hasUnreadMention = false;
+	} else if (
+		pendingRead &&
+		storedConversation?.lastChangeId === conversation.lastChangeId &&
+		storedConversation.lastReadSequence > conversation.lastReadSequence
+	) {
+		Object.assign(changes, pick(storedConversation, ["lastReadSequence", "unreadCount", "hasUnreadMention"]));
 	}
 
 	const isUndelivered = lastMessage && lastMessage.sequence > conversation.lastDeliveredSequence;

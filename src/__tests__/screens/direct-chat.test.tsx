@@ -6,6 +6,7 @@ import { sendTextMessage } from "@/src/actions/messages";
 import { fillField, pressButton, renderApp } from "../support/render-app";
 import { createDirectChat, createSecondDevice, PASSWORD, sendTexts, waitForCachedBodies } from "../support/test-client";
 import { setUpServer } from "../support/test-server";
+import { waitUntil } from "../support/wait-until";
 
 const server = setUpServer();
 const RIGHT_TO_LEFT = { writingDirection: "rtl" };
@@ -80,6 +81,50 @@ describe("direct chat", () => {
 		await fillField("Message", "x".repeat(16_005));
 		expect(screen.getByText("A message can have 16,000 characters. Remove 5 to send it.")).toBeOnTheScreen();
 		expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
+	});
+});
+
+describe("a chat with more unread messages than fit on screen", () => {
+	const MESSAGE_COUNT = 150;
+	/** The list is 844 points high and each row 10. The divider takes one row. */
+	const VIEWED_COUNT = 83;
+
+	function waitForConversation({ client }, conversationId, expectedFields) {
+		return waitUntil(() => expect(client.stores.conversations.get(conversationId)).toMatchObject(expectedFields));
+	}
+
+	async function openUnreadChat({ isOnline = true } = {}) {
+		const { ana, ben, conversationId } = await createDirectChat(server);
+		const bodies = Array(MESSAGE_COUNT).fill("Filler");
+		await sendTexts(ana, conversationId, bodies);
+		await waitForCachedBodies(ben, conversationId, bodies);
+		ben.setOnline(isOnline);
+		await renderApp(ben, `/chat/${conversationId}`);
+		await screen.findByText(String(MESSAGE_COUNT - VIEWED_COUNT));
+		return { ana, ben, conversationId };
+	}
+
+	it("sends a receipt only for the messages on screen", async () => {
+		const { ana, conversationId } = await openUnreadChat();
+		await waitForConversation(ana, conversationId, { receipts: [{ readSequence: VIEWED_COUNT }] });
+	});
+
+	it("counts the rest as unread, also offline", async () => {
+		const { ben, conversationId } = await openUnreadChat({ isOnline: false });
+		expect(ben.client.stores.conversations.get(conversationId).unreadCount).toBe(MESSAGE_COUNT - VIEWED_COUNT);
+	});
+
+	it("is read after going to the latest message", async () => {
+		const { ana, conversationId } = await openUnreadChat();
+		await pressButton(/^Go to latest message/);
+		await waitForConversation(ana, conversationId, { receipts: [{ readSequence: MESSAGE_COUNT }] });
+	});
+
+	it("is read after sending", async () => {
+		const { ben, conversationId } = await openUnreadChat({ isOnline: false });
+		await fillField("Message", "Catching up");
+		await pressButton("Send");
+		await waitForConversation(ben, conversationId, { unreadCount: 0 });
 	});
 });
 

@@ -1,10 +1,12 @@
 import { range } from "es-toolkit";
 import { updateAccount } from "@/src/actions/account";
-import { markConversationRead, updateMembership } from "@/src/actions/conversations";
+import { markConversationRead, markMessagesRead, updateMembership } from "@/src/actions/conversations";
 import { loadOlderMessages, sendTextMessage } from "@/src/actions/messages";
+import { storeConversation } from "@/src/sync/conversations";
 import {
 	createDirectChat,
 	createSecondDevice,
+	listCachedMessages,
 	relaunchApp,
 	sendTexts,
 	waitForCachedBodies,
@@ -89,6 +91,16 @@ describe("catch-up", () => {
 		markConversationRead(ben.client, conversationId);
 		ben.setOnline(true);
 		await waitForConversation(ana, conversationId, { receipts: [{ readSequence: 1 }] });
+	});
+
+	it("keeps a partial read when an older unread count arrives", async () => {
+		const { ana, ben, conversationId } = await createStartedChat();
+		await sendTexts(ana, conversationId, ["1", "2"]);
+		await waitForConversation(ben, conversationId, { unreadCount: 3 });
+		const olderConversation = ben.client.stores.conversations.get(conversationId);
+		markMessagesRead(ben.client, (await listCachedMessages(ben, conversationId)).slice(0, 2));
+		storeConversation(ben.client, olderConversation);
+		expect(ben.client.stores.conversations.get(conversationId).unreadCount).toBe(1);
 	});
 
 	it("withdraws read ticks when the user turns receipts off", async () => {
