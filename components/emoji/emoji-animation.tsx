@@ -1,14 +1,14 @@
 import {
 	Canvas,
 	Image,
+	loadData,
 	type SkAnimatedImage,
 	type SkData,
 	type SkImage,
 	Skia,
-	useRawData,
 } from "@shopify/react-native-skia";
 import type { AnimatedEmojiCode } from "@tern/protocol/emoji-catalog";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useFrameCallback, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -25,9 +25,31 @@ function decodeAnimation(data: SkData): SkAnimatedImage | null {
 	return Skia.AnimatedImage.MakeAnimatedImageFromEncoded(data);
 }
 
+/** Skia's own hooks leave the rejection unhandled when the file cannot be read. */
+function useAnimation(code: AnimatedEmojiCode, onFailure: () => void): SkAnimatedImage | null {
+	const [animation, setAnimation] = useState<SkAnimatedImage | null>(null);
+	const handleFailure = useEffectEvent(onFailure);
+
+	useEffect(() => {
+		let isCancelled = false;
+		void loadData(EMOJI_ANIMATIONS[code], decodeAnimation)
+			.catch(() => null)
+			.then((loadedAnimation) => {
+				if (isCancelled) return;
+				if (loadedAnimation) setAnimation(loadedAnimation);
+				else handleFailure();
+			});
+		return () => {
+			isCancelled = true;
+		};
+	}, [code]);
+
+	return animation;
+}
+
 /** Plays one loop, decoding a frame at a time on the UI thread. */
 export function EmojiAnimation({ code, size, onFirstFrameDrawn, onEnd }: EmojiAnimationProps): ReactNode {
-	const animation = useRawData(EMOJI_ANIMATIONS[code], decodeAnimation, onEnd);
+	const animation = useAnimation(code, onEnd);
 	const frame = useSharedValue<SkImage | null>(null);
 	const nextFrame = useSharedValue({ index: 0, dueAtMs: 0 });
 

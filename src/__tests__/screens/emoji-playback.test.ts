@@ -1,5 +1,8 @@
-import { act, renderHook } from "@testing-library/react-native";
+import { Skia } from "@shopify/react-native-skia";
+import { act, render, renderHook, waitFor } from "@testing-library/react-native";
+import { createElement } from "react";
 import { AccessibilityInfo } from "react-native";
+import { EmojiAnimation } from "@/components/emoji/emoji-animation";
 import { useEmojiPlayback } from "@/hooks/useEmojiPlayback";
 
 async function renderPlayback({ top = 100 } = {}) {
@@ -44,6 +47,13 @@ describe("3D emoji playback", () => {
 		act(() => result.current.stopPlayback());
 		act(() => result.current.hideStill());
 		expect(result.current.isStillVisible).toBe(true);
+	});
+
+	it("ends when the animation file cannot be read", async () => {
+		jest.spyOn(Skia.Data, "fromURI").mockRejectedValue(new TypeError("Failed to fetch"));
+		const onEnd = jest.fn();
+		render(createElement(EmojiAnimation, { code: ":fire:", size: 20, onEnd }));
+		await waitFor(() => expect(onEnd).toHaveBeenCalled());
 	});
 
 	it("runs at most 6 at once", async () => {
