@@ -71,6 +71,7 @@ function startAutosave(storage: EncryptedStorage, name: string, store: Store, op
 	}
 
 	function scheduleSave(): void {
+		if (isClosed) return;
 		isDirty = true;
 		timer ??= setTimeout(
 			() => saveStore().catch((error) => logger.error("autosave failed", { error })),
