@@ -6,6 +6,8 @@ import { createMessageShard, type MessageShard } from "@/src/stores/message-shar
 export interface ComposerTarget {
 	mode: "reply" | "edit";
 	messageId: string;
+	/** Set for an edit. The message can expire before the edit is saved. */
+	expiresAt?: string | null;
 }
 
 export const EMPTY_SHARD = createMessageShard(createStore());

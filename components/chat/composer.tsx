@@ -52,8 +52,8 @@ export function Composer({ conversation, target, onClearTarget }: ComposerProps)
 
 	useComposerInsertion(conversationId, (insertedText) => replaceText(`${text.trimEnd()} ${insertedText}`.trimStart()));
 
-	const edit = useAction(async (messageId: string) => {
-		await editMessage(client, { id: messageId, conversationId }, text);
+	const edit = useAction(async ({ messageId, expiresAt = null }: ComposerTarget) => {
+		await editMessage(client, { id: messageId, conversationId, expiresAt }, text);
 		onClearTarget();
 	});
 
@@ -113,7 +113,7 @@ export function Composer({ conversation, target, onClearTarget }: ComposerProps)
 							label={t(isEditing ? "common.save" : "chat.send")}
 							variant="primary"
 							disabled={!hasVisibleCharacter(text) || excessLength > 0}
-							onPress={isEditing ? () => edit.run(target.messageId) : handleSend}
+							onPress={isEditing ? () => edit.run(target) : handleSend}
 							onLongPress={isEditing ? undefined : () => setIsScheduling(true)}
 						/>
 					)

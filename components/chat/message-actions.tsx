@@ -121,7 +121,7 @@ export function useMessageActions(conversation: Conversation, message: Message):
 			label: t("chat.edit"),
 			icon: Pencil,
 			isAvailable: isActionable && canPost && canEditMessage(actor, message),
-			onPress: () => setComposerTarget({ mode: "edit", messageId: message.id }),
+			onPress: () => setComposerTarget({ mode: "edit", messageId: message.id, expiresAt: message.expiresAt }),
 		},
 		{
 			...createConfirmation("closePoll", () => closePoll(client, message.id)),

@@ -9,11 +9,11 @@ import type { MessagePredicate } from "@/src/utils/expiry";
 
 export async function editMessage(
 	client: AppClient,
-	{ id, conversationId }: Pick<Message, "id" | "conversationId">,
+	{ id, conversationId, expiresAt }: Pick<Message, "id" | "conversationId" | "expiresAt">,
 	body: string,
 ): Promise<void> {
 	const payload = editMessageSchema.parse({ messageId: id, body });
-	await queueChange(client, { event: "message:edit", payload, conversationId });
+	await queueChange(client, { event: "message:edit", payload, conversationId, expiresAt });
 }
 
 export function setMessagePinned(client: AppClient, messageId: string, pinned: boolean): Promise<void> {
@@ -41,7 +41,7 @@ export function deleteMessageForEveryone(client: AppClient, messageId: string): 
 
 /** No rule forbids this change, so the stored message is erased at once and the chat list shows the previous one. */
 export async function deleteMessageForMe(client: AppClient, { id, conversationId }: Message): Promise<void> {
-	await queueChange(client, { event: "message:delete", payload: { messageId: id, deleteScope: "me" } });
+	await queueChange(client, { event: "message:delete", payload: { messageId: id, deleteScope: "me" }, conversationId });
 	const isDeleted: MessagePredicate = (message) => message.id === id;
 	removeQueriedMessages(client, isDeleted);
 	await eraseMessages(client.stores, conversationId, isDeleted);

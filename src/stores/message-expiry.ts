@@ -61,6 +61,9 @@ export async function eraseMessages(
 /** Loads only the shards that hold an expired message. */
 export async function eraseExpiredMessages(stores: ClientStores): Promise<void> {
 	const nowMs = getServerTimeMs(stores);
+	for (const change of stores.pendingChanges.getAll()) {
+		if (getExpiryMs(change) <= nowMs) stores.pendingChanges.delete(change.id);
+	}
 	for (const conversation of stores.conversations.getAll()) {
 		if (getConversationExpiryMs(stores, conversation) > nowMs) continue;
 		await eraseMessages(stores, conversation.id, (message) => getExpiryMs(message) <= nowMs);

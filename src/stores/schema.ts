@@ -30,8 +30,10 @@ type ChangeEventName = "message:edit" | "message:delete" | "message:pin" | "reac
 export type MessageChange = {
 	[Name in ChangeEventName]: { event: Name; payload: EventPayload<Name> };
 }[ChangeEventName] & {
-	/** The conversation whose draft receives the text of a refused edit. */
+	/** Set for an edit and for "delete for me", whose rollbacks need it. */
 	conversationId?: string;
+	/** Set for an edit of a disappearing message, whose text must not outlast the message. */
+	expiresAt?: string | null;
 };
 
 /** Screens draw it over the stored message, so deleting the record rolls the change back. */
@@ -39,6 +41,9 @@ export type PendingChange = MessageChange & {
 	id: string;
 	/** Send order, shared with outbox items. */
 	queueIndex: number;
+	attempts?: number;
+	/** Set once the change has failed. It stays only until the user has been told. */
+	failureCode?: ErrorCode;
 	createdAt: string;
 };
 

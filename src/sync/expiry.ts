@@ -46,7 +46,7 @@ export function startExpiry(client: AppClient): Unsubscribe {
 			.getAll()
 			.reduce(
 				(earliestMs, conversation) => Math.min(earliestMs, getConversationExpiryMs(stores, conversation)),
-				queryExpiryMs,
+				Math.min(queryExpiryMs, getEarliestExpiryMs(stores.pendingChanges.getAll())),
 			);
 		if (expiryMs === Infinity) return;
 		timer = setTimeout(runErasure, clamp(expiryMs - getServerTimeMs(stores), minDelayMs, MAX_TIMER_DELAY_MS));

@@ -15,7 +15,7 @@ import { applyMessage } from "./apply-message";
 import { uploadAttachment } from "./attachment-upload";
 import { cacheSentFile, getQueuedMedia } from "./queued-files";
 
-const MAX_SEND_ATTEMPTS = 10;
+export const MAX_SEND_ATTEMPTS = 10;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 /** 2, 4, 8 … 60 seconds. */
@@ -71,6 +71,7 @@ function getFailureChanges(item: OutboxItem, error: unknown): Partial<OutboxItem
 function isWaitingForChange({ stores }: AppClient, { payload, queueIndex }: OutboxItem): boolean {
 	return stores.pendingChanges
 		.getAll()
+		.filter(({ failureCode }) => !failureCode)
 		.some((change) => change.payload.messageId === payload.forwardedFromId && change.queueIndex < queueIndex);
 }
 

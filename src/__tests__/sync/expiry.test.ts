@@ -1,3 +1,4 @@
+import { editMessage } from "@/src/actions/message-changes";
 import { registerCleanup } from "../support/cleanup";
 import { createDirectChat, relaunchApp, sendTexts, waitForCachedBodies } from "../support/test-client";
 import { setUpServer } from "../support/test-server";
@@ -24,7 +25,7 @@ async function createTimedChat(dayCount = 1) {
 	await waitForCachedBodies(ben, conversationId, ALL_BODIES);
 	await waitUntil(() => expect(ben.client.stores.conversations.get(conversationId).unreadCount).toBe(2));
 	await ben.client.syncQueue.runTask(() => ben.client.stores.persister.saveAllStores());
-	return { ben, conversationId, message };
+	return { ana, ben, conversationId, message };
 }
 
 test("an offline device erases a message when its timer fires", async () => {
@@ -55,6 +56,15 @@ test("a chat that nobody opens is erased on disk", async () => {
 	const { store } = await ben.client.stores.persister.openStore(`messages/${conversationId}`);
 	expect(store.getJson()).toContain("Hello");
 	expect(store.getJson()).not.toContain("PIN 8820");
+});
+
+test("a pending edit is erased with its message", async () => {
+	const { ana, message } = await createTimedChat();
+	ana.setOnline(false);
+	await editMessage(ana.client, message, "PIN 8821");
+	setDeviceClockOffset(2 * DAY_MS);
+	ana.setForeground(true);
+	await waitUntil(() => expect(ana.client.stores.pendingChanges.getAll()).toEqual([]));
 });
 
 test("the preview of a chat without a shard is erased", async () => {

@@ -1,4 +1,5 @@
 import Toast from "react-native-toast-message";
+import { removeMember } from "@/src/actions/groups";
 import {
 	closePoll,
 	deleteMessageForEveryone,
@@ -19,6 +20,7 @@ import {
 import { setUserBlocked } from "@/src/actions/safety";
 import { getPinnedMessagesQuery } from "@/src/api/message-queries";
 import { sendRequest } from "@/src/api/socket";
+import { createGroupChat } from "../support/groups";
 import {
 	createDirectChat,
 	createSecondDevice,
@@ -182,14 +184,28 @@ describe("changes made offline", () => {
 		await toggleReaction(ana.client, text, "👍");
 		await deleteMessageForEveryone(ana.client, text.id);
 		await setUserBlocked(ben.client, ana.client.userId, true);
-		const emitSpy = jest.spyOn(ana.client.socket, "emitWithAck");
 		ana.setForeground(false);
 		ana.setOnline(true);
-		await waitUntil(() => expect(emitSpy.mock.calls.filter(([name]) => name === "reaction:set")).toHaveLength(2));
+		await waitForCachedBodies(ben, conversationId, [null, "Which trail?"]);
 		expect(showToast).not.toHaveBeenCalled();
 		ana.setForeground(true);
-		await waitForCachedBodies(ben, conversationId, [null, "Which trail?"]);
+		await waitForNoPendingChanges(ana);
 		expect(showToast).toHaveBeenCalledTimes(1);
+	});
+
+	it("promise no draft for an edit in a conversation that is gone", async () => {
+		const showToast = jest.spyOn(Toast, "show").mockClear();
+		const { ana, ben, conversationId } = await createGroupChat(server);
+		const [message] = await sendTexts(ben, conversationId, ["Train at 6"]);
+		ben.setOnline(false);
+		ben.setForeground(false);
+		await editMessage(ben.client, message, "Train at 7");
+		await removeMember(ana.client, conversationId, ben.client.userId);
+		ben.setOnline(true);
+		await waitUntil(() => expect(ben.client.stores.conversations.get(conversationId)).toBeUndefined());
+		ben.setForeground(true);
+		await waitForNoPendingChanges(ben);
+		expect(showToast.mock.calls).toMatchObject([[{ text1: expect.stringMatching(/^Your edit wasn't saved\. /) }]]);
 	});
 
 	it("are not queued when they cannot be saved", async () => {
@@ -197,6 +213,62 @@ describe("changes made offline", () => {
 		jest.spyOn(ana.services.storage, "setItem").mockRejectedValue(new Error("Disk full"));
 		await expect(editMessage(ana.client, text, "Train at 7")).rejects.toThrow("Disk full");
 		expect(ana.client.stores.pendingChanges.getAll()).toEqual([]);
+	});
+});
+
+describe("a change that always gets a server error", () => {
+	/** The server fails each `eventName` that Ana sends for the first of her two messages. */
+	async function createChatWithFault(eventName, error = { code: "internal_error", message: "internal server error" }) {
+		const chat = await createDirectChat(server);
+		const [first, second] = await sendTexts(chat.ana, chat.conversationId, ["one", "two"]);
+		await waitForCachedBodies(chat.ana, chat.conversationId, ["one", "two"]);
+		const { socket } = chat.ana.client;
+		const emitWithAck = socket.emitWithAck.bind(socket);
+		const getErrorAck = jest.fn(async () => ({ ok: false, error }));
+		jest
+			.spyOn(socket, "emitWithAck")
+			.mockImplementation((name, payload) =>
+				name === eventName && payload.messageId === first.id ? getErrorAck() : emitWithAck(name, payload),
+			);
+		return { ...chat, first, second, getErrorAck };
+	}
+
+	async function exhaustAttempts(device) {
+		for (let attempts = 1; attempts < 10; attempts++) {
+			await waitUntil(() => expect(device.client.stores.pendingChanges.getAll()).toMatchObject([{ attempts }]));
+			// A reconnection skips the backoff.
+			device.setOnline(true);
+		}
+		await waitForNoPendingChanges(device);
+	}
+
+	it("delays the later changes of its own message only", async () => {
+		const { ana, ben, conversationId, first, second } = await createChatWithFault("reaction:set");
+		await toggleReaction(ana.client, first, "👍");
+		await editMessage(ana.client, first, "one, edited");
+		await editMessage(ana.client, second, "two, edited");
+		await waitForCachedBodies(ben, conversationId, ["one", "two, edited"]);
+	});
+
+	it("fails at its tenth attempt", async () => {
+		const { ana, first, getErrorAck } = await createChatWithFault("reaction:set");
+		await toggleReaction(ana.client, first, "👍");
+		await exhaustAttempts(ana);
+		expect(getErrorAck).toHaveBeenCalledTimes(10);
+	});
+
+	it("restores the message of a failed delete for me", async () => {
+		const { ana, conversationId, first } = await createChatWithFault("message:delete");
+		await deleteMessageForMe(ana.client, first);
+		await exhaustAttempts(ana);
+		await waitForCachedBodies(ana, conversationId, ["one", "two"]);
+	});
+
+	it("counts no attempt for a rate limit", async () => {
+		const rateLimit = { code: "rate_limited", message: "rate limited", retryAfter: 0.01 };
+		const { ana, first, getErrorAck } = await createChatWithFault("reaction:set", rateLimit);
+		await toggleReaction(ana.client, first, "👍");
+		await waitUntil(() => expect(getErrorAck.mock.calls.length).toBeGreaterThan(10));
 	});
 });
 
