@@ -44,6 +44,8 @@ export function startConnection({ socket, tokens, stores, services }: AppClient)
 	});
 
 	socket.on("disconnect", (reason) => {
+		// Socket.IO buffers an event that follows a missed heartbeat. Dropping it rejects its request and clears its timer.
+		socket.sendBuffer = [];
 		stores.connectionStatus.set("offline");
 		if (reason === "io server disconnect") retryTimer = setTimeout(reconnectSocket, 500);
 	});

@@ -1,6 +1,7 @@
 import { startInMemoryChatServer } from "@/dev/services/in-memory-chat-server";
 import { retryUnsentMessage, sendTextMessage } from "@/src/actions/messages";
 import { startSession } from "@/src/actions/session";
+import { sendRequest } from "@/src/api/socket";
 import { getRetryDelayMs } from "@/src/sync/outbox";
 import { createId } from "@/src/utils/ids";
 import { registerCleanup } from "../support/cleanup";
@@ -53,6 +54,14 @@ describe("outbox", () => {
 		await sendTextMessage(device.client, DIRECT_ID, "Train at 6");
 		await waitUntil(() => expect(listOutboxItems()).toEqual([]));
 		expect([server.sendAttempts.length, listStoredBodies()]).toEqual([2, ["Train at 6"]]);
+	});
+
+	it("is the only queue: the socket does not keep a request that follows a missed heartbeat", async () => {
+		const nowSpy = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 3_600_000);
+		const payload = { conversationId: DIRECT_ID, clientId: createId(), kind: "text", body: "hello" };
+		const request = sendRequest(device.client.socket, "message:send", payload);
+		nowSpy.mockRestore();
+		await expect(request).rejects.toMatchObject({ code: "network_error" });
 	});
 
 	it("holds later messages of a conversation behind a retry, but not other conversations", async () => {
