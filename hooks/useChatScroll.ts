@@ -1,5 +1,6 @@
 import type { FlashListRef, ViewToken } from "@shopify/flash-list";
-import { type RefObject, useEffect, useRef, useState } from "react";
+import { compact } from "es-toolkit/array/compact";
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from "react-native";
 import { type ChatRow, findMessageRowIndex } from "@/src/utils/chat-rows";
 import type { ChatJump } from "./useChatJump";
@@ -46,13 +47,30 @@ export function useChatScroll(
 		if (pendingRowKey && pendingRowKey !== initialPendingRowKey) listRef.current?.scrollToEnd({ animated: true });
 	}, [listRef, pendingRowKey, initialPendingRowKey]);
 
-	// FlashList compares viewable indexes, so it does not report a row that takes the index of another.
-	// The delay lets it discard the indexes of removed rows, for which `recomputeViewableItems` throws.
+	function recordViewedRows(viewedRows: ChatRow[]): void {
+		if (viewedRows.length === 0) return;
+		const sequences = viewedRows.map((row) => (row.type === "message" ? row.message.sequence : 0));
+		setViewedSequence((sequence) => Math.max(sequence, ...sequences));
+		setIsAtEnd((value) => value ?? viewedRows.at(-1)?.key === lastRow?.key);
+	}
+
+	/**
+	 * Covers what FlashList does not report. It compares indexes, so it misses a row that takes another's index.
+	 * It also assumes an estimated offset until the first scroll event, which a list that fits on screen never sends.
+	 */
+	const refreshViewedRows = useEffectEvent(() => {
+		const list = listRef.current;
+		if (!list) return;
+		if (list.getChildContainerDimensions().height <= list.getWindowSize().height) recordViewedRows(rows);
+		else list.recomputeViewableItems();
+	});
+
+	// The delay also lets FlashList discard the indexes of removed rows, for which `recomputeViewableItems` throws.
 	useEffect(() => {
-		if (!lastRow?.key) return;
-		const timer = setTimeout(() => listRef.current?.recomputeViewableItems(), VIEWABILITY_CONFIG.minimumViewTime);
+		if (rows.length === 0) return;
+		const timer = setTimeout(() => refreshViewedRows(), VIEWABILITY_CONFIG.minimumViewTime);
 		return () => clearTimeout(timer);
-	}, [listRef, lastRow?.key]);
+	}, [rows]);
 
 	return {
 		isAwayFromLatest: isAtEnd === false || isDetached,
@@ -61,12 +79,7 @@ export function useChatScroll(
 		handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
 			setIsAtEnd(contentSize.height - layoutMeasurement.height - contentOffset.y < LATEST_DISTANCE);
 		},
-		handleViewableItemsChanged({ viewableItems }) {
-			const sequences = viewableItems.map(({ item }) => (item?.type === "message" ? item.message.sequence : 0));
-			setViewedSequence((sequence) => Math.max(sequence, ...sequences));
-			// A list that opens at its first row sends no scroll event.
-			if (viewableItems.length > 0) setIsAtEnd((value) => value ?? viewableItems.at(-1)?.key === lastRow?.key);
-		},
+		handleViewableItemsChanged: ({ viewableItems }) => recordViewedRows(compact(viewableItems.map(({ item }) => item))),
 		handleLayout({ nativeEvent: { layout } }) {
 			const hasShrunk = layout.height < listHeightRef.current;
 			if (hasShrunk && isAtEnd && !isDetached) listRef.current?.scrollToEnd({ animated: false });

@@ -1,3 +1,4 @@
+import type { Conversation } from "@tern/protocol/conversations";
 import type { Message } from "@tern/protocol/messages";
 import { useEffect } from "react";
 import { useThrottledCallback } from "use-debounce";
@@ -10,7 +11,7 @@ import { useIsScreenVisible } from "./useIsScreenVisible";
 const RECEIPT_INTERVAL_MS = 500;
 
 /** Marks the chat read up to `viewedSequence`, while the user can see the screen. */
-export function useMarkRead(messages: Message[], viewedSequence: number): void {
+export function useMarkRead({ unreadCount }: Conversation, messages: Message[], viewedSequence: number): void {
 	const client = useClient();
 	const isVisible = useIsScreenVisible();
 	const markRead = useThrottledCallback((lastSequence: number) => {
@@ -18,9 +19,10 @@ export function useMarkRead(messages: Message[], viewedSequence: number): void {
 		markMessagesRead(client, viewedMessages);
 	}, RECEIPT_INTERVAL_MS);
 
+	// A message can be on screen before `unreadCount` includes it.
 	useEffect(() => {
-		if (isVisible && viewedSequence > 0) markRead(viewedSequence);
-	}, [isVisible, viewedSequence, markRead]);
+		if (isVisible && viewedSequence > 0 && unreadCount > 0) markRead(viewedSequence);
+	}, [isVisible, viewedSequence, unreadCount, markRead]);
 
 	useEffect(() => () => markRead.flush(), [markRead]);
 }

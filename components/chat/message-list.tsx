@@ -41,7 +41,7 @@ export function MessageList({ conversation, rows, history, jump, onJumpToLatest 
 	const [menuTarget, setMenuTarget] = useState<MenuTarget>();
 	const [catchUpSequence, setCatchUpSequence] = useState<number>();
 	const menuRow = rows.find((row) => row.key === menuTarget?.rowKey);
-	useMarkRead(history.messages, scroll.viewedSequence);
+	useMarkRead(conversation, history.messages, scroll.viewedSequence);
 
 	const handleOpenMenu = useCallback((target: MenuTarget) => {
 		playHaptic("medium");

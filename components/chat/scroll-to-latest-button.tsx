@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { CountBadge } from "@/components/ui/count-badge";
 import { IconButton } from "@/components/ui/icon-button";
+import { formatUnreadCount } from "@/src/utils/chat-list";
 import { FLOATING_SHADOW, MOTION, SPACING } from "@/theme/metrics";
 import { createStylesHook } from "@/theme/theme-context";
 
@@ -15,11 +16,12 @@ interface ScrollToLatestButtonProps {
 export function ScrollToLatestButton({ unreadCount, onPress }: ScrollToLatestButtonProps): ReactNode {
 	const { t } = useTranslation();
 	const styles = useStyles();
+	const label = t("chat.scrollToLatest");
 	return (
 		<Animated.View entering={FadeIn.duration(MOTION.fadeMs)} style={styles.container}>
 			<IconButton
 				icon={ChevronDown}
-				label={t("chat.scrollToLatest")}
+				label={unreadCount > 0 ? `${label}, ${formatUnreadCount(unreadCount)}` : label}
 				variant="elevated"
 				onPress={onPress}
 				style={styles.button}

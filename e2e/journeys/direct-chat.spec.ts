@@ -81,6 +81,6 @@ for (const unreadCount of [30, 110]) {
 		const page = await openSignedInDevice("alex");
 		await getChatRow(page, "Priya Nair").click();
 		await expect(page.getByRole("heading", { name: `${unreadCount} unread messages` })).toBeInViewport();
-		await expect(getButton(page, "Go to latest message")).toBeVisible();
+		await expect(getButton(page, /^Go to latest message, \d+ unread messages/)).toBeVisible();
 	});
 }

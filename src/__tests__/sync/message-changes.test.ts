@@ -220,8 +220,9 @@ describe("a change that always gets a server error", () => {
 	/** The server fails each `eventName` that Ana sends for the first of her two messages. */
 	async function createChatWithFault(eventName, error = { code: "internal_error", message: "internal server error" }) {
 		const chat = await createDirectChat(server);
-		const [first, second] = await sendTexts(chat.ana, chat.conversationId, ["one", "two"]);
+		for (const body of ["one", "two"]) await sendTextMessage(chat.ana.client, chat.conversationId, body);
 		await waitForCachedBodies(chat.ana, chat.conversationId, ["one", "two"]);
+		const [first, second] = await listCachedMessages(chat.ana, chat.conversationId);
 		const { socket } = chat.ana.client;
 		const emitWithAck = socket.emitWithAck.bind(socket);
 		const getErrorAck = jest.fn(async () => ({ ok: false, error }));
