@@ -3,6 +3,7 @@ import { writeFile } from "node:fs/promises";
 import { normalizeSearchText } from "@tern/protocol/text";
 import emojibase from "emojibase-data/en/data.json" with { type: "json" };
 import spanishEmojibase from "emojibase-data/es/data.json" with { type: "json" };
+import { mapValues } from "es-toolkit";
 import { addSkinTone, SKIN_TONES } from "../src/utils/skin-tones";
 
 type EmojibaseEntry = (typeof emojibase)[number];
@@ -26,31 +27,37 @@ function getEmojiCode({ emoji, type }: EmojibaseEntry): string {
 	return type === EMOJI_PRESENTATION ? emoji.replace(/^(.)\ufe0f$/u, "$1") : emoji;
 }
 
-function filterEntries(entries: EmojibaseEntry[], groupIds: number[]): EmojibaseEntry[] {
-	return entries.filter(({ group = -1, version }) => groupIds.includes(group) && version <= MAX_EMOJI_VERSION);
-}
-
-function convertEntry(entry: EmojibaseEntry): object {
-	const { label, tags = [], skins = [] } = entry;
-	const emojiCode = getEmojiCode(entry);
+/** The tags that the name does not already contain, separated by spaces. */
+function getKeywords({ label, tags = [] }: EmojibaseEntry): string {
 	const nameWords = normalizeSearchText(label).split(/[\s:,]+/);
-	const keywords = tags
+	return tags
 		.map(normalizeSearchText)
 		.filter((tag) => !nameWords.includes(tag))
 		.join(" ");
-	const hasSkinTones = skins.some((skin) => skin.emoji === addSkinTone(emojiCode, SKIN_TONES[1]));
-	return { emojiCode, name: label, keywords, ...(hasSkinTones && { hasSkinTones }) };
 }
 
-const categories = Object.entries(GROUP_IDS).map(([category, groupIds]) => [
-	category,
-	filterEntries(emojibase, groupIds)
-		.sort((left, right) => (left.order ?? 0) - (right.order ?? 0))
-		.map(convertEntry),
-]);
-await writeFile("locales/en/unicode-emoji.json", JSON.stringify(Object.fromEntries(categories)));
+function hasSkinTones(entry: EmojibaseEntry): boolean {
+	return entry.skins?.some((skin) => skin.emoji === addSkinTone(getEmojiCode(entry), SKIN_TONES[1])) ?? false;
+}
+
+const entriesByCategory = mapValues(GROUP_IDS, (groupIds) =>
+	emojibase
+		.filter(({ group = -1, version }) => groupIds.includes(group) && version <= MAX_EMOJI_VERSION)
+		.sort((left, right) => (left.order ?? 0) - (right.order ?? 0)),
+);
+
+// Parallel arrays, because Hermes compiles an object literal to bytecode of its own.
+const categories = mapValues(entriesByCategory, (entries) => ({
+	emojiCodes: entries.map(getEmojiCode),
+	names: entries.map(({ label }) => label),
+	keywords: entries.map(getKeywords),
+	skinToneCodes: entries.filter(hasSkinTones).map(getEmojiCode),
+}));
+await writeFile("locales/en/unicode-emoji.json", JSON.stringify(categories));
 
 // Names only: keywords would double the file's share of the bundle.
-const spanishEntries = filterEntries(spanishEmojibase, Object.values(GROUP_IDS).flat());
-const spanishNames = Object.fromEntries(spanishEntries.map((entry) => [getEmojiCode(entry), entry.label]));
+const spanishLabels = new Map(spanishEmojibase.map(({ hexcode, label }) => [hexcode, label]));
+const spanishNames = mapValues(entriesByCategory, (entries) =>
+	entries.map(({ hexcode, label }) => spanishLabels.get(hexcode) ?? label),
+);
 await writeFile("locales/es/unicode-emoji-names.json", JSON.stringify(spanishNames));

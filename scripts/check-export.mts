@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 
-const TARGET_BUNDLE_MB = 8;
+const MAX_BUNDLE_MIB = 8;
 const NON_APP_SOURCE = /^\/?(dev|server|e2e|bench)\//;
 
 for (const platform of ["ios", "android"]) {
@@ -14,8 +14,7 @@ for (const platform of ["ios", "android"]) {
 	const nonAppSources = sources.filter((source) => NON_APP_SOURCE.test(source));
 	if (nonAppSources.length > 0) throw new Error(`The ${platform} bundle includes ${nonAppSources.join(", ")}`);
 
-	const sizeMb = statSync(bundlePath).size / 2 ** 20;
-	console.log(
-		`${platform}: ${sizeMb.toFixed(2)} MB, target ${TARGET_BUNDLE_MB} MB ${sizeMb <= TARGET_BUNDLE_MB ? "met" : "MISSED"}`,
-	);
+	const sizeMib = statSync(bundlePath).size / 2 ** 20;
+	console.log(`${platform}: ${sizeMib.toFixed(3)} MiB`);
+	if (sizeMib > MAX_BUNDLE_MIB) throw new Error(`The ${platform} bundle exceeds MAX_BUNDLE_MIB=${MAX_BUNDLE_MIB}`);
 }

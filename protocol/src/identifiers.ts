@@ -8,7 +8,10 @@ export interface Identifier {
 	value: string;
 }
 
-const emailSchema = z.email({ pattern: z.regexes.unicodeEmail }).regex(/^[^\p{C},;<>()]+@[^\p{C},;<>()]+\.\p{L}{2,}$/u);
+const emailSchema = z
+	.email({ pattern: z.regexes.unicodeEmail })
+	.regex(/^[^\p{C},;<>()]+$/u)
+	.regex(/@.+\.\p{L}{2,}$/u);
 
 /** Returns the E.164 form. `regionCode` interprets a number that has no country code. */
 export function parsePhoneNumber(text: string, regionCode?: string | null): string | undefined {

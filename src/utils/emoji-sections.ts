@@ -34,19 +34,24 @@ interface UnicodeCatalog {
 	optionsByCode: Map<string, EmojiOption>;
 }
 
-const EMOJI_NAMES_BY_LANGUAGE: Record<string, Record<string, string>> = { es: spanishEmojiNames };
+const EMOJI_NAMES_BY_LANGUAGE: Record<string, Record<UnicodeCategory, string[]>> = { es: spanishEmojiNames };
 
-/** The English name stays as a search term. */
-function translateOption(option: EmojiOption, language: string): EmojiOption {
-	const name = EMOJI_NAMES_BY_LANGUAGE[language]?.[option.emojiCode];
-	return name ? { ...option, name, keywords: `${option.name} ${option.keywords}` } : option;
+/** In another language, the English name stays as a search term. */
+function createUnicodeOptions(category: UnicodeCategory, language: string): EmojiOption[] {
+	const { emojiCodes, names, keywords, skinToneCodes } = unicodeEmojiData[category];
+	const translatedNames = EMOJI_NAMES_BY_LANGUAGE[language]?.[category] ?? names;
+	const codesWithSkinTones = new Set<string>(skinToneCodes);
+	return emojiCodes.map((emojiCode, index) => ({
+		emojiCode,
+		name: translatedNames[index] ?? emojiCode,
+		keywords: `${names[index]} ${keywords[index]}`,
+		hasSkinTones: codesWithSkinTones.has(emojiCode),
+	}));
 }
 
 const getUnicodeCatalog = memoize((language: string): UnicodeCatalog => {
-	const sections = Object.entries(unicodeEmojiData).map(([category, englishOptions]) => ({
-		category: category as UnicodeCategory,
-		options: englishOptions.map((option) => translateOption(option, language)),
-	}));
+	const categories = Object.keys(unicodeEmojiData) as UnicodeCategory[];
+	const sections = categories.map((category) => ({ category, options: createUnicodeOptions(category, language) }));
 	const options = sections.flatMap((section) => section.options);
 	const optionsByCode = new Map(options.map((option) => [removeModifiers(option.emojiCode), option]));
 	return { sections, options, optionsByCode };
