@@ -38,7 +38,7 @@ import {
 import { deleteUnsentMessage, retryUnsentMessage } from "@/src/actions/messages";
 import { getServerTimeMs } from "@/src/stores/message-expiry";
 import { copyText } from "@/src/utils/clipboard";
-import { canPostMessages, isActionableMessage, isUnsentMessage } from "@/src/utils/messages";
+import { canPostMessages, canRetrySend, isActionableMessage, isUnsentMessage } from "@/src/utils/messages";
 import { showErrorToast } from "@/src/utils/toast";
 import { ForwardSheet } from "./forward-sheet";
 import { MessageInfoSheet } from "./message-info-sheet";
@@ -90,7 +90,7 @@ export function useMessageActions(conversation: Conversation, message: Message):
 		{
 			label: t("common.tryAgain"),
 			icon: RotateCw,
-			isAvailable: message.status === "failed",
+			isAvailable: canRetrySend(client.stores.outbox.get(message.clientId)),
 			onPress: () => retryUnsentMessage(client, message.clientId),
 		},
 		{

@@ -1,4 +1,5 @@
 import type { Conversation } from "@tern/protocol/conversations";
+import type { ErrorCode } from "@tern/protocol/errors";
 import { hasUserContent } from "@tern/protocol/message-rules";
 import type { Message, MessageStatus, Receipt } from "@tern/protocol/messages";
 import { createEmptyPoll } from "@tern/protocol/polls";
@@ -13,6 +14,22 @@ export function isUnreadMessage(message: Message, userId: string, lastReadSequen
 
 export function isUnsentMessage({ status }: Message): boolean {
 	return status === "pending" || status === "failed";
+}
+
+const REFUSED_CONTENT_CODES: (ErrorCode | undefined)[] = [
+	"invalid_input",
+	"payload_too_large",
+	"file_empty",
+	"file_too_large",
+	"image_too_large",
+	"media_unreadable",
+];
+
+/** False when the content itself was refused, or is a forward whose original is gone. */
+export function canRetrySend(item: OutboxItem | undefined): boolean {
+	if (item?.status !== "failed") return false;
+	if (item.errorCode === "not_found") return !item.payload.forwardedFromId;
+	return !REFUSED_CONTENT_CODES.includes(item.errorCode);
 }
 
 /** Whether the server holds content for the message that a reply, reaction or other action can refer to. */

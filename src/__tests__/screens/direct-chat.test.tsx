@@ -3,6 +3,8 @@ import { StyleSheet } from "react-native";
 import { deleteAccount } from "@/src/actions/account-security";
 import { markConversationRead } from "@/src/actions/conversations";
 import { sendTextMessage } from "@/src/actions/messages";
+import { addToOutbox } from "@/src/sync/outbox";
+import { createId } from "@/src/utils/ids";
 import { fillField, pressButton, renderApp } from "../support/render-app";
 import { createDirectChat, createSecondDevice, PASSWORD, sendTexts, waitForCachedBodies } from "../support/test-client";
 import { setUpServer } from "../support/test-server";
@@ -36,6 +38,14 @@ describe("direct chat", () => {
 		expect(await screen.findByLabelText("Waiting to send")).toBeOnTheScreen();
 		ana.setOnline(true);
 		await waitForCachedBodies(ben, conversationId, ["hello"]);
+	});
+
+	it("offers to delete, not retry, a message whose content was refused", async () => {
+		const { ana, conversationId } = await openChatAsAna();
+		const { client } = ana;
+		addToOutbox(client, { conversationId, clientId: createId(), kind: "text", body: " " });
+		await pressButton(/Tap to delete/);
+		expect(client.stores.outbox.getAll()).toEqual([]);
 	});
 
 	it("opens at the first unread message when more are unread than the device caches", async () => {
