@@ -11,7 +11,7 @@ import { idSchema } from "@tern/protocol/text";
 import type { AxiosRequestConfig } from "axios";
 import { getUserSearchQuery } from "@/src/api/user-queries";
 import type { AppClient } from "@/src/client";
-import { refreshConversation, storeConversation } from "@/src/sync/conversations";
+import { refreshConversation, sendPendingMembershipUpdates, storeConversation } from "@/src/sync/conversations";
 import { sendPendingReads } from "@/src/sync/receipts";
 import { isUnreadMessage } from "@/src/utils/messages";
 
@@ -80,13 +80,18 @@ export async function openConversationByUsername(client: AppClient, username: st
 	return openDirectConversation(client, user.id);
 }
 
+/** Takes effect at once. Offline, or after a failure, the next catch-up sends it. */
 export async function updateMembership(
 	client: AppClient,
 	conversationId: string,
 	changes: UpdateMembershipInput,
 ): Promise<void> {
-	await client.api.patch(`/conversations/${conversationId}/membership`, changes);
-	client.stores.conversations.update(conversationId, changes);
+	const { conversations, pendingMembershipUpdates } = client.stores;
+	const earlierChanges = pendingMembershipUpdates.get(conversationId)?.changes;
+	pendingMembershipUpdates.set(conversationId, { conversationId, changes: { ...earlierChanges, ...changes } });
+	conversations.update(conversationId, changes);
+	if (!client.socket.connected) return;
+	await client.syncQueue.runTask(() => sendPendingMembershipUpdates(client)).catch(() => {});
 }
 
 /** Too high when `readMessages` has gaps, until the server answers the receipt with its own count. */

@@ -19,6 +19,7 @@ import type {
 	ConnectionStatus,
 	OutboxItem,
 	PendingChange,
+	PendingMembershipUpdate,
 	PendingRead,
 	SessionEndReason,
 } from "./schema";
@@ -42,6 +43,7 @@ export interface ClientStores {
 	conversations: RecordTable<Conversation>;
 	hasLoadedChatList: RecordValue<boolean>;
 	pendingReads: RecordTable<PendingRead>;
+	pendingMembershipUpdates: RecordTable<PendingMembershipUpdate>;
 	profiles: RecordTable<UserProfile | "deleted">;
 	messageCache: MessageCache;
 	media: MediaStores;
@@ -100,6 +102,7 @@ export async function openClientStores(persister: Persister, signedInUser?: User
 		conversations: createRecordTable(chatList.store, "conversations"),
 		hasLoadedChatList: createRecordValue(chatList.store, "hasLoaded", false),
 		pendingReads: createRecordTable(chatList.store, "pendingReads"),
+		pendingMembershipUpdates: createRecordTable(chatList.store, "pendingMembershipUpdates"),
 		profiles: createRecordTable(chatList.store, "profiles"),
 		messageCache: await openMessageCache(persister, createRecordTable(chatList.store, "shardIndex")),
 		media: await openMediaStores(persister, outbox.store),

@@ -1,3 +1,4 @@
+import type { UpdateMembershipInput } from "@tern/protocol/conversations";
 import type { ErrorCode } from "@tern/protocol/errors";
 import type { EventPayload } from "@tern/protocol/events";
 import type { Media } from "@tern/protocol/media";
@@ -52,6 +53,12 @@ export interface CancelledSend {
 	clientId: string;
 	/** Null until the server acknowledges the cancellation. */
 	acknowledgedAtMs: number | null;
+}
+
+/** A pin or mute of a conversation that the server has not acknowledged. */
+export interface PendingMembershipUpdate {
+	conversationId: string;
+	changes: UpdateMembershipInput;
 }
 
 /** A read receipt that the server has not acknowledged. */

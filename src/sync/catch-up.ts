@@ -4,7 +4,7 @@ import { debounce } from "es-toolkit/function/debounce";
 import type { AppClient } from "@/src/client";
 import { combineSubscriptions, type Unsubscribe } from "@/src/utils/subscriptions";
 import { sendCancellations } from "./cancelled-sends";
-import { refreshConversationList } from "./conversations";
+import { refreshConversationList, sendPendingMembershipUpdates } from "./conversations";
 import { isCursorCurrent, syncMessages } from "./messages";
 import { refreshPresences } from "./presence";
 import { refreshProfiles } from "./profiles";
@@ -39,6 +39,7 @@ async function runCatchUp(client: AppClient): Promise<void> {
 	client.stores.hasLoadedChatList.set(true);
 	await runTask(() => refreshProfiles(client));
 	for (const id of listOutdatedConversationIds(client)) await runTask(() => syncMessages(client, id));
+	await runTask(() => sendPendingMembershipUpdates(client));
 }
 
 /** Fetches what the device missed: on connect, on foreground and after any failed sync task. */

@@ -7,10 +7,10 @@ import { refreshClockOffset } from "./clock-offset";
 
 // Every function in this file runs inside a sync queue task.
 
-/** Stores a conversation, keeping a read that the server has not seen yet, and reports its delivery. */
+/** Stores a conversation, keeping a read, pin or mute that the server has not seen yet, and reports its delivery. */
 export function storeConversation(client: AppClient, conversation: Conversation): void {
 	const { id, lastMessage } = conversation;
-	const changes: Partial<Conversation> = {};
+	const changes: Partial<Conversation> = { ...client.stores.pendingMembershipUpdates.get(id)?.changes };
 
 	const pendingRead = client.stores.pendingReads.get(id);
 	const storedConversation = client.stores.conversations.get(id);
@@ -39,6 +39,7 @@ export function storeConversation(client: AppClient, conversation: Conversation)
 export async function eraseConversation({ stores, queryClient }: AppClient, conversationId: string): Promise<void> {
 	stores.conversations.delete(conversationId);
 	stores.pendingReads.delete(conversationId);
+	stores.pendingMembershipUpdates.delete(conversationId);
 	stores.drafts.delete(conversationId);
 	stores.assistant.drafts.delete(conversationId);
 	stores.media.voiceDrafts.delete(conversationId);
@@ -53,6 +54,19 @@ export async function refreshConversation(client: AppClient, conversationId: str
 	} catch (error) {
 		if (!hasErrorCode(error, "not_member")) throw error;
 		await eraseConversation(client, conversationId);
+	}
+}
+
+export async function sendPendingMembershipUpdates({ api, stores }: AppClient): Promise<void> {
+	const { pendingMembershipUpdates } = stores;
+	for (const update of pendingMembershipUpdates.getAll()) {
+		const { conversationId, changes } = update;
+		try {
+			await api.patch(`/conversations/${conversationId}/membership`, changes);
+		} catch (error) {
+			if (!hasErrorCode(error, "not_member")) throw error;
+		}
+		if (pendingMembershipUpdates.get(conversationId) === update) pendingMembershipUpdates.delete(conversationId);
 	}
 }
 

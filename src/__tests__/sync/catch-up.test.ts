@@ -128,6 +128,18 @@ describe("a second device", () => {
 		await waitForConversation(tablet, conversationId, { unreadCount: 0 });
 	});
 
+	it("follows a pin and a mute made offline before a relaunch", async () => {
+		const { ana, conversationId } = await createStartedChat();
+		const tablet = await createSecondDevice(server, ana);
+		ana.setOnline(false);
+		await updateMembership(ana.client, conversationId, { pinned: true });
+		await updateMembership(ana.client, conversationId, { muted: true });
+		await ana.client.stores.persister.saveAllStores();
+		await relaunchApp(ana);
+		ana.setOnline(true);
+		await waitForConversation(tablet, conversationId, { pinned: true, muted: true });
+	});
+
 	it("follows a pin", async () => {
 		const { ana, conversationId } = await createStartedChat();
 		const tablet = await createSecondDevice(server, ana);
