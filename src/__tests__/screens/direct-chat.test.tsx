@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 import { deleteAccount } from "@/src/actions/account-security";
 import { markConversationRead } from "@/src/actions/conversations";
@@ -96,8 +96,15 @@ describe("direct chat", () => {
 
 describe("a chat with more unread messages than fit on screen", () => {
 	const MESSAGE_COUNT = 150;
-	/** The list is 844 points high and each row 10. The divider takes one row. */
-	const VIEWED_COUNT = 83;
+	/** Rows are 10 points high, so 124 end within the offset and the list's height. Two of them are dividers. */
+	const VIEWED_COUNT = 122;
+	const SCROLL_EVENT = {
+		nativeEvent: {
+			contentOffset: { x: 0, y: 400 },
+			contentSize: { width: 390, height: 1_520 },
+			layoutMeasurement: { width: 390, height: 844 },
+		},
+	};
 
 	function waitForConversation({ client }, conversationId, expectedFields) {
 		return waitUntil(() => expect(client.stores.conversations.get(conversationId)).toMatchObject(expectedFields));
@@ -106,11 +113,24 @@ describe("a chat with more unread messages than fit on screen", () => {
 	async function openUnreadChat({ isOnline = true } = {}) {
 		const { ana, ben, conversationId } = await createDirectChat(server);
 		const bodies = Array(MESSAGE_COUNT).fill("Filler");
-		await sendTexts(ana, conversationId, bodies);
+		// A shard that starts during the burst would hold only its newest pages.
+		await sendTexts(ana, conversationId, bodies.slice(0, 1));
+		await waitForCachedBodies(ben, conversationId, bodies.slice(0, 1));
+		await sendTexts(ana, conversationId, bodies.slice(1));
 		await waitForCachedBodies(ben, conversationId, bodies);
+		await waitForConversation(ben, conversationId, { unreadCount: MESSAGE_COUNT });
 		ben.setOnline(isOnline);
 		await renderApp(ben, `/chat/${conversationId}`);
-		await screen.findByText(String(MESSAGE_COUNT - VIEWED_COUNT));
+		// Until the first row has rendered, its height is an estimate.
+		await screen.findByText("Today");
+		// FlashList ignores scroll events for 100 ms after it corrects its offset.
+		await waitFor(
+			() => {
+				fireEvent.scroll(screen.getAllByText("Filler")[0], SCROLL_EVENT);
+				screen.getByLabelText(`Go to latest message, ${MESSAGE_COUNT - VIEWED_COUNT} unread messages`);
+			},
+			{ interval: 500 },
+		);
 		return { ana, ben, conversationId };
 	}
 
