@@ -52,10 +52,11 @@ function getOldestCachedSequence(page: MessagePage): number {
 	return page.hasMore ? (page.messages[0]?.sequence ?? 0) : 0;
 }
 
-/** The newest page, extended back to at least `minCount` messages. */
-async function fetchNewestPages(client: AppClient, { id }: Conversation, minCount: number): Promise<MessagePage> {
+/** The newest page, extended back to at least `minCount` messages besides those sent since `conversation` was fetched. */
+async function fetchNewestPages(client: AppClient, conversation: Conversation, minCount: number): Promise<MessagePage> {
+	const { id, lastChangeId } = conversation;
 	let page = await fetchPage(client, id);
-	while (page.hasMore && page.messages.length < minCount) {
+	while (page.hasMore && page.messages.filter(({ sequence }) => sequence <= lastChangeId).length < minCount) {
 		const olderPage = await fetchPage(client, id, getOldestCachedSequence(page));
 		page = { messages: [...olderPage.messages, ...page.messages], hasMore: olderPage.hasMore };
 	}

@@ -113,10 +113,7 @@ describe("a chat with more unread messages than fit on screen", () => {
 	async function openUnreadChat({ isOnline = true } = {}) {
 		const { ana, ben, conversationId } = await createDirectChat(server);
 		const bodies = Array(MESSAGE_COUNT).fill("Filler");
-		// A shard that starts during the burst would hold only its newest pages.
-		await sendTexts(ana, conversationId, bodies.slice(0, 1));
-		await waitForCachedBodies(ben, conversationId, bodies.slice(0, 1));
-		await sendTexts(ana, conversationId, bodies.slice(1));
+		await sendTexts(ana, conversationId, bodies);
 		await waitForCachedBodies(ben, conversationId, bodies);
 		await waitForConversation(ben, conversationId, { unreadCount: MESSAGE_COUNT });
 		ben.setOnline(isOnline);

@@ -3,6 +3,7 @@ import { updateAccount } from "@/src/actions/account";
 import { markConversationRead, markMessagesRead, updateMembership } from "@/src/actions/conversations";
 import { loadOlderMessages, sendTextMessage } from "@/src/actions/messages";
 import { storeConversation } from "@/src/sync/conversations";
+import { syncMessages } from "@/src/sync/messages";
 import {
 	createDirectChat,
 	createSecondDevice,
@@ -91,6 +92,18 @@ describe("catch-up", () => {
 		markConversationRead(ben.client, conversationId);
 		ben.setOnline(true);
 		await waitForConversation(ana, conversationId, { receipts: [{ readSequence: 1 }] });
+	});
+
+	it("caches the first unread message when many follow the chat list's unread count", async () => {
+		const { ana, ben, conversationId } = await createStartedChat();
+		await waitForConversation(ben, conversationId, { unreadCount: 1 });
+		const bodies = Array(60).fill("Filler");
+		await ben.client.syncQueue.runTask(async () => {
+			await ben.client.stores.messageCache.deleteShard(conversationId);
+			await sendTexts(ana, conversationId, bodies);
+			await syncMessages(ben.client, conversationId);
+		});
+		await waitForCachedBodies(ben, conversationId, ["0", ...bodies]);
 	});
 
 	it("keeps a partial read when an older unread count arrives", async () => {
