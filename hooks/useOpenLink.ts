@@ -11,8 +11,8 @@ export function useOpenLink(): (url: string) => void {
 	return (url) => {
 		const inviteCode = parseInviteUrl(client, url);
 		const meetingCode = parseMeetingUrl(client, url);
-		if (inviteCode) router.push(`/join/${inviteCode}`);
-		else if (meetingCode) router.push(`/meet/${meetingCode}`);
+		if (inviteCode) router.navigate(`/join/${inviteCode}`);
+		else if (meetingCode) router.navigate(`/meet/${meetingCode}`);
 		else Linking.openURL(url).catch(showErrorToast);
 	};
 }

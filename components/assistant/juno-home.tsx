@@ -48,7 +48,7 @@ function RecentThreads({ threads }: JunoHomeProps): ReactNode {
 						label={t("assistant.home.seeAll")}
 						variant="link"
 						size="small"
-						onPress={() => router.push("/juno/topics")}
+						onPress={() => router.navigate("/juno/topics")}
 						style={styles.seeAllButton}
 					/>
 				)}
@@ -87,7 +87,7 @@ export function JunoHome({ threads }: JunoHomeProps): ReactNode {
 	async function startThread(question: string): Promise<boolean> {
 		if (!(await gate.requestAccess())) return false;
 		const threadId = await askQuestion(client, createId(), question);
-		router.push(`/juno/${threadId}`);
+		router.navigate(`/juno/${threadId}`);
 		return true;
 	}
 

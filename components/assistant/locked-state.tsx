@@ -19,7 +19,7 @@ export function LockedState(): ReactNode {
 			title={t("assistant.recovery.lockedTitle")}
 			message={t("assistant.recovery.lockedMessage")}
 		>
-			<Button label={t("assistant.recovery.enter")} onPress={() => router.push("/juno/unlock")} />
+			<Button label={t("assistant.recovery.enter")} onPress={() => router.navigate("/juno/unlock")} />
 			<Button label={t("assistant.recovery.reset")} variant="link" onPress={() => setIsConfirmingReset(true)} />
 			{isConfirmingReset && (
 				<ConfirmDialog

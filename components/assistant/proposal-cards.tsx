@@ -46,7 +46,10 @@ function ProposalCard({ proposal, decision, conversationId, onDecide, onNavigate
 		if (conversationId && proposal.kind === "meeting") {
 			const { title, startAt, durationMin } = proposal;
 			onNavigate?.();
-			router.push({ pathname: "/chat/[id]/new-meeting", params: { id: conversationId, title, startAt, durationMin } });
+			router.navigate({
+				pathname: "/chat/[id]/new-meeting",
+				params: { id: conversationId, title, startAt, durationMin },
+			});
 			return;
 		}
 		onDecide({ type: "added", resourceId: await acceptProposal(client, proposal) });
@@ -55,7 +58,7 @@ function ProposalCard({ proposal, decision, conversationId, onDecide, onNavigate
 
 	function openResource(resourceId: string): void {
 		onNavigate?.();
-		router.push(`/${proposal.kind}/${resourceId}`);
+		router.navigate(`/${proposal.kind}/${resourceId}`);
 	}
 
 	return (

@@ -38,7 +38,7 @@ export function ThreadRow({ thread }: ThreadRowProps): ReactNode {
 				accessibilityActions={[{ name: "longpress", label: t("common.options") }]}
 				onAccessibilityAction={openMenu}
 				onLongPress={openMenu}
-				onPress={() => router.push(`/juno/${thread.id}`)}
+				onPress={() => router.navigate(`/juno/${thread.id}`)}
 			>
 				<ChatRowLayout
 					avatar={

@@ -65,7 +65,7 @@ export function CallHistory({ filter, query }: CallHistoryProps): ReactNode {
 			<ScrollView keyboardDismissMode="on-drag" contentContainerStyle={{ flexGrow: 1, paddingBottom }}>
 				{cause === "all" && <SystemScreenCard />}
 				<EmptyState icon={Phone} title={t(`calls.empty.${cause}.title`)} message={t(`calls.empty.${cause}.message`)}>
-					{cause === "all" && <Button label={t("calls.startCall")} onPress={() => router.push("/new-call")} />}
+					{cause === "all" && <Button label={t("calls.startCall")} onPress={() => router.navigate("/new-call")} />}
 				</EmptyState>
 			</ScrollView>
 		);

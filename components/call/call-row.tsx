@@ -36,7 +36,7 @@ export function CallRow({ call, missedCount }: CallRowProps): ReactNode {
 	const directionIcon = call.callerId === client.userId ? ArrowUpRight : ArrowDownLeft;
 
 	function handlePress(): void {
-		if (client.stores.conversations.get(call.conversationId)) router.push(`/chat/${call.conversationId}`);
+		if (client.stores.conversations.get(call.conversationId)) router.navigate(`/chat/${call.conversationId}`);
 		else void callBack.run();
 	}
 

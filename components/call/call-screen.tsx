@@ -52,7 +52,7 @@ function CallHeader({ call }: CallProps): ReactNode {
 				icon={UserRoundPlus}
 				label={t("calls.addParticipant")}
 				variant="elevated"
-				onPress={() => router.push("/call/add")}
+				onPress={() => router.navigate("/call/add")}
 			/>
 		</HeaderRow>
 	);

@@ -43,7 +43,7 @@ export function ChatInfoScreen({ conversation }: ConversationProps): ReactNode {
 					<IconButton
 						icon={Pencil}
 						label={t(`groups.${getGroupType(conversation)}.edit`)}
-						onPress={() => router.push(`/chat/${id}/edit`)}
+						onPress={() => router.navigate(`/chat/${id}/edit`)}
 					/>
 				)}
 			</View>

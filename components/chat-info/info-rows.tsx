@@ -20,7 +20,7 @@ export function InfoRows({ conversation }: ConversationProps): ReactNode {
 					icon={Link}
 					title={t("groups.invite.title")}
 					hasChevron
-					onPress={() => router.push(`/chat/${conversation.id}/invite-link`)}
+					onPress={() => router.navigate(`/chat/${conversation.id}/invite-link`)}
 				/>
 			)}
 			<TimerRow conversation={conversation} />

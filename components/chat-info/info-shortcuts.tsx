@@ -26,7 +26,7 @@ export function InfoShortcuts({ conversation }: ConversationProps): ReactNode {
 				label={t(muted ? "chatList.unmute" : "chatList.mute")}
 				onPress={muting.run}
 			/>
-			<InfoShortcut icon={Search} label={t("common.search")} onPress={() => router.push(`/chat/${id}/search`)} />
+			<InfoShortcut icon={Search} label={t("common.search")} onPress={() => router.navigate(`/chat/${id}/search`)} />
 		</View>
 	);
 }

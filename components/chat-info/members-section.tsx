@@ -42,7 +42,7 @@ export function MembersSection({ conversation }: ConversationProps): ReactNode {
 						label={t("groups.members.seeAll")}
 						variant="link"
 						size="small"
-						onPress={() => router.push(`/chat/${conversation.id}/members`)}
+						onPress={() => router.navigate(`/chat/${conversation.id}/members`)}
 						style={styles.seeAll}
 					/>
 				)}
@@ -57,7 +57,7 @@ export function MembersSection({ conversation }: ConversationProps): ReactNode {
 						}
 						color="accent"
 						title={t(`groups.${getGroupType(conversation)}.addMembers`)}
-						onPress={() => router.push(`/chat/${conversation.id}/add-members`)}
+						onPress={() => router.navigate(`/chat/${conversation.id}/add-members`)}
 					/>
 				)}
 				{members?.slice(0, PREVIEW_MEMBER_COUNT).map((member) => (

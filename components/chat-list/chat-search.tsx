@@ -34,7 +34,7 @@ export function ChatSearch({ onClose }: ChatSearchProps): ReactNode {
 				<SearchResults
 					query={query}
 					conversations={searchConversations(conversations, query)}
-					onOpenMessage={({ id, conversationId }) => router.push(`/chat/${conversationId}?messageId=${id}`)}
+					onOpenMessage={({ id, conversationId }) => router.navigate(`/chat/${conversationId}?messageId=${id}`)}
 				/>
 			) : (
 				<ConversationList conversations={conversations} emptyState={<NoChats />} />

@@ -64,7 +64,7 @@ export const ConversationRow = memo(function ConversationRow({
 				aria-label={labelParts.filter(Boolean).join(", ")}
 				accessibilityActions={[{ name: "longpress", label: t("common.options") }]}
 				onAccessibilityAction={() => onOpenMenu(id)}
-				onPress={() => router.push(`/chat/${id}`)}
+				onPress={() => router.navigate(`/chat/${id}`)}
 				onLongPress={() => onOpenMenu(id)}
 			>
 				<ChatRowLayout

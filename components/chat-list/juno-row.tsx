@@ -15,7 +15,7 @@ export function JunoRow(): ReactNode {
 	const { t } = useTranslation();
 	const user = useCurrentUser();
 	return (
-		<PressableRow onPress={() => router.push("/juno")}>
+		<PressableRow onPress={() => router.navigate("/juno")}>
 			<ChatRowLayout
 				avatar={<JunoAvatar size={CHAT_AVATAR_SIZE} />}
 				title={t("chatList.junoName")}

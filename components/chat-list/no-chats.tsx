@@ -19,7 +19,7 @@ export function NoChats(): ReactNode {
 	if (!hasLoadedChatList) return <FirstSyncPlaceholder error={catchUpError} />;
 	return (
 		<EmptyState title={t("chatList.emptyTitle")} message={t("chatList.emptyMessage")}>
-			<Button label={t("chatList.findContacts")} icon={UserRoundSearch} onPress={() => router.push("/new-chat")} />
+			<Button label={t("chatList.findContacts")} icon={UserRoundSearch} onPress={() => router.navigate("/new-chat")} />
 			<Button label={t("contacts.shareInviteLink")} variant="link" onPress={invite.run} />
 		</EmptyState>
 	);

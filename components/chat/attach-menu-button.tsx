@@ -38,14 +38,17 @@ export function AttachMenuButton({
 			label: t("chat.poll.title"),
 			icon: ChartBar,
 			onPress: () =>
-				router.push({ pathname: "/chat/[id]/new-poll", params: { id: conversationId, replyToId: consumeReplyToId() } }),
+				router.navigate({
+					pathname: "/chat/[id]/new-poll",
+					params: { id: conversationId, replyToId: consumeReplyToId() },
+				}),
 		},
 	];
 	if (conversation.type !== "channel") {
 		actions.push({
 			label: t("planning.chatMeeting.label"),
 			icon: Video,
-			onPress: () => router.push(`/chat/${conversationId}/new-meeting`),
+			onPress: () => router.navigate(`/chat/${conversationId}/new-meeting`),
 		});
 	}
 	if (renderSendLater)

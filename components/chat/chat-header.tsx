@@ -30,7 +30,7 @@ export function ChatHeader({ conversation }: ChatHeaderProps): ReactNode {
 			<BackButton variant="plain" />
 			<PressableScale
 				accessibilityHint={t("groups.info")}
-				onPress={() => router.push(`/chat/${conversation.id}/info`)}
+				onPress={() => router.navigate(`/chat/${conversation.id}/info`)}
 				style={styles.identity}
 			>
 				{width / fontScale >= MIN_WIDTH_FOR_AVATAR && <ConversationAvatar conversation={conversation} size={40} />}

@@ -45,7 +45,7 @@ export function usePlanningActions(message: Message): MessageAction[] {
 			label: t("planning.task.add"),
 			icon: CalendarPlus,
 			isAvailable: canCreateTask(message),
-			onPress: () => router.push(`/chat/${message.conversationId}/new-task?messageId=${message.id}`),
+			onPress: () => router.navigate(`/chat/${message.conversationId}/new-task?messageId=${message.id}`),
 		},
 		{
 			label: t("planning.reminder.label"),

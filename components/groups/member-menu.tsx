@@ -52,7 +52,7 @@ export function MemberMenu({ conversation, member, onClose }: MemberMenuProps): 
 	}
 
 	async function openDirectChat(): Promise<void> {
-		router.push(`/chat/${await openDirectConversation(client, member.id)}`);
+		router.navigate(`/chat/${await openDirectConversation(client, member.id)}`);
 	}
 
 	if (dialog === "block") return <BlockDialog user={member} onClose={onClose} />;

@@ -26,7 +26,7 @@ export function GalleryRow({ conversationId }: GalleryRowProps): ReactNode {
 				icon={ImageIcon}
 				title={t("media.gallery.title")}
 				hasChevron
-				onPress={() => router.push(`/chat/${conversationId}/gallery`)}
+				onPress={() => router.navigate(`/chat/${conversationId}/gallery`)}
 			/>
 			{messages.length > 0 && (
 				<View style={styles.previews}>

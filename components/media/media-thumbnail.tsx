@@ -33,7 +33,7 @@ export function MediaThumbnail({ message, style }: MediaThumbnailProps): ReactNo
 
 	function handlePress(): void {
 		if (isError) void refetch();
-		router.push({ pathname: "/chat/[id]/viewer", params: { id: conversationId, messageId: id } });
+		router.navigate({ pathname: "/chat/[id]/viewer", params: { id: conversationId, messageId: id } });
 	}
 
 	return (

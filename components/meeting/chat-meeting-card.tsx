@@ -30,7 +30,7 @@ export function ChatMeetingCard({ meetingId }: ChatMeetingCardProps): ReactNode 
 					icon={Video}
 					title={t("planning.chatMeeting.label")}
 					hasChevron
-					onPress={() => router.push(`/meeting/${meetingId}`)}
+					onPress={() => router.navigate(`/meeting/${meetingId}`)}
 				/>
 			)}
 		</Card>

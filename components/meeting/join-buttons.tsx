@@ -29,7 +29,7 @@ export function JoinButtons({ meeting, isOnCard }: JoinButtonsProps): ReactNode 
 				label={t(canStart ? "meetings.start" : "meetings.join")}
 				icon={Video}
 				variant={canStart || meeting.state === "live" ? "primary" : "secondary"}
-				onPress={() => router.push(`/meet/${meeting.linkCode}`)}
+				onPress={() => router.navigate(`/meet/${meeting.linkCode}`)}
 				style={styles.join}
 			/>
 			<IconButton
@@ -44,7 +44,7 @@ export function JoinButtons({ meeting, isOnCard }: JoinButtonsProps): ReactNode 
 
 export function AgendaJoinButton({ linkCode }: Pick<MeetingEntry, "linkCode">): ReactNode {
 	const { t } = useTranslation();
-	return <Button label={t("meetings.join")} size="small" onPress={() => router.push(`/meet/${linkCode}`)} />;
+	return <Button label={t("meetings.join")} size="small" onPress={() => router.navigate(`/meet/${linkCode}`)} />;
 }
 
 const styles = StyleSheet.create({

@@ -21,7 +21,7 @@ export function LiveMeetingCard({ meeting }: MeetingProps): ReactNode {
 	return (
 		<ColorSchemeContext value="dark">
 			<View style={styles.card}>
-				<PressableScale onPress={() => router.push(`/meeting/${meeting.id}`)}>
+				<PressableScale onPress={() => router.navigate(`/meeting/${meeting.id}`)}>
 					<View style={styles.header}>
 						<Tag label={t("meetings.liveNow")} />
 						<MemberAvatars meeting={meeting} />

@@ -12,7 +12,7 @@ export function MeetNowButton(): ReactNode {
 	const client = useClient();
 	const creation = useAction(async () => {
 		const { linkCode } = await createInstantMeeting(client);
-		router.push(`/meet/${linkCode}`);
+		router.navigate(`/meet/${linkCode}`);
 	});
 	return (
 		<Button

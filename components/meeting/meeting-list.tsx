@@ -55,7 +55,7 @@ export function MeetingList({ period }: MeetingListProps): ReactNode {
 					title={t(`meetings.empty.${period}.title`)}
 					message={t(`meetings.empty.${period}.message`)}
 				>
-					<Button label={t("meetings.scheduleMeeting")} onPress={() => router.push("/meeting/new")} />
+					<Button label={t("meetings.scheduleMeeting")} onPress={() => router.navigate("/meeting/new")} />
 				</EmptyState>
 			</ScrollContent>
 		);

@@ -25,7 +25,7 @@ export function MeetingRow({ meeting }: MeetingProps): ReactNode {
 	const detail = response === "declined" ? t("meetings.responses.declined") : describeMeetingLength(meeting);
 
 	return (
-		<PressableRow onPress={() => router.push(`/meeting/${meeting.id}`)} style={styles.row}>
+		<PressableRow onPress={() => router.navigate(`/meeting/${meeting.id}`)} style={styles.row}>
 			<View style={styles.date}>
 				<Text variant="label" color="textSecondary">
 					{dayjs(start).format("ddd")}

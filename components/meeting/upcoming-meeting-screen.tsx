@@ -59,7 +59,7 @@ export function UpcomingMeetingScreen({ meeting }: MeetingProps): ReactNode {
 					<IconButton
 						icon={Pencil}
 						label={t("meetings.form.edit.title")}
-						onPress={() => router.push(`/meeting/${meeting.id}/edit`)}
+						onPress={() => router.navigate(`/meeting/${meeting.id}/edit`)}
 					/>
 				)}
 			</ScreenHeader>

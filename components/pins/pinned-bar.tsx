@@ -52,7 +52,7 @@ export function PinnedBar({ conversationId }: PinnedBarProps): ReactNode {
 			</PressableRow>
 			<PressableRow
 				aria-label={t("chat.pins.showAll")}
-				onPress={() => router.push(`/chat/${conversationId}/pinned`)}
+				onPress={() => router.navigate(`/chat/${conversationId}/pinned`)}
 				style={styles.listButton}
 			>
 				<Icon icon={Pin} color="textSecondary" size={18} />

@@ -19,7 +19,7 @@ export function PinnedMessagesRow({ conversationId }: PinnedMessagesRowProps): R
 			title={t("chat.pins.title")}
 			value={messages.length > 0 ? String(messages.length) : undefined}
 			hasChevron
-			onPress={() => router.push(`/chat/${conversationId}/pinned`)}
+			onPress={() => router.navigate(`/chat/${conversationId}/pinned`)}
 		/>
 	);
 }

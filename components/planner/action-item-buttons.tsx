@@ -30,7 +30,7 @@ export function AddActionItemButton({ meetingId, item }: AddActionItemButtonProp
 	const { t } = useTranslation();
 	const task = findActionItemTask(useTasks(), item.id);
 	const addition = useActionItemAddition(meetingId, [item]);
-	if (task) return <AddedButton title={item.title} onPress={() => router.push(`/task/${task.id}`)} />;
+	if (task) return <AddedButton title={item.title} onPress={() => router.navigate(`/task/${task.id}`)} />;
 	return (
 		<Button
 			label={t("planning.actionItems.add")}

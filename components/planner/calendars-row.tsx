@@ -22,7 +22,7 @@ export function CalendarsRow(): ReactNode {
 			title={t("planner.links.title")}
 			value={getSummary()}
 			hasChevron
-			onPress={() => router.push("/settings/calendars")}
+			onPress={() => router.navigate("/settings/calendars")}
 		/>
 	);
 }

@@ -18,7 +18,7 @@ export function ConnectCalendarCard(): ReactNode {
 				title={t("planner.links.connectCalendar")}
 				subtitle={t("planner.links.connectHint")}
 				hasChevron
-				onPress={() => router.push("/settings/calendars")}
+				onPress={() => router.navigate("/settings/calendars")}
 			/>
 		</Card>
 	);

@@ -31,7 +31,7 @@ export function getEntryPresentation(entry: AgendaEntry): EntryPresentation {
 				icon: CircleCheck,
 				caption: t(`planner.calendar.taskCaption.${entry.status}`, { progress: entry.progress }),
 				trailing: entry.progress > 0 && <ProgressRing progress={entry.progress} />,
-				onPress: () => router.push(`/task/${entry.id}`),
+				onPress: () => router.navigate(`/task/${entry.id}`),
 			};
 		case "meeting":
 			return {
@@ -40,7 +40,7 @@ export function getEntryPresentation(entry: AgendaEntry): EntryPresentation {
 				icon: Video,
 				caption: t(entry.state === "live" ? "meetings.agenda.live" : "meetings.agenda.caption"),
 				trailing: entry.state === "live" && <AgendaJoinButton linkCode={entry.linkCode} />,
-				onPress: () => router.push(`/meeting/${entry.id}`),
+				onPress: () => router.navigate(`/meeting/${entry.id}`),
 			};
 		case "event":
 			return {

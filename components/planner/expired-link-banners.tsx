@@ -15,7 +15,7 @@ export function ExpiredLinkBanners(): ReactNode {
 		<PressableScale
 			key={provider}
 			hitSlop={SPACING.xs}
-			onPress={() => router.push("/settings/calendars")}
+			onPress={() => router.navigate("/settings/calendars")}
 			style={styles.banner}
 		>
 			<Banner variant="warning" icon={TriangleAlert}>

@@ -38,7 +38,7 @@ export function TaskRow({ task, now, isFirst, isLast, onToggle }: TaskRowProps):
 
 	return (
 		<View style={[styles.card, isFirst && styles.firstCard, isLast && styles.lastCard]}>
-			<PressableRow onPress={() => router.push(`/task/${id}`)} style={styles.row}>
+			<PressableRow onPress={() => router.navigate(`/task/${id}`)} style={styles.row}>
 				<View style={[styles.content, !isLast && styles.separator]}>
 					<View style={styles.labels}>
 						<UserText

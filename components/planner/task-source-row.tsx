@@ -28,7 +28,7 @@ function MessageSourceRow({ conversationId, messageId }: Extract<TaskSource, { t
 			title={title}
 			value={getConversationTitle(conversation)}
 			hasChevron
-			onPress={() => router.push(`/chat/${conversationId}?messageId=${messageId}`)}
+			onPress={() => router.navigate(`/chat/${conversationId}?messageId=${messageId}`)}
 		/>
 	);
 }
@@ -42,7 +42,7 @@ function MeetingSourceRow({ meetingId }: Extract<TaskSource, { type: "meeting" }
 			title={t("planning.task.fromMeeting")}
 			value={meeting?.title}
 			hasChevron
-			onPress={() => router.push(`/meeting/${meetingId}`)}
+			onPress={() => router.navigate(`/meeting/${meetingId}`)}
 		/>
 	);
 }

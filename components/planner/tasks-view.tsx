@@ -29,7 +29,7 @@ export function TasksView(): ReactNode {
 			title={t(`planner.empty.${filter}.title`)}
 			message={t(`planner.empty.${filter}.message`)}
 		>
-			{filter === "open" && <Button label={t("planner.addTask")} onPress={() => router.push("/task/new")} />}
+			{filter === "open" && <Button label={t("planner.addTask")} onPress={() => router.navigate("/task/new")} />}
 		</EmptyState>
 	);
 

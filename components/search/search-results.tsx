@@ -79,7 +79,7 @@ export function SearchResults({
 						leading={<ConversationAvatar conversation={row.conversation} size={40} />}
 						title={getConversationTitle(row.conversation)}
 						subtitle={row.conversation.peer ? formatUsername(row.conversation.peer) : undefined}
-						onPress={() => router.push(`/chat/${row.id}`)}
+						onPress={() => router.navigate(`/chat/${row.id}`)}
 					/>
 				);
 			case "message":

@@ -23,7 +23,7 @@ export function ScheduledMessagesButton({ conversationId }: ScheduledMessagesBut
 			icon={Clock}
 			variant="link"
 			size="small"
-			onPress={() => router.push({ pathname: "/scheduled-messages", params: { conversationId } })}
+			onPress={() => router.navigate({ pathname: "/scheduled-messages", params: { conversationId } })}
 			style={styles.button}
 		/>
 	);
@@ -40,7 +40,7 @@ export function RefusedScheduledMessagesRow(): ReactNode {
 			color="danger"
 			title={t("planning.sendLater.refusedCount", { count })}
 			hasChevron
-			onPress={() => router.push("/scheduled-messages")}
+			onPress={() => router.navigate("/scheduled-messages")}
 		/>
 	);
 }

@@ -31,7 +31,7 @@ export function SafetyRows(): ReactNode {
 				icon={Ban}
 				title={t("safety.blockedUsers")}
 				hasChevron
-				onPress={() => router.push("/settings/blocked")}
+				onPress={() => router.navigate("/settings/blocked")}
 			/>
 		</>
 	);

@@ -33,7 +33,7 @@ export default function CallsRoute(): ReactNode {
 						icon={PhoneOutgoing}
 						label={t("calls.newCall")}
 						variant="primary"
-						onPress={() => router.push("/new-call")}
+						onPress={() => router.navigate("/new-call")}
 					/>
 				</TabHeader>
 			) : (

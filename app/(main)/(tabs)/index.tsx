@@ -35,7 +35,7 @@ export default function ChatsRoute(): ReactNode {
 					icon={SquarePen}
 					label={t("contacts.newChat")}
 					variant="primary"
-					onPress={() => router.push("/new-chat")}
+					onPress={() => router.navigate("/new-chat")}
 				/>
 			</TabHeader>
 			{conversations.length > 0 && (

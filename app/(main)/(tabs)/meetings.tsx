@@ -24,7 +24,7 @@ export default function MeetingsRoute(): ReactNode {
 					label={t("meetings.schedule")}
 					icon={Plus}
 					size="small"
-					onPress={() => router.push("/meeting/new")}
+					onPress={() => router.navigate("/meeting/new")}
 					style={styles.scheduleButton}
 				/>
 			</TabHeader>

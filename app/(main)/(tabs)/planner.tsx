@@ -31,7 +31,7 @@ export default function PlannerRoute(): ReactNode {
 	useCalendarSyncOnFocus();
 
 	function openNewTask(): void {
-		router.push(view === "calendar" ? `/task/new?date=${date}` : "/task/new");
+		router.navigate(view === "calendar" ? `/task/new?date=${date}` : "/task/new");
 	}
 
 	if (isSearching) return <TaskSearch onClose={() => setIsSearching(false)} />;
@@ -44,7 +44,7 @@ export default function PlannerRoute(): ReactNode {
 					<IconButton
 						icon={CalendarSync}
 						label={t("planner.links.title")}
-						onPress={() => router.push("/settings/calendars")}
+						onPress={() => router.navigate("/settings/calendars")}
 					/>
 				)}
 				<IconButton icon={Plus} label={t("planner.newTask")} variant="primary" onPress={openNewTask} />

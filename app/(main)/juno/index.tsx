@@ -30,7 +30,7 @@ export default function JunoRoute(): ReactNode {
 					icon={SquarePen}
 					label={t("assistant.topics.new")}
 					variant="elevated"
-					onPress={() => router.push(`/juno/${createId()}`)}
+					onPress={() => router.navigate(`/juno/${createId()}`)}
 				/>
 			</HeaderRow>
 			<ConnectionBanner message={t("assistant.offline")} />

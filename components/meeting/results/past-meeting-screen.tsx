@@ -58,7 +58,7 @@ export function PastMeetingScreen({ meeting }: MeetingProps): ReactNode {
 							title={t("meetings.results.transcript")}
 							icon={FileText}
 							hasChevron
-							onPress={() => router.push(`/meeting/${meeting.id}/transcript`)}
+							onPress={() => router.navigate(`/meeting/${meeting.id}/transcript`)}
 						/>
 					</Card>
 				)}

@@ -59,7 +59,7 @@ function InviteRows({ meeting }: MeetingProps): ReactNode {
 					title={t("meetings.form.invitePeople")}
 					icon={UserRoundPlus}
 					color="accent"
-					onPress={() => router.push(`/meeting/${meeting.id}/edit`)}
+					onPress={() => router.navigate(`/meeting/${meeting.id}/edit`)}
 				/>
 			)}
 			<ListRow title={t("meetings.shareLink")} icon={Link} color="accent" onPress={share.run} />

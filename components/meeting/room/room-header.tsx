@@ -74,7 +74,7 @@ export function RoomHeader({ meeting }: MeetingProps): ReactNode {
 				icon={Users}
 				variant="secondary"
 				size="small"
-				onPress={() => router.push("/meeting/participants")}
+				onPress={() => router.navigate("/meeting/participants")}
 				style={styles.participantsButton}
 			/>
 		</HeaderRow>
