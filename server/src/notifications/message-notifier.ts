@@ -20,21 +20,28 @@ export interface MessageNotifier {
 	close(): Promise<void>;
 }
 
+/** Holding whole messages until the next batch would make the garbage collector copy each of them. */
 interface QueueEntry {
-	message: Message;
+	messageId: string;
+	conversationId: string;
+	senderId: string;
+	sequence: number;
+	createdAt: string;
+	/** The body, when it can mention someone. */
+	mentionText: string;
 	/** On a repeat: the recipients who were online and had not acknowledged the message. */
 	pendingUserIds?: Set<string>;
 }
 
-function needsNotification(recipient: Recipient, { message, pendingUserIds }: QueueEntry): boolean {
-	if (recipient.userId === message.senderId || pendingUserIds?.has(recipient.userId) === false) return false;
+function needsNotification(recipient: Recipient, { senderId, mentionText, pendingUserIds }: QueueEntry): boolean {
+	if (recipient.userId === senderId || pendingUserIds?.has(recipient.userId) === false) return false;
 	if (!recipient.muted) return true;
-	return recipient.conversationType === "group" && hasMention(message.body ?? "", recipient.username);
+	return recipient.conversationType === "group" && hasMention(mentionText, recipient.username);
 }
 
 /** Channels have no receipts, so there being online has to be enough. */
-function isDelivered(recipient: Recipient, message: Message): boolean {
-	return recipient.conversationType === "channel" || recipient.deliveredSequence >= message.sequence;
+function isDelivered(recipient: Recipient, { sequence }: QueueEntry): boolean {
+	return recipient.conversationType === "channel" || recipient.deliveredSequence >= sequence;
 }
 
 /** Splits `entries` into pushes for offline recipients, and entries to check again in the next batch. */
@@ -42,7 +49,7 @@ async function planBatch(
 	context: ServerContext,
 	entries: QueueEntry[],
 ): Promise<{ deliveries: MessageDelivery[]; pendingEntries: QueueEntry[] }> {
-	const conversationIds = uniq(entries.map(({ message }) => message.conversationId));
+	const conversationIds = uniq(entries.map(({ conversationId }) => conversationId));
 	const recipients = await listRecipients(context.database, conversationIds);
 	const recipientsByConversationId = groupBy(recipients, ({ conversationId }) => conversationId);
 	const onlineUserIds = await findOnlineUserIds(context, uniq(recipients.map(({ userId }) => userId)));
@@ -51,15 +58,15 @@ async function planBatch(
 	const deliveries: MessageDelivery[] = [];
 	const pendingEntries: QueueEntry[] = [];
 	for (const entry of entries) {
-		const { message } = entry;
-		const pendingUserIds = new Set<string>();
-		for (const recipient of recipientsByConversationId[message.conversationId] ?? []) {
+		const { messageId, conversationId, createdAt } = entry;
+		const pendingUserIds: string[] = [];
+		for (const recipient of recipientsByConversationId[conversationId] ?? []) {
 			if (!needsNotification(recipient, entry)) continue;
-			if (!onlineUserIds.has(recipient.userId)) deliveries.push({ userId: recipient.userId, messageId: message.id });
-			else if (!isDelivered(recipient, message)) pendingUserIds.add(recipient.userId);
+			if (!onlineUserIds.has(recipient.userId)) deliveries.push({ userId: recipient.userId, messageId });
+			else if (!isDelivered(recipient, entry)) pendingUserIds.push(recipient.userId);
 		}
-		if (pendingUserIds.size > 0 && message.createdAt > oldestPendingTime)
-			pendingEntries.push({ message, pendingUserIds });
+		if (pendingUserIds.length > 0 && createdAt > oldestPendingTime)
+			pendingEntries.push({ ...entry, pendingUserIds: new Set(pendingUserIds) });
 	}
 	return { deliveries, pendingEntries };
 }
@@ -73,9 +80,9 @@ export function createMessageNotifier(getContext: () => ServerContext): MessageN
 
 	function addEntry(entry: QueueEntry): void {
 		if (isClosed) return;
-		const { conversationId, sequence } = entry.message;
+		const { conversationId, sequence } = entry;
 		const entries = entriesByConversationId.get(conversationId) ?? [];
-		entries.splice(entries.findLastIndex(({ message }) => message.sequence < sequence) + 1, 0, entry);
+		entries.splice(entries.findLastIndex((queuedEntry) => queuedEntry.sequence < sequence) + 1, 0, entry);
 		if (entries.length > MAX_QUEUED_MESSAGES) entries.shift();
 		entriesByConversationId.set(conversationId, entries);
 		timer ??= setTimeout(startBatch, BATCH_DELAY_MS);
@@ -107,7 +114,10 @@ export function createMessageNotifier(getContext: () => ServerContext): MessageN
 	}
 
 	return {
-		queueMessage: (message) => addEntry({ message }),
+		queueMessage({ id, conversationId, senderId, sequence, createdAt, body }) {
+			const mentionText = body?.includes("@") ? body : "";
+			addEntry({ messageId: id, conversationId, senderId, sequence, createdAt, mentionText });
+		},
 		flushQueue,
 		close() {
 			isClosed = true;
