@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { LobbyScreen } from "@/components/meeting/lobby/lobby-screen";
 import { setAppLockEnabled } from "@/src/actions/app-lock";
 import { createInstantMeeting } from "@/src/actions/meetings";
 import { listOpenTracks } from "../support/calls";
@@ -26,12 +25,13 @@ it("a chat behind app lock stays unread until it is unlocked", async () => {
 
 it("a meeting link opens no camera behind app lock", async () => {
 	const device = await createSignedInDevice(server);
-	const { linkCode } = await createInstantMeeting(device.client);
+	const { linkCode, title } = await createInstantMeeting(device.client);
 	await setAppLockEnabled(device.client, true);
 	jest.spyOn(device.services.appLock, "authenticateUser").mockResolvedValue("cancelled");
 	await renderApp(device, `/meet/${linkCode}`);
 	await screen.findByRole("button", { name: "Unlock" });
-	await waitUntil(() => expect(screen.UNSAFE_getByType(LobbyScreen).children.length).toBe(0));
+	await screen.findByText(title, { includeHiddenElements: true });
+	expect(screen.queryByText("Camera", { includeHiddenElements: true })).toBeNull();
 	expect(listOpenTracks(device)).toEqual([]);
 });
 
