@@ -3,7 +3,7 @@ import { Redis } from "ioredis";
 import type { Logger } from "pino";
 import type { SocketServer } from "../core/socket-types";
 import { reconnectSocketsGradually } from "./reconnect-sockets";
-import { installRedisAdapter, publishJson } from "./redis-adapter";
+import { installRedisAdapter, publishText } from "./redis-adapter";
 
 const STATUS_CHANNEL = "tern:status";
 const HEARTBEAT_INTERVAL_MS = 2_000;
@@ -54,7 +54,7 @@ export async function joinCluster(redisUrl: string, io: SocketServer, logger: Lo
 	}
 
 	function publishStatus(status: StatusMessage["status"]): void {
-		publishJson(publisher, STATUS_CHANNEL, { processId, status });
+		publishText(publisher, STATUS_CHANNEL, JSON.stringify({ processId, status }));
 	}
 
 	function recoverMissedEvents(cause: string): void {

@@ -1,9 +1,12 @@
 import type { Redis } from "ioredis";
 import type { Namespace } from "socket.io";
-import { ClusterAdapter, type ClusterMessage, type ClusterResponse } from "socket.io-adapter";
+import { ClusterAdapter, type ClusterMessage, type ClusterResponse, MessageType } from "socket.io-adapter";
 import type { SocketServer } from "../core/socket-types";
 
-const EVENT_CHANNEL = "tern:events";
+const EVENT_CHANNEL = "tern:event-batches";
+
+/** The first line of a Redis message is its publisher's id, and each other line is one event as JSON. */
+const LINE_SEPARATOR = "\n";
 
 function getResponseChannel(adapterId: string): string {
 	return `tern:responses:${adapterId}`;
@@ -15,6 +18,7 @@ function getResponseChannel(adapterId: string): string {
  */
 class RedisAdapter extends ClusterAdapter {
 	readonly channels = [EVENT_CHANNEL, getResponseChannel(this.uid)];
+	private readonly pendingLines: string[] = [];
 
 	constructor(
 		namespace: Namespace,
@@ -22,9 +26,28 @@ class RedisAdapter extends ClusterAdapter {
 		subscriber: Redis,
 	) {
 		super(namespace);
-		subscriber.on("message", (channel, json) => {
-			if (this.channels.includes(channel)) this.onMessage(JSON.parse(json));
+		subscriber.on("message", (channel, text) => {
+			if (!this.channels.includes(channel) || text.startsWith(this.uid)) return;
+			for (const json of text.split(LINE_SEPARATOR).slice(1)) {
+				const message: ClusterMessage = JSON.parse(json);
+				if (!this.isForOtherProcesses(message)) this.onMessage(message);
+			}
 		});
+	}
+
+	/** Socket.IO would encode a broadcast even though none of its rooms has a socket here. */
+	private isForOtherProcesses(message: ClusterMessage): boolean {
+		if (message.type !== MessageType.BROADCAST || message.data.requestId) return false;
+		const { rooms } = message.data.opts;
+		return rooms.length > 0 && !rooms.some((room) => this.rooms.has(room));
+	}
+
+	private publishLines(channel: string, lines: string[]): void {
+		if (lines.length > 0) publishText(this.publisher, channel, [this.uid, ...lines].join(LINE_SEPARATOR));
+	}
+
+	private flushEvents(): void {
+		this.publishLines(EVENT_CHANNEL, this.pendingLines.splice(0));
 	}
 
 	/** Rejects while Redis is unreachable, and so does every request to the other processes. */
@@ -34,13 +57,17 @@ class RedisAdapter extends ClusterAdapter {
 	}
 
 	protected override async doPublish(message: ClusterMessage): Promise<string> {
-		publishJson(this.publisher, EVENT_CHANNEL, message);
+		// The broadcasts of one batch of inserts become one Redis message.
+		if (this.pendingLines.length === 0) process.nextTick(() => this.flushEvents());
+		this.pendingLines.push(JSON.stringify(message));
 		// Only connection state recovery, which is off, reads this offset.
 		return "";
 	}
 
 	protected override async doPublishResponse(requesterId: string, response: ClusterResponse): Promise<void> {
-		publishJson(this.publisher, getResponseChannel(requesterId), response);
+		// A response must not overtake the events before it.
+		this.flushEvents();
+		this.publishLines(getResponseChannel(requesterId), [JSON.stringify(response)]);
 	}
 }
 
@@ -56,8 +83,8 @@ export function installRedisAdapter(io: SocketServer, publisher: Redis, subscrib
 }
 
 /** Does not wait for Redis. A failure always ends in a reconnection, after which every client catches up. */
-export function publishJson(publisher: Redis, channel: string, value: object): void {
-	publisher.publish(channel, JSON.stringify(value)).catch(() => {
+export function publishText(publisher: Redis, channel: string, text: string): void {
+	publisher.publish(channel, text).catch(() => {
 		if (publisher.status === "ready") publisher.disconnect(true);
 	});
 }
