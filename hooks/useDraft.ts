@@ -32,8 +32,9 @@ export function useDraft(conversationId: string): Draft {
 		return () => {
 			unsubscribe();
 			scheduleSave.flush();
+			reportTyping.cancel();
 		};
-	}, [client, scheduleSave]);
+	}, [client, scheduleSave, reportTyping]);
 
 	// A refused edit is added to the draft, also while the chat is open.
 	useEffect(() => {

@@ -66,6 +66,7 @@ export function startConnection({ socket, tokens, stores, services }: AppClient)
 		() => {
 			isStopped = true;
 			clearTimeout(retryTimer);
+			socket.sendBuffer = [];
 			socket.off().disconnect();
 		},
 	);
